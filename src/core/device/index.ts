@@ -1,0 +1,2 @@
+export { DeviceServicesProvider, useDeviceServices } from './DeviceServicesContext';
+export type * from './types';
