@@ -1,5 +1,7 @@
 //! Blockchain address formats and node adapters.
 
+pub mod gateway;
 pub mod network;
 
+pub use gateway::{ChainGateway, GatewayError};
 pub use network::{ChainKind, MemoKind, Network, NetworkFamily, UnknownNetwork};
