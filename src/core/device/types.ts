@@ -147,6 +147,8 @@ export interface DeviceSystem {
   openSettings(): Promise<void>;
   /** The model name for the list of signed-in devices, such as `Google Pixel 8` or `iPhone`. */
   getDeviceName(): string;
+  /** Removes the launch screen. Call it when the first screen has rendered. */
+  hideSplashScreen(): Promise<void>;
 }
 
 /** Every capability that needs a native module. The entry point passes these to `App`. */
