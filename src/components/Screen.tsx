@@ -1,0 +1,131 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, useContext, useState } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@/theme';
+import { joinClasses } from '@/utils';
+import { ScreenHeader } from './ScreenHeader';
+
+const FOCUSED_FIELD_MARGIN = 32;
+
+interface ScreenProps {
+  title?: ReactNode;
+  /** A left-aligned title without a back button. It is the default inside the tab navigator. */
+  largeTitle?: boolean;
+  headerRight?: ReactNode;
+  /** Replaces the standard header. `null` removes it. */
+  header?: ReactNode;
+  /** Replaces the back button's action. */
+  onBack?: () => void;
+  /** The main action, pinned above the keyboard and the safe area. */
+  footer?: ReactNode;
+  /** Pass `false` when the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  /** Pass `false` to remove the side gutters. */
+  padded?: boolean;
+  /** Enables pull to refresh; the spinner stays until the promise settles. */
+  onRefresh?: () => Promise<unknown>;
+  /** Classes of the content container, such as a gap. */
+  className?: string;
+  testID?: string;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  largeTitle,
+  headerRight,
+  header,
+  onBack,
+  footer,
+  scroll = true,
+  padded = true,
+  onRefresh,
+  className,
+  testID,
+  children,
+}: ScreenProps) {
+  const insets = useSafeAreaInsets();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const refreshControl = useRefreshControl(onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const contentClassName = joinClasses(padded && 'px-gutter', className);
+  const footerView = footer ? (
+    <View
+      className="gap-3 bg-background px-gutter py-3"
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  ) : null;
+
+  return (
+    <View
+      testID={testID}
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top, paddingBottom: bottomInset }}
+    >
+      {header === undefined ? (
+        <ScreenHeader
+          title={title}
+          large={largeTitle ?? isTab}
+          right={headerRight}
+          onBack={onBack}
+        />
+      ) : (
+        header
+      )}
+      {scroll ? (
+        <>
+          <KeyboardAwareScrollView
+            style={styles.fill}
+            contentContainerStyle={styles.grow}
+            bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+            refreshControl={refreshControl}
+          >
+            <View className={joinClasses('grow pt-1', !footer && 'pb-6', contentClassName)}>
+              {children}
+            </View>
+          </KeyboardAwareScrollView>
+          <KeyboardStickyView offset={{ opened: bottomInset }}>{footerView}</KeyboardStickyView>
+        </>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View className={joinClasses('flex-1', contentClassName)}>{children}</View>
+          {footerView}
+        </KeyboardAvoidingView>
+      )}
+    </View>
+  );
+}
+
+/** Returns a themed `refreshControl` for a scroll view or a list. */
+export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefined) {
+  const { colors } = useTheme();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+
+  return (
+    <RefreshControl
+      refreshing={isRefreshing}
+      tintColor={colors.muted}
+      colors={[colors.brand]}
+      progressBackgroundColor={colors.surface}
+      onRefresh={() => {
+        setIsRefreshing(true);
+        onRefresh().finally(() => setIsRefreshing(false));
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, grow: { flexGrow: 1 } });

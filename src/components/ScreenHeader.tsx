@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from './IconButton';
+import { TextSlot } from './ListRow';
+
+interface ScreenHeaderProps {
+  title?: ReactNode;
+  large?: boolean;
+  right?: ReactNode;
+  onBack?: () => void;
+}
+
+export function ScreenHeader({ title, large = false, right, onBack }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  if (large) {
+    return (
+      <View className="min-h-14 flex-row items-center pl-gutter pr-2.5">
+        <View className="flex-1">
+          <TextSlot role="heading" variant="title">
+            {title}
+          </TextSlot>
+        </View>
+        {right}
+      </View>
+    );
+  }
+
+  return (
+    <View className="min-h-14 flex-row items-center px-2">
+      <View className="min-w-touch flex-1 flex-row">
+        {(onBack || navigation.canGoBack()) && (
+          <IconButton
+            icon={ChevronLeft}
+            iconSize={24}
+            label={t('components.back')}
+            onPress={onBack ?? navigation.goBack}
+          />
+        )}
+      </View>
+      <View className="max-w-[60%] items-center">
+        <TextSlot role="heading" variant="heading" className="text-center">
+          {title}
+        </TextSlot>
+      </View>
+      <View className="min-w-touch flex-1 flex-row items-center justify-end">{right}</View>
+    </View>
+  );
+}

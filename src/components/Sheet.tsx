@@ -1,0 +1,141 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, useTheme } from '@/theme';
+import { Text } from './Text';
+
+const TOP_MARGIN = 16;
+const FULL_HEIGHT = ['100%'];
+
+export interface SheetControlProps {
+  visible: boolean;
+  /** Called when the user dismisses the sheet. The owner must then set `visible` to false. */
+  onClose: () => void;
+}
+
+interface SheetProps extends SheetControlProps {
+  title?: string;
+  subtitle?: string;
+  /** Pass `false` while a request is in flight. */
+  dismissible?: boolean;
+  /** A full-height sheet without padding, whose child is a `BottomSheetFlatList`. */
+  list?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content. Its children are mounted only while it is on screen. */
+export function Sheet({ visible, onClose, ...props }: SheetProps) {
+  const [isMounted, setIsMounted] = useState(visible);
+  if (visible && !isMounted) setIsMounted(true);
+  if (!isMounted) return null;
+
+  return (
+    <MountedSheet
+      visible={visible}
+      onClose={onClose}
+      onDismissed={() => setIsMounted(false)}
+      {...props}
+    />
+  );
+}
+
+function MountedSheet({
+  visible,
+  onClose,
+  onDismissed,
+  title,
+  subtitle,
+  dismissible = true,
+  list = false,
+  children,
+}: SheetProps & { onDismissed: () => void }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const modal = useRef<BottomSheetModal>(null);
+  const isOpen = useRef(false);
+
+  useEffect(() => {
+    isOpen.current = visible;
+    Keyboard.dismiss();
+    if (visible) modal.current?.present();
+    else modal.current?.dismiss();
+  }, [visible]);
+
+  useEffect(() => {
+    if (!visible || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      if (dismissible) onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [visible, dismissible, onClose]);
+
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.65}
+        pressBehavior={dismissible ? 'close' : 'none'}
+        accessibilityLabel={t('components.close')}
+      />
+    ),
+    [dismissible, t],
+  );
+
+  const heading = title ? (
+    <View className="gap-1 px-gutter pb-4">
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
+    </View>
+  ) : null;
+  const bottomSpace = { paddingBottom: Math.max(keyboardHeight, insets.bottom) };
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + TOP_MARGIN}
+      snapPoints={list ? FULL_HEIGHT : undefined}
+      enableDynamicSizing={!list}
+      maxDynamicContentSize={window.height - insets.top - TOP_MARGIN}
+      enablePanDownToClose={dismissible}
+      backdropComponent={renderBackdrop}
+      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radii.sheet }}
+      handleIndicatorStyle={{ backgroundColor: colors.muted, opacity: 0.5, width: 36 }}
+      onDismiss={() => {
+        if (isOpen.current) onClose();
+        onDismissed();
+      }}
+    >
+      {list ? (
+        <View role="dialog" aria-modal aria-label={title} className="flex-1" style={bottomSpace}>
+          {heading}
+          {children}
+        </View>
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View role="dialog" aria-modal aria-label={title} style={bottomSpace}>
+            {heading}
+            <View className="px-gutter pb-3">{children}</View>
+          </View>
+        </BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}

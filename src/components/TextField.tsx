@@ -1,0 +1,129 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { useTheme } from '@/theme';
+import { joinClasses } from '@/utils';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface FieldFrameProps {
+  label: string;
+  /** Keeps `label` for screen readers only. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+  className?: string;
+}
+
+/** Puts a label above a control, and its error or hint below. */
+export function FieldFrame({
+  label,
+  hideLabel,
+  hint,
+  error,
+  className,
+  children,
+}: FieldFrameProps & { children: ReactNode }) {
+  return (
+    <View className={joinClasses('gap-1.5', className)}>
+      {!hideLabel && (
+        <Text variant="label" weight="medium" tone="muted">
+          {label}
+        </Text>
+      )}
+      {children}
+      {error ? (
+        <Text role="alert" variant="label" tone="down">
+          {error}
+        </Text>
+      ) : null}
+      {!error && hint ? (
+        <Text variant="label" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function getFieldBorderClass(hasError: boolean, isFocused: boolean): string {
+  if (hasError) return 'border-down';
+  return isFocused ? 'border-brand' : 'border-raised';
+}
+
+export interface TextFieldProps extends Omit<TextInputProps, 'className'>, FieldFrameProps {
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** 44 points high instead of 52. */
+  compact?: boolean;
+  inputClassName?: string;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  hint,
+  error,
+  leading,
+  trailing,
+  compact = false,
+  secureTextEntry,
+  className,
+  inputClassName = 'font-regular',
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
+  const { t } = useTranslation();
+  const { colors, scheme } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  return (
+    <FieldFrame label={label} hideLabel={hideLabel} hint={hint} error={error} className={className}>
+      <View
+        className={joinClasses(
+          'flex-row items-center gap-2.5 rounded-control border bg-raised px-3.5',
+          compact ? 'min-h-touch' : 'min-h-button',
+          getFieldBorderClass(Boolean(error), isFocused),
+        )}
+      >
+        {leading}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.brand}
+          keyboardAppearance={scheme}
+          secureTextEntry={secureTextEntry && !isRevealed}
+          className={joinClasses(
+            'min-w-0 flex-1 self-stretch px-0 py-2.5 text-[15px] text-text outline-none',
+            inputClassName,
+          )}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {trailing}
+        {secureTextEntry && (
+          <IconButton
+            icon={isRevealed ? EyeOff : Eye}
+            iconSize={20}
+            tone="muted"
+            label={t(isRevealed ? 'components.hidePassword' : 'components.showPassword')}
+            onPress={() => setIsRevealed(!isRevealed)}
+            className="-mr-3"
+          />
+        )}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,10 @@
+export * from './chartGeometry';
+export { countCalendarDaysAgo, type Timestamp } from './dateFormatter';
+export * from './formatter';
+export * from './joinClasses';
+export * from './keypadInput';
+export { MISSING_VALUE, type Numeric } from './numberFormatter';
+export * from './parseAmount';
+export * from './search';
+export * from './useAmountParser';
+export * from './useFormatter';

@@ -1,0 +1,38 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
+/** Folds case and accents without a locale, so that `link` equals `LINK` under Turkish rules too. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_MARKS, '')
+    .replace(/ı/g, 'i')
+    .replace(/đ/g, 'd')
+    .trim();
+}
+
+export function matchesSearch(query: string, ...fields: string[]): boolean {
+  const needle = normalizeSearchText(query);
+  return fields.some((field) => normalizeSearchText(field).includes(needle));
+}
+
+/** Returns the items that match `query`: exact matches first, then prefixes, then substrings. */
+export function searchItems<Item>(
+  items: readonly Item[],
+  query: string,
+  getFields: (item: Item) => string[],
+): readonly Item[] {
+  const needle = normalizeSearchText(query);
+  if (needle === '') return items;
+
+  const exactMatches: Item[] = [];
+  const prefixMatches: Item[] = [];
+  const substringMatches: Item[] = [];
+  for (const item of items) {
+    const fields = getFields(item).map(normalizeSearchText);
+    if (fields.includes(needle)) exactMatches.push(item);
+    else if (fields.some((field) => field.startsWith(needle))) prefixMatches.push(item);
+    else if (fields.some((field) => field.includes(needle))) substringMatches.push(item);
+  }
+  return [...exactMatches, ...prefixMatches, ...substringMatches];
+}
