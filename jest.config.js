@@ -4,6 +4,7 @@ const transformedPackages = [
   '@gorhom',
   '@noble',
   '@notifee',
+  '@rapideditor',
   '@react-native',
   '@react-navigation',
   '@shopify',

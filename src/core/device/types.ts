@@ -46,7 +46,7 @@ export interface PhotoCameraProps {
 
 export interface QrScannerProps {
   style?: StyleProp<ViewStyle>;
-  /** Called with the decoded text. Consecutive frames with the same text cause one call. */
+  /** Called with the decoded text, unless it equals the text of the previous call. */
   onScan(text: string): void;
   /** Called when the device has no back camera or the capture session fails. */
   onError(error: Error): void;
