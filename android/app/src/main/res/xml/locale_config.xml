@@ -1,0 +1,11 @@
+<?xml version="1.0" encoding="utf-8"?>
+<locale-config xmlns:android="http://schemas.android.com/apk/res/android">
+    <locale android:name="en" />
+    <locale android:name="zh-Hans" />
+    <locale android:name="ru" />
+    <locale android:name="es" />
+    <locale android:name="pt" />
+    <locale android:name="tr" />
+    <locale android:name="ko" />
+    <locale android:name="vi" />
+</locale-config>
