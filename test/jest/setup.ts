@@ -1,4 +1,11 @@
+import '@/core/i18n';
+import { notifyManager } from '@tanstack/react-query';
 import { setUpTests } from 'react-native-reanimated';
+import { useConnectivityStore } from '@/stores/connectivity';
+import { usePriceStore } from '@/stores/prices';
+import { useSessionStore } from '@/stores/session';
+import { FakeWebSocket } from './FakeWebSocket';
+import { mockApi } from './mockApi';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -16,3 +23,16 @@ jest.mock(
 );
 
 setUpTests();
+
+// The default scheduler is a timer, which fires after `act` has returned.
+notifyManager.setScheduler(queueMicrotask);
+
+Object.assign(globalThis, { WebSocket: FakeWebSocket });
+
+beforeEach(() => {
+  mockApi.reset();
+  FakeWebSocket.instances = [];
+  useConnectivityStore.setState(useConnectivityStore.getInitialState(), true);
+  usePriceStore.setState(usePriceStore.getInitialState(), true);
+  useSessionStore.setState(useSessionStore.getInitialState(), true);
+});

@@ -1,0 +1,71 @@
+import './global.css';
+import '@/core/polyfills';
+import '@/core/i18n';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastProvider } from '@/components';
+import { type DeviceServices, DeviceServicesProvider, useDeviceServices } from '@/core/device';
+import { persistOptions, queryClient } from '@/core/query/client';
+import { useConnectivityMonitor } from '@/core/sync/useConnectivityMonitor';
+import { useStartup } from '@/core/sync/useStartup';
+import { linking } from '@/navigation/linking';
+import { navigationRef } from '@/navigation/navigationRef';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import { usePreferences } from '@/stores';
+import { ThemeProvider, useNavigationTheme } from '@/theme';
+
+interface AppProps {
+  services: DeviceServices;
+  /** The origin of the Sterna server, such as `https://api.example.com`. */
+  apiUrl: string;
+}
+
+export function App({ services, apiUrl }: AppProps) {
+  const isReady = useStartup(services, apiUrl);
+  const theme = usePreferences((preferences) => preferences.theme);
+  if (!isReady) {
+    return null;
+  }
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <DeviceServicesProvider value={services}>
+            <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+              <ThemeProvider preference={theme}>
+                <ToastProvider>
+                  <Navigation />
+                </ToastProvider>
+                <services.PrivacyCover />
+              </ThemeProvider>
+            </PersistQueryClientProvider>
+          </DeviceServicesProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Navigation() {
+  const { system } = useDeviceServices();
+  const theme = useNavigationTheme();
+  useConnectivityMonitor();
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      onReady={system.hideSplashScreen}
+    >
+      <BottomSheetModalProvider>
+        <RootNavigator />
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

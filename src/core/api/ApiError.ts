@@ -1,0 +1,56 @@
+import { AxiosError } from 'axios';
+import { t } from 'i18next';
+
+/** `response`: the server answered with an error. `network`: the server is unreachable. */
+export type ApiErrorKind = 'response' | 'timeout' | 'network';
+
+interface ErrorBody {
+  code: string;
+  message: string;
+}
+
+/** Statuses with which a reverse proxy reports that the server behind it is down. */
+const GATEWAY_STATUSES = [502, 503, 504];
+
+/** A failed request. `message` is in the user's language and can be displayed as it is. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+  readonly kind: ApiErrorKind;
+  readonly status: number | undefined;
+  /** The server's stable error code, such as `us_not_allowed`. */
+  readonly code: string | undefined;
+
+  constructor(fields: { kind: ApiErrorKind; message: string; status?: number; code?: string }) {
+    super(fields.message);
+    this.kind = fields.kind;
+    this.status = fields.status;
+    this.code = fields.code;
+  }
+}
+
+function isErrorBody(body: unknown): body is ErrorBody {
+  return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
+}
+
+export function toApiError({ code, response }: AxiosError): ApiError {
+  if (response && isErrorBody(response.data)) {
+    return new ApiError({ ...response.data, kind: 'response', status: response.status });
+  }
+  if (response && !GATEWAY_STATUSES.includes(response.status)) {
+    const message = t('common.errors.unexpected');
+    return new ApiError({ kind: 'response', status: response.status, message });
+  }
+  if (code === AxiosError.ETIMEDOUT) {
+    return new ApiError({ kind: 'timeout', message: t('common.errors.timeout') });
+  }
+  return new ApiError({ kind: 'network', message: t('common.errors.network') });
+}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** Returns displayable text for any thrown value. */
+export function getErrorMessage(error: unknown): string {
+  return error instanceof ApiError ? error.message : t('common.errors.unexpected');
+}

@@ -1,0 +1,6 @@
+export { ApiError, getErrorMessage, hasErrorCode } from './ApiError';
+export { api } from './client';
+export { resolveApiUrl } from './http';
+export { stream, useStreamChannel, useStreamMessage } from './stream';
+export type { ResponseBody, Schemas, ServerMessage, ServerMessageOf } from './types';
+export { useIdempotentMutation } from './useIdempotentMutation';

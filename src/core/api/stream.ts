@@ -1,0 +1,25 @@
+import { useEffect, useEffectEvent } from 'react';
+import { getAccessToken } from '@/stores/session';
+import { resolveApiUrl } from './http';
+import { StreamClient } from './StreamClient';
+import type { ServerMessage, ServerMessageOf } from './types';
+
+/** The app's one WebSocket. It is connected while a user is signed in, online and in the app. */
+export const stream = new StreamClient({
+  getUrl: () => resolveApiUrl('/ws').replace(/^http/, 'ws'),
+  getAccessToken,
+});
+
+/** Subscribes to `channel`, such as `book:BTC`, while the component is mounted. */
+export function useStreamChannel(channel: string | null): void {
+  useEffect(() => (channel === null ? undefined : stream.subscribe(channel)), [channel]);
+}
+
+/** Calls `listener` for each message of `type`. The listener needs no memoization. */
+export function useStreamMessage<Type extends ServerMessage['type']>(
+  type: Type,
+  listener: (message: ServerMessageOf<Type>) => void,
+): void {
+  const handleMessage = useEffectEvent(listener);
+  useEffect(() => stream.onMessage(type, (message) => handleMessage(message)), [type]);
+}

@@ -1,0 +1,42 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { api, type Schemas } from '@/core/api';
+import { useDeviceServices } from '@/core/device';
+import { endSession, startSession } from '@/stores/session';
+import { userKeys } from './user';
+
+/** Sign-out must not depend on the connection, so the revocation gets little time. */
+const SIGN_OUT_TIMEOUT_MS = 3_000;
+
+function useStartSession({ isNewAccount }: { isNewAccount: boolean }) {
+  const queryClient = useQueryClient();
+  return ({ user, ...tokens }: Schemas['SessionTokens']) => {
+    queryClient.setQueryData(userKeys.all, user);
+    return startSession(tokens, { isNewAccount });
+  };
+}
+
+export function useSignUp() {
+  return useMutation({
+    mutationFn: (body: Schemas['SignUpRequest']) => api.post('/auth/signup', { body }),
+    onSuccess: useStartSession({ isNewAccount: true }),
+  });
+}
+
+export function useSignIn() {
+  const { location } = useDeviceServices();
+  return useMutation({
+    mutationFn: async (credentials: Omit<Schemas['SignInRequest'], 'deviceCountry'>) => {
+      const deviceCountry = await location.getCountryCode();
+      return api.post('/auth/login', { body: { ...credentials, deviceCountry } });
+    },
+    onSuccess: useStartSession({ isNewAccount: false }),
+  });
+}
+
+/** Revokes the session on the server if it can, and ends it on this device in any case. */
+export function useSignOut() {
+  return useMutation({
+    mutationFn: () => api.post('/auth/logout', { timeoutMs: SIGN_OUT_TIMEOUT_MS }),
+    onSettled: () => endSession(),
+  });
+}

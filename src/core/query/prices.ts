@@ -1,0 +1,31 @@
+import { queryOptions } from '@tanstack/react-query';
+import { sendHttpRequest } from '@/core/api/http';
+import { recordServerTime } from '@/core/serverClock';
+import { savePriceCache } from '@/stores/priceCache';
+import { applyPriceUpdates, type PriceUpdate, usePriceStore } from '@/stores/prices';
+
+interface PriceSnapshot {
+  items: (Omit<PriceUpdate, 'timeMs'> & { ts: string })[];
+  fxRates: Record<string, string>;
+  serverTime: string;
+}
+
+async function loadPriceSnapshot(): Promise<number> {
+  const { items, fxRates, serverTime } = await sendHttpRequest<PriceSnapshot>({ url: '/prices' });
+  const serverTimeMs = Date.parse(serverTime);
+  recordServerTime(serverTimeMs);
+  usePriceStore.setState({ fxRates });
+  applyPriceUpdates(
+    items.map((item) => ({ ...item, timeMs: Date.parse(item.ts) })),
+    serverTimeMs,
+  );
+  await savePriceCache();
+  return serverTimeMs;
+}
+
+/** Loads every price into the price store. The query itself holds only the snapshot's time. */
+export const priceSnapshotQuery = queryOptions({
+  queryKey: ['prices'],
+  queryFn: loadPriceSnapshot,
+  meta: { persist: false },
+});

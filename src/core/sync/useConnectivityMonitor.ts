@@ -1,0 +1,40 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { stream } from '@/core/api';
+import { sendHttpRequest } from '@/core/api/http';
+import { setNetworkConnected, useIsOffline } from '@/stores/connectivity';
+import { useIsForeground } from './useIsForeground';
+
+export const PROBE_INTERVAL_MS = 2_000;
+
+/** The HTTP client records the outcome of every request in the connectivity store. */
+async function probeBackend(): Promise<void> {
+  await Promise.allSettled([NetInfo.refresh(), sendHttpRequest({ url: '/health' })]);
+}
+
+/** Keeps the connectivity store current, and makes queries refetch on reconnection and foreground. */
+export function useConnectivityMonitor(): void {
+  const isOffline = useIsOffline();
+  const isForeground = useIsForeground();
+
+  useEffect(() => {
+    // NetInfo's own reachability test would contact a third party; only our server matters.
+    NetInfo.configure({ reachabilityShouldRun: () => false });
+    return NetInfo.addEventListener(({ isConnected }) =>
+      setNetworkConnected(isConnected !== false),
+    );
+  }, []);
+
+  useEffect(() => stream.onStatus((status) => status === 'closed' && probeBackend()), []);
+
+  useEffect(() => {
+    if (isOffline && isForeground) {
+      const timer = setInterval(probeBackend, PROBE_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }
+  }, [isOffline, isForeground]);
+
+  useEffect(() => onlineManager.setOnline(!isOffline), [isOffline]);
+  useEffect(() => focusManager.setFocused(isForeground), [isForeground]);
+}

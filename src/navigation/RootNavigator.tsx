@@ -1,0 +1,37 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ProfileScreen } from '@/screens/Profile/ProfileScreen';
+import { RegionBlockedScreen } from '@/screens/RegionBlocked/RegionBlockedScreen';
+import { SignInScreen } from '@/screens/SignIn/SignInScreen';
+import { SignUpScreen } from '@/screens/SignUp/SignUpScreen';
+import { WelcomeScreen } from '@/screens/Welcome/WelcomeScreen';
+import { useIsSignedIn } from '@/stores';
+import { SignedInEffects } from './SignedInEffects';
+import { TabNavigator } from './TabNavigator';
+import type { RootStackParamList } from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function RootNavigator() {
+  const isSignedIn = useIsSignedIn();
+
+  return (
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {isSignedIn ? (
+          <Stack.Group>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+          </Stack.Group>
+        ) : (
+          <Stack.Group>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="SignUp" component={SignUpScreen} />
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="RegionBlocked" component={RegionBlockedScreen} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+      {isSignedIn && <SignedInEffects />}
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import { useAccountSync } from '@/core/sync/useAccountSync';
+import { usePriceSync } from '@/core/sync/usePriceSync';
+import { useStreamConnection } from '@/core/sync/useStreamConnection';
+
+/** Work that runs for the whole of a session, whichever screen is open. */
+export function SignedInEffects() {
+  useAccountSync();
+  usePriceSync();
+  useStreamConnection();
+  return null;
+}

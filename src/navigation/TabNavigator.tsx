@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components';
+import { useUser } from '@/core/query/user';
+import { fontFamilies, useTheme } from '@/theme';
+import { TAB_ORDER, tabs } from './tabs';
+import type { TabParamList } from './types';
+
+const TAB_BAR_HEIGHT = 56;
+
+const BottomTabs = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const uiMode = useUser().data?.uiMode ?? 'lite';
+
+  return (
+    <BottomTabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.brand,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarHideOnKeyboard: true,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontFamily: fontFamilies.medium, fontSize: 11, lineHeight: 14 },
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          backgroundColor: colors.surface,
+          borderTopColor: colors.border,
+        },
+      }}
+    >
+      {TAB_ORDER.map((name) => {
+        const tab = tabs[name];
+        if (!tab || (tab.uiMode && tab.uiMode !== uiMode)) {
+          return null;
+        }
+        return (
+          <BottomTabs.Screen
+            key={name}
+            name={name}
+            component={tab.component}
+            options={{
+              title: t(`common.tabs.${name}`),
+              tabBarIcon: ({ focused }) => (
+                <Icon icon={tab.icon} size={22} tone={focused ? 'brand' : 'muted'} />
+              ),
+            }}
+          />
+        );
+      })}
+    </BottomTabs.Navigator>
+  );
+}

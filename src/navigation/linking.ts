@@ -1,0 +1,23 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import type { RootStackParamList } from './types';
+
+/** Any app or web page can open these links, so none of them may perform an action by itself. */
+export const linking: LinkingOptions<RootStackParamList> = {
+  prefixes: ['sterna://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: '',
+          Markets: 'markets',
+          Nfts: 'nfts',
+          Trade: 'trade',
+          Earn: 'earn',
+          Wallet: 'wallet',
+        },
+      },
+      Profile: 'profile',
+    },
+  },
+};

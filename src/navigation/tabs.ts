@@ -1,0 +1,19 @@
+import House from 'lucide-react-native/icons/house';
+import type { ComponentType } from 'react';
+import type { IconComponent } from '@/components';
+import type { Schemas } from '@/core/api';
+import { ProfileScreen } from '@/screens/Profile/ProfileScreen';
+import type { TabParamList } from './types';
+
+interface Tab {
+  component: ComponentType;
+  icon: IconComponent;
+  /** Restricts the tab to one interface mode. */
+  uiMode?: Schemas['User']['uiMode'];
+}
+
+export const TAB_ORDER = ['Home', 'Markets', 'Nfts', 'Trade', 'Earn', 'Wallet'] as const;
+
+export const tabs: Partial<Record<keyof TabParamList, Tab>> = {
+  Home: { component: ProfileScreen, icon: House },
+};

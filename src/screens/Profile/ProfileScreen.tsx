@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { QueryState, Screen } from '@/components';
+import { useUser } from '@/core/query/user';
+import { AccountSummary, AccountSummarySkeleton } from './components/AccountSummary';
+import { SignOutButton } from './components/SignOutButton';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  const userQuery = useUser();
+
+  return (
+    <Screen title={t('profile.title')} className="gap-6">
+      <QueryState query={userQuery} skeleton={<AccountSummarySkeleton />}>
+        {(user) => <AccountSummary user={user} />}
+      </QueryState>
+      <SignOutButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, Icon, type IconComponent, ListRow, Text } from '@/components';
+
+export function ProfileSection({ title, children }: { title: string; children: ReactNode }) {
+  return (
+    <View className="gap-2">
+      <Text role="heading" variant="label" weight="medium" tone="muted">
+        {title}
+      </Text>
+      <Card padding="rows">{children}</Card>
+    </View>
+  );
+}
+
+interface ProfileRowProps {
+  icon: IconComponent;
+  title: string;
+  /** The current state of the setting. */
+  value?: string;
+  onPress: () => void;
+}
+
+export function ProfileRow({ icon, title, value, onPress }: ProfileRowProps) {
+  return (
+    <ListRow
+      leading={<Icon icon={icon} tone="muted" />}
+      title={title}
+      subvalue={value}
+      chevron
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Language } from '@/locales';
+
+/** Settings of this device. They outlive a session; the account's settings are on `User`. */
+export interface Preferences {
+  theme: 'system' | 'dark' | 'light';
+  /** Null follows the system language. */
+  language: Language | null;
+  isBalanceHidden: boolean;
+}
+
+export const usePreferences = create<Preferences>()(
+  persist((): Preferences => ({ theme: 'system', language: null, isBalanceHidden: false }), {
+    name: 'preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+    // App awaits `rehydrate()` before its first render.
+    skipHydration: true,
+  }),
+);
+
+export function setPreferences(changes: Partial<Preferences>): void {
+  usePreferences.setState(changes);
+}

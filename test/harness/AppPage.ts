@@ -1,0 +1,130 @@
+import path from 'node:path';
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { DeviceControls } from '../../dev/device/controls';
+import type { PreviewControls } from '../../dev/preview/controls';
+import type { DevServer, TestUser, UserOptions } from './DevServer';
+
+const TOKENS_STORAGE_KEY = 'secure-storage:session.tokens';
+const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 568 };
+
+type Language = Parameters<PreviewControls['setLanguage']>[0];
+
+const SCREENSHOT_VARIANTS = [
+  { name: 'small-ru', colorScheme: 'dark', viewport: SMALL_PHONE, language: 'ru' },
+  { name: 'light', colorScheme: 'light', viewport: PHONE, language: null },
+  { name: 'dark', colorScheme: 'dark', viewport: PHONE, language: null },
+] as const;
+
+/** The app's browser preview, connected to the worker's server. */
+export class AppPage {
+  private readonly page: Page;
+  private readonly server: DevServer;
+
+  constructor(page: Page, server: DevServer) {
+    this.page = page;
+    this.server = server;
+  }
+
+  /** Launches the app. `linkPath` is a deep link without `sterna://`. */
+  async open(linkPath = ''): Promise<void> {
+    await this.page.addInitScript((apiUrl) => {
+      window.sternaApiUrl = apiUrl;
+    }, this.server.url);
+    await this.page.goto(`${process.env.PREVIEW_URL}${linkPath}`);
+    await this.page.waitForFunction(() => window.sternaPreview?.isReady());
+  }
+
+  /** Launches the app with a saved session, without the sign-in form. */
+  async openAs({ email, password }: Pick<TestUser, 'email' | 'password'>): Promise<void> {
+    const { accessToken, refreshToken } = await this.server.request<Record<string, string>>(
+      'POST',
+      '/auth/login',
+      { body: { email, password } },
+    );
+    await this.page.addInitScript(
+      ({ key, tokens }) => {
+        // A reload must keep rotated or removed tokens, so each pair is written only once.
+        if (window === window.top && !sessionStorage.getItem(tokens)) {
+          sessionStorage.setItem(tokens, 'written');
+          localStorage.setItem(key, tokens);
+        }
+      },
+      { key: TOKENS_STORAGE_KEY, tokens: JSON.stringify({ accessToken, refreshToken }) },
+    );
+    await this.open();
+  }
+
+  async openAsNewUser(options?: UserOptions): Promise<TestUser> {
+    const user = await this.server.createUser(options);
+    await this.openAs(user);
+    return user;
+  }
+
+  /** Opens a route of the root stack. For a tab: `navigate('Tabs', { screen: 'Markets' })`. */
+  async navigate(screenName: string, params?: object): Promise<void> {
+    await this.page.evaluate(
+      (route) => window.sternaPreview.navigate(route.screenName, route.params),
+      {
+        screenName,
+        params,
+      },
+    );
+  }
+
+  /** Changes the simulated device of the open app. */
+  async setDevice(changes: Partial<Omit<DeviceControls, 'tapNotification'>>): Promise<void> {
+    await this.page.evaluate((fields) => void Object.assign(window.sternaDevice, fields), changes);
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  getRadio(name: string | RegExp): Locator {
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
+  /** Unlike `page.getByText`, ignores the screens below the top one, which stay mounted. */
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text).filter({ visible: true });
+  }
+
+  getField(label: string | RegExp): Locator {
+    return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
+  }
+
+  /** Writes the current screen to `screenshots/<name>.<variant>.png`, in every variant. */
+  async captureScreenshots(name: string): Promise<void> {
+    for (const variant of SCREENSHOT_VARIANTS) {
+      await this.page.emulateMedia({ colorScheme: variant.colorScheme });
+      await this.page.setViewportSize(variant.viewport);
+      await this.setLanguage(variant.language);
+      await this.waitForStableScreen();
+      await this.page.screenshot({
+        path: path.join(SCREENSHOT_DIRECTORY, `${name}.${variant.name}.png`),
+      });
+    }
+  }
+
+  private async setLanguage(language: Language): Promise<void> {
+    await this.page.evaluate((value) => window.sternaPreview.setLanguage(value), language);
+  }
+
+  /** Waits until no element has moved between two polls. */
+  private async waitForStableScreen(): Promise<void> {
+    let previousLayout = '';
+    await expect(async () => {
+      const layout = await this.page.evaluate(async () => {
+        await document.fonts.ready;
+        await new Promise(requestAnimationFrame);
+        const elements = [...document.querySelectorAll('[dir=auto], img')];
+        return elements.map((element) => element.getBoundingClientRect().top).join();
+      });
+      const isStable = layout === previousLayout;
+      previousLayout = layout;
+      expect(isStable).toBe(true);
+    }).toPass({ intervals: [150] });
+  }
+}
