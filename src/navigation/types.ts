@@ -18,6 +18,9 @@ export type RootStackParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Profile: undefined;
+  VerifyIdentity: undefined;
+  PaymentMethods: undefined;
+  AddCard: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

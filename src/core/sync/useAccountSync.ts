@@ -10,7 +10,10 @@ export function useAccountSync(): void {
   // Messages sent before authentication or while disconnected are lost.
   useStreamMessage('authenticated', () => queryClient.invalidateQueries());
   useStreamMessage('user', ({ user }) => queryClient.setQueryData(userKeys.all, user));
-  useStreamMessage('balances', ({ items }) => applyBalanceChanges(queryClient, items));
+  useStreamMessage('balances', ({ items }) => {
+    applyBalanceChanges(queryClient, items);
+    queryClient.invalidateQueries({ queryKey: ['portfolio'] });
+  });
   useStreamMessage('changed', ({ resource }) =>
     queryClient.invalidateQueries({ queryKey: [resource] }),
   );

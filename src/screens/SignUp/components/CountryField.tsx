@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { getCountry } from 'react-native-localize';
 import { OptionSheet, SelectField, Text } from '@/components';
 import { COUNTRY_CODES, getCountryName } from '@/core/countries';
@@ -12,9 +13,11 @@ interface CountryFieldProps {
 
 function CountryBadge({ countryCode }: { countryCode: string }) {
   return (
-    <Text aria-hidden variant="title">
-      {getCountryBadge(countryCode)}
-    </Text>
+    <View aria-hidden className="h-8 w-8 items-center justify-center rounded-full bg-brand/[0.12]">
+      <Text variant="caption" weight="semibold" tone="brand" maxFontSizeMultiplier={1.2}>
+        {countryCode}
+      </Text>
+    </View>
   );
 }
 
