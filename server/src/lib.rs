@@ -1,1 +1,36 @@
+//! The Sterna API. docs/server.md describes how its modules fit together.
 
+// Infrastructure
+pub mod audit;
+pub mod config;
+pub mod database;
+pub mod error;
+pub mod http;
+pub mod i18n;
+pub mod id;
+pub mod idempotency;
+pub mod jobs;
+pub mod ledger;
+pub mod mail;
+pub mod money;
+pub mod openapi;
+pub mod providers;
+pub mod routes;
+pub mod startup;
+pub mod state;
+pub mod stream;
+pub mod time;
+pub mod transaction;
+
+// Features
+pub mod activity;
+pub mod auth;
+pub mod balances;
+pub mod countries;
+pub mod fees;
+pub mod markets;
+pub mod notifications;
+pub mod orders;
+pub mod staff_log;
+pub mod system;
+pub mod users;

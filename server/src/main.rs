@@ -1,1 +1,52 @@
-fn main() {}
+use std::path::{Path, PathBuf};
+
+use clap::Parser;
+use sterna_server::{audit, config::Config, database, openapi, providers::Providers, startup::build_server};
+use tracing_subscriber::EnvFilter;
+
+#[global_allocator]
+static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
+
+/// The Sterna exchange and wallet server.
+#[derive(Parser)]
+#[command(version)]
+enum Command {
+    /// Serves the API and runs the background jobs.
+    Serve(Box<Config>),
+    /// Checks the ledger. It is safe while the server runs.
+    Audit {
+        #[arg(long, env = "STERNA_DATA_DIRECTORY")]
+        data_directory: PathBuf,
+    },
+    /// Prints the OpenAPI document.
+    Openapi,
+}
+
+#[tokio::main]
+async fn main() -> anyhow::Result<()> {
+    match Command::parse() {
+        Command::Serve(config) => serve(*config).await,
+        Command::Audit { data_directory } => audit_ledger(&data_directory).await,
+        Command::Openapi => {
+            println!("{:#}", openapi::build_document()?);
+            Ok(())
+        }
+    }
+}
+
+async fn serve(config: Config) -> anyhow::Result<()> {
+    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,sterna_server=info".into());
+    tracing_subscriber::fmt().json().flatten_event(true).with_span_list(false).with_env_filter(filter).init();
+    let providers = Providers::from_config(&config).await?;
+    build_server(config, providers).await?.run_until_signal().await
+}
+
+async fn audit_ledger(data_directory: &Path) -> anyhow::Result<()> {
+    let violations = audit::find_violations(&database::open_read_pool(data_directory).await?).await?;
+    for violation in &violations {
+        println!("{violation}");
+    }
+    anyhow::ensure!(violations.is_empty(), "the audit found {} violations", violations.len());
+    println!("The ledger is consistent.");
+    Ok(())
+}

@@ -144,11 +144,7 @@ pub trait ChainGateway: Send + Sync {
 
     /// `cursor` is `None` for the first scan. Commit the result's deposits, their credits and its
     /// cursor in one transaction. A scan may repeat a deposit that is already credited.
-    async fn scan_deposits(
-        &self,
-        assets: &[ChainAsset],
-        cursor: Option<&str>,
-    ) -> Result<DepositScan, GatewayError>;
+    async fn scan_deposits(&self, assets: &[ChainAsset], cursor: Option<&str>) -> Result<DepositScan, GatewayError>;
 
     /// Signs a transaction and stores it durably, without broadcasting it. A repeat with the same
     /// `request.id` returns the stored transaction.
@@ -156,10 +152,7 @@ pub trait ChainGateway: Send + Sync {
     /// This call is the point of no return, since later transactions depend on this one's nonce.
     /// **Before** it, commit that the withdrawal can no longer be cancelled or held; undo that only
     /// on `InsufficientFunds` or `Rejected`. **After** it, commit `tx_hash`, then broadcast.
-    async fn sign_withdrawal(
-        &self,
-        request: &WithdrawalRequest,
-    ) -> Result<SignedWithdrawal, GatewayError>;
+    async fn sign_withdrawal(&self, request: &WithdrawalRequest) -> Result<SignedWithdrawal, GatewayError>;
 
     /// Sends the stored transaction to the node; it succeeds if the node already has it. An error
     /// is an unknown outcome: keep the funds locked and follow `get_withdrawal_status`.
@@ -167,10 +160,7 @@ pub trait ChainGateway: Send + Sync {
 
     /// The only source of a signed withdrawal's outcome. Poll it until the status is final. It
     /// may advance only with `scan_deposits`.
-    async fn get_withdrawal_status(
-        &self,
-        withdrawal_id: &str,
-    ) -> Result<WithdrawalStatus, GatewayError>;
+    async fn get_withdrawal_status(&self, withdrawal_id: &str) -> Result<WithdrawalStatus, GatewayError>;
 
     /// Moves confirmed deposits towards the hot wallet, and rebroadcasts or replaces stuck
     /// transactions, withdrawals included. Call it on every run; the caller persists nothing.

@@ -161,9 +161,7 @@ impl Network {
     }
 
     pub fn from_evm_chain_id(chain_id: u64) -> Option<Self> {
-        Self::ALL
-            .into_iter()
-            .find(|network| network.evm_chain_id() == Some(chain_id))
+        Self::ALL.into_iter().find(|network| network.evm_chain_id() == Some(chain_id))
     }
 
     /// The symbol of the coin that pays the network's transaction fees.
@@ -225,10 +223,7 @@ impl FromStr for Network {
     type Err = UnknownNetwork;
 
     fn from_str(id: &str) -> Result<Self, Self::Err> {
-        Self::ALL
-            .into_iter()
-            .find(|network| network.id() == id)
-            .ok_or_else(|| UnknownNetwork(id.to_owned()))
+        Self::ALL.into_iter().find(|network| network.id() == id).ok_or_else(|| UnknownNetwork(id.to_owned()))
     }
 }
 
@@ -240,9 +235,7 @@ impl Serialize for Network {
 
 impl<'de> Deserialize<'de> for Network {
     fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
-        String::deserialize(deserializer)?
-            .parse()
-            .map_err(de::Error::custom)
+        String::deserialize(deserializer)?.parse().map_err(de::Error::custom)
     }
 }
 

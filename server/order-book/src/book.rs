@@ -2,8 +2,7 @@ use rustc_hash::FxHashMap;
 
 use crate::ladder::{Ladder, QueueEntry};
 use crate::{
-    Execution, Fill, InvalidOrder, LevelTotal, Lots, Order, OrderId, Outcome, OwnerId, Side, Ticks,
-    TimeInForce,
+    Execution, Fill, InvalidOrder, LevelTotal, Lots, Order, OrderId, Outcome, OwnerId, Side, Ticks, TimeInForce,
 };
 
 /// A queue is compacted once it has this many entries per resting order, which keeps a cancel
@@ -76,9 +75,7 @@ impl OrderBook {
         if level.order_count == 0 {
             level.queue.clear();
             ladder.release_level(order.price);
-        } else if level.queue.len()
-            > MIN_COMPACTION_LENGTH.max(level.order_count * COMPACTION_RATIO)
-        {
+        } else if level.queue.len() > MIN_COMPACTION_LENGTH.max(level.order_count * COMPACTION_RATIO) {
             let is_resting = |entry: &QueueEntry| find_resting(&self.orders, *entry).is_some();
             level.queue.retain(is_resting);
         }
@@ -99,21 +96,14 @@ impl OrderBook {
             .map_while(move |(maker_id, maker)| {
                 let quantity = remaining.min(maker.remaining);
                 remaining -= quantity;
-                (quantity > 0).then_some(Fill {
-                    maker_id,
-                    price: maker.price,
-                    quantity,
-                })
+                (quantity > 0).then_some(Fill { maker_id, price: maker.price, quantity })
             })
     }
 
     /// Iterates over the levels of `side`, from the best price to the worst.
     pub fn iter_levels(&self, side: Side) -> impl Iterator<Item = LevelTotal> {
         let levels = self.ladders[side as usize].iter();
-        levels.map(|(price, level)| LevelTotal {
-            price,
-            quantity: level.quantity,
-        })
+        levels.map(|(price, level)| LevelTotal { price, quantity: level.quantity })
     }
 
     /// Returns the total quantity at `price`, which is 0 for an absent level.
@@ -154,12 +144,7 @@ impl OrderBook {
     }
 
     /// Fills `taker` from the level at `price`. Returns `None` when the level ran out first.
-    fn match_level(
-        &mut self,
-        taker: &Order,
-        price: Ticks,
-        remaining: &mut Lots,
-    ) -> Option<Outcome> {
+    fn match_level(&mut self, taker: &Order, price: Ticks, remaining: &mut Lots) -> Option<Outcome> {
         let ladder = &mut self.ladders[taker.side.opposite() as usize];
         let level = ladder.get_level_mut(price);
         while *remaining > 0 && level.order_count > 0 {
@@ -176,11 +161,7 @@ impl OrderBook {
             *remaining -= quantity;
             maker.remaining -= quantity;
             level.quantity -= u128::from(quantity);
-            self.fills.push(Fill {
-                maker_id: entry.id,
-                price,
-                quantity,
-            });
+            self.fills.push(Fill { maker_id: entry.id, price, quantity });
             if maker.remaining == 0 {
                 self.orders.remove(&entry.id);
                 level.queue.pop_front();
@@ -200,13 +181,8 @@ impl OrderBook {
         let (id, arrival) = (order.id, self.arrival_count);
         let entry = QueueEntry { id, arrival };
         self.ladders[order.side as usize].push_order(order.price, entry, remaining);
-        let resting_order = RestingOrder {
-            owner: order.owner,
-            side: order.side,
-            price: order.price,
-            remaining,
-            arrival,
-        };
+        let resting_order =
+            RestingOrder { owner: order.owner, side: order.side, price: order.price, remaining, arrival };
         self.orders.insert(id, resting_order);
     }
 }

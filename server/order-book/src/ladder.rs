@@ -40,20 +40,14 @@ pub(crate) struct Ladder {
 
 impl Ladder {
     pub fn new(side: Side) -> Self {
-        Self {
-            side,
-            prices: Vec::new(),
-            levels: FxHashMap::default(),
-            occupied_level_count: 0,
-        }
+        Self { side, prices: Vec::new(), levels: FxHashMap::default(), occupied_level_count: 0 }
     }
 
     /// Returns the best price, if an opposite order limited to `limit_price` would trade at it.
     #[inline]
     pub fn find_crossing_price(&self, limit_price: Ticks) -> Option<Ticks> {
         let best_price = *self.prices.last()?;
-        self.is_crossed(best_price, limit_price)
-            .then_some(best_price)
+        self.is_crossed(best_price, limit_price).then_some(best_price)
     }
 
     #[inline]

@@ -1,33 +1,18 @@
 use sterna_order_book::TimeInForce::{FillOrKill, GoodTillCancelled, ImmediateOrCancel, PostOnly};
-use sterna_order_book::{
-    InvalidOrder, Lots, Order, OrderBook, OrderId, Outcome, Side, Ticks, TimeInForce,
-};
+use sterna_order_book::{InvalidOrder, Lots, Order, OrderBook, OrderId, Outcome, Side, Ticks, TimeInForce};
 
 /// Each order has its own owner unless a test sets one.
 fn build_buy(id: OrderId, price: Ticks, quantity: Lots) -> Order {
-    Order {
-        id,
-        owner: id,
-        side: Side::Buy,
-        price,
-        quantity,
-        time_in_force: GoodTillCancelled,
-    }
+    Order { id, owner: id, side: Side::Buy, price, quantity, time_in_force: GoodTillCancelled }
 }
 
 fn build_sell(id: OrderId, price: Ticks, quantity: Lots) -> Order {
     let side = Side::Sell;
-    Order {
-        side,
-        ..build_buy(id, price, quantity)
-    }
+    Order { side, ..build_buy(id, price, quantity) }
 }
 
 fn set_time_in_force(order: Order, time_in_force: TimeInForce) -> Order {
-    Order {
-        time_in_force,
-        ..order
-    }
+    Order { time_in_force, ..order }
 }
 
 fn build_book(orders: impl IntoIterator<Item = Order>) -> OrderBook {
@@ -62,11 +47,7 @@ fn best_price_fills_first_at_the_maker_price() {
 
 #[test]
 fn partially_filled_maker_keeps_its_time_priority() {
-    let mut book = build_book([
-        build_buy(1, 100, 5),
-        build_buy(2, 100, 5),
-        build_sell(3, 100, 2),
-    ]);
+    let mut book = build_book([build_buy(1, 100, 5), build_buy(2, 100, 5), build_sell(3, 100, 2)]);
 
     let (_, fills) = submit_order(&mut book, build_sell(4, 100, 4));
 
@@ -82,11 +63,7 @@ fn remainder_rests_at_its_limit_price() {
 
 #[test]
 fn levels_are_totalled_and_listed_best_first() {
-    let book = build_book([
-        build_buy(1, 99, 1),
-        build_buy(2, 100, 2),
-        build_buy(3, 99, 4),
-    ]);
+    let book = build_book([build_buy(1, 99, 1), build_buy(2, 100, 2), build_buy(3, 99, 4)]);
 
     assert_eq!(list_levels(&book, Side::Buy), [(100, 2), (99, 5)]);
 }
@@ -95,20 +72,14 @@ fn levels_are_totalled_and_listed_best_first() {
 fn level_total_exceeds_the_range_of_one_quantity() {
     let book = build_book([build_buy(1, 9, Lots::MAX), build_buy(2, 9, Lots::MAX)]);
 
-    assert_eq!(
-        book.get_level_quantity(Side::Buy, 9),
-        2 * u128::from(Lots::MAX)
-    );
+    assert_eq!(book.get_level_quantity(Side::Buy, 9), 2 * u128::from(Lots::MAX));
 }
 
 #[test]
 fn immediate_or_cancel_expires_its_remainder() {
     let mut book = build_book([build_sell(1, 100, 2)]);
 
-    let result = submit_order(
-        &mut book,
-        set_time_in_force(build_buy(2, 100, 5), ImmediateOrCancel),
-    );
+    let result = submit_order(&mut book, set_time_in_force(build_buy(2, 100, 5), ImmediateOrCancel));
 
     assert_eq!(result, (Outcome::Expired, vec![(1, 100, 2)]));
     assert_eq!(book.count_orders(), 0);
@@ -118,10 +89,7 @@ fn immediate_or_cancel_expires_its_remainder() {
 fn fill_or_kill_expires_without_a_fill_when_liquidity_is_short() {
     let mut book = build_book([build_sell(1, 100, 2), build_sell(2, 101, 9)]);
 
-    let result = submit_order(
-        &mut book,
-        set_time_in_force(build_buy(3, 100, 3), FillOrKill),
-    );
+    let result = submit_order(&mut book, set_time_in_force(build_buy(3, 100, 3), FillOrKill));
 
     assert_eq!(result, (Outcome::Expired, vec![]));
 }
@@ -129,10 +97,7 @@ fn fill_or_kill_expires_without_a_fill_when_liquidity_is_short() {
 #[test]
 fn fill_or_kill_does_not_count_liquidity_behind_an_own_order() {
     let mut book = build_book([1, 2, 3].map(|id| build_sell(id, 100, 1)));
-    let order = Order {
-        owner: 2,
-        ..build_buy(4, 100, 2)
-    };
+    let order = Order { owner: 2, ..build_buy(4, 100, 2) };
 
     let result = submit_order(&mut book, set_time_in_force(order, FillOrKill));
 
@@ -152,13 +117,7 @@ fn post_only_expires_when_it_would_fill() {
 fn self_trade_drops_the_incoming_remainder_and_keeps_the_resting_order() {
     let mut book = build_book([build_sell(1, 100, 1), build_sell(2, 100, 1)]);
 
-    let result = submit_order(
-        &mut book,
-        Order {
-            owner: 2,
-            ..build_buy(3, 100, 5)
-        },
-    );
+    let result = submit_order(&mut book, Order { owner: 2, ..build_buy(3, 100, 5) });
 
     assert_eq!(result, (Outcome::SelfTradePrevented, vec![(1, 100, 1)]));
     assert_eq!(list_levels(&book, Side::Sell), [(100, 1)]);
@@ -221,18 +180,12 @@ fn reused_id_joins_the_back_of_the_queue() {
 fn id_of_a_resting_order_is_refused() {
     let mut book = build_book([build_sell(1, 100, 1)]);
 
-    assert_eq!(
-        book.submit(build_buy(1, 100, 1)),
-        Err(InvalidOrder::DuplicateId(1))
-    );
+    assert_eq!(book.submit(build_buy(1, 100, 1)), Err(InvalidOrder::DuplicateId(1)));
 }
 
 #[test]
 fn zero_quantity_is_refused() {
     let mut book = OrderBook::default();
 
-    assert_eq!(
-        book.submit(build_buy(1, 100, 0)),
-        Err(InvalidOrder::ZeroQuantity(1))
-    );
+    assert_eq!(book.submit(build_buy(1, 100, 0)), Err(InvalidOrder::ZeroQuantity(1)));
 }

@@ -4,9 +4,7 @@ use std::collections::BTreeMap;
 
 use proptest::prelude::*;
 use proptest::test_runner::RngSeed;
-use sterna_order_book::{
-    Fill, InvalidOrder, LevelTotal, Lots, Order, OrderBook, OrderId, Outcome, Side, TimeInForce,
-};
+use sterna_order_book::{Fill, InvalidOrder, LevelTotal, Lots, Order, OrderBook, OrderId, Outcome, Side, TimeInForce};
 
 /// Keeps resting orders in arrival order and scans all of them for every fill.
 #[derive(Default, Clone)]
@@ -41,11 +39,7 @@ impl ReferenceBook {
                 return (Outcome::SelfTradePrevented, fills);
             }
             let quantity = maker.quantity.min(order.quantity);
-            fills.push(Fill {
-                maker_id: maker.id,
-                price: maker.price,
-                quantity,
-            });
+            fills.push(Fill { maker_id: maker.id, price: maker.price, quantity });
             maker.quantity -= quantity;
             order.quantity -= quantity;
             self.orders.retain(|other| other.quantity > 0);
@@ -67,9 +61,7 @@ impl ReferenceBook {
             (Side::Sell, Side::Buy) => maker.price >= taker.price,
             _ => false,
         });
-        let best = crossing.max_by_key(|(index, maker)| {
-            (maker.price.abs_diff(taker.price), std::cmp::Reverse(*index))
-        });
+        let best = crossing.max_by_key(|(index, maker)| (maker.price.abs_diff(taker.price), std::cmp::Reverse(*index)));
         best.map(|(index, _)| index)
     }
 
@@ -83,9 +75,7 @@ impl ReferenceBook {
         for order in self.orders.iter().filter(|order| order.side == side) {
             *totals.entry(order.price).or_default() += u128::from(order.quantity);
         }
-        let levels = totals
-            .into_iter()
-            .map(|(price, quantity)| LevelTotal { price, quantity });
+        let levels = totals.into_iter().map(|(price, quantity)| LevelTotal { price, quantity });
         match side {
             Side::Buy => levels.rev().collect(),
             Side::Sell => levels.collect(),
@@ -109,24 +99,11 @@ fn generate_command() -> impl Strategy<Value = Command> {
         1 => Just(TimeInForce::FillOrKill),
         2 => Just(TimeInForce::PostOnly),
     ];
-    let submit = (
-        id.clone(),
-        0..8u64,
-        side,
-        95..105u64,
-        1..20u64,
-        time_in_force,
-    )
-        .prop_map(|(id, owner, side, price, quantity, time_in_force)| {
-            Command::Submit(Order {
-                id,
-                owner,
-                side,
-                price,
-                quantity,
-                time_in_force,
-            })
-        });
+    let submit = (id.clone(), 0..8u64, side, 95..105u64, 1..20u64, time_in_force).prop_map(
+        |(id, owner, side, price, quantity, time_in_force)| {
+            Command::Submit(Order { id, owner, side, price, quantity, time_in_force })
+        },
+    );
     prop_oneof![3 => submit, 2 => id.prop_map(Command::Cancel)]
 }
 

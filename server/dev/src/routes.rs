@@ -1,0 +1,42 @@
+//! The `/dev` routes. docs/development.md describes them.
+
+use actix_web::{
+    get, post,
+    web::{Data, Query, ServiceConfig},
+};
+use serde::Deserialize;
+use serde_json::{Value, json};
+use sterna_fakes::{Fakes, TestAccount, TestAccountOptions, create_test_account};
+use sterna_server::{audit, error::ApiResult, http::Json, jobs, state::AppState};
+
+#[derive(Deserialize)]
+struct MailQuery {
+    to: String,
+}
+
+pub fn configure_routes(config: &mut ServiceConfig) {
+    config.service(audit_ledger);
+    config.service(create_user);
+    config.service(list_mail);
+    config.service(crate::clock::advance_clock);
+    config.service(crate::faults::set_fault);
+}
+
+#[post("/users")]
+async fn create_user(state: AppState, Json(options): Json<TestAccountOptions>) -> ApiResult<Json<TestAccount>> {
+    Ok(Json(create_test_account(&state, options).await?))
+}
+
+/// Sends the outbox first, so that a caller need not wait for the job.
+#[get("/mail")]
+async fn list_mail(state: AppState, fakes: Data<Fakes>, query: Query<MailQuery>) -> ApiResult<Json<Value>> {
+    jobs::run_job(&state, "send_due_mail").await?;
+    let mail = fakes.mailer.list_mail(&query.to).into_iter();
+    let items: Vec<_> = mail.map(|mail| json!({ "subject": mail.subject, "text": mail.text })).collect();
+    Ok(Json(json!({ "items": items })))
+}
+
+#[get("/audit")]
+async fn audit_ledger(state: AppState) -> ApiResult<Json<Value>> {
+    Ok(Json(json!({ "violations": audit::find_violations(state.readers()).await? })))
+}

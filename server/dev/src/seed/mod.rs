@@ -1,0 +1,42 @@
+//! The data of a new development database.
+
+use sterna_fakes::{CardBehavior, Fakes, TEST_PASSWORD, TestAccountOptions, create_test_account};
+use sterna_server::{
+    state::AppState,
+    users::{KycStatus, Role},
+};
+
+const HOLDER_EMAIL: &str = "holder@sterna.test";
+
+/// E-mail address, role, identity status and description.
+const LOGINS: [(&str, Role, KycStatus, &str); 7] = [
+    (HOLDER_EMAIL, Role::User, KycStatus::Approved, "approved, with holdings and history"),
+    ("empty@sterna.test", Role::User, KycStatus::Approved, "approved, no holdings"),
+    ("new@sterna.test", Role::User, KycStatus::None, "not verified"),
+    ("pending@sterna.test", Role::User, KycStatus::Pending, "verification pending"),
+    ("rejected@sterna.test", Role::User, KycStatus::Rejected, "verification rejected"),
+    ("agent@sterna.test", Role::Agent, KycStatus::None, "support agent"),
+    ("admin@sterna.test", Role::Admin, KycStatus::None, "operations admin"),
+];
+
+/// Seeds a database that has no users yet.
+pub async fn seed_once(state: &AppState, _fakes: &Fakes) -> anyhow::Result<()> {
+    let has_users: bool = sqlx::query_scalar("SELECT EXISTS (SELECT 1 FROM users)").fetch_one(state.readers()).await?;
+    if has_users {
+        return Ok(());
+    }
+    for (email, role, kyc_status, _) in LOGINS {
+        let card = (email == HOLDER_EMAIL).then_some(CardBehavior::Succeeds);
+        let options =
+            TestAccountOptions { email: Some(email.to_owned()), role, kyc_status, card, ..Default::default() };
+        create_test_account(state, options).await?;
+    }
+    Ok(())
+}
+
+pub fn print_logins() {
+    println!("Test logins, all with the password {TEST_PASSWORD}");
+    for (email, _, _, description) in LOGINS {
+        println!("  {email:<22}{description}");
+    }
+}

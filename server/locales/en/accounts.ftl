@@ -1,0 +1,11 @@
+error-account_frozen = Your account is frozen. Contact support for help.
+error-country_not_allowed = Sterna isn’t available in your country yet.
+error-email_taken = That e-mail address already has an account. Sign in instead.
+error-invalid_credentials = The e-mail address or password is wrong.
+error-invalid_email = Enter a valid e-mail address.
+error-invalid_password_length = Use a password of { $minimum } to { $maximum } characters.
+error-kyc_required = Verify your identity first.
+error-unauthorized = Please sign in again.
+error-unknown_country = Choose a country from the list.
+error-unknown_fiat = Choose a currency from the list.
+error-us_not_allowed = Sterna isn’t available to citizens or residents of the United States, or from within it.

@@ -1,0 +1,121 @@
+use std::ops::Deref;
+
+use actix_web::{
+    FromRequest, HttpMessage, HttpRequest,
+    body::BoxBody,
+    dev::{Payload, ServiceRequest, ServiceResponse},
+    http::header::AUTHORIZATION,
+    middleware::Next,
+};
+use futures_util::future::LocalBoxFuture;
+
+use crate::{
+    error::{ApiError, ApiResult},
+    id::Id,
+    state::AppState,
+    users::{self, KycStatus, Role, UserStatus},
+};
+
+/// The signed-in caller. Taking it as a handler parameter makes the route require a session.
+#[derive(Clone, Debug)]
+pub struct CurrentUser {
+    pub id: Id,
+    pub session_id: Id,
+    pub role: Role,
+    pub status: UserStatus,
+    pub kyc_status: KycStatus,
+}
+
+/// A caller who may move money: active, with an approved identity.
+pub struct VerifiedUser(pub CurrentUser);
+
+/// Reads the session on every request, so that a sign-out or a freeze takes effect at once.
+pub async fn authenticate_token(state: &AppState, access_token: &str) -> ApiResult<CurrentUser> {
+    let claims = state.token_keys.access.verify(access_token, state.now())?;
+    sqlx::query_as!(
+        CurrentUser,
+        r#"SELECT users.id, sessions.id AS session_id, role AS "role: _", status AS "status: _",
+                  kyc_status AS "kyc_status: _"
+           FROM sessions JOIN users ON users.id = user_id
+           WHERE sessions.id = ? AND status != 'deleted'"#,
+        claims.sid
+    )
+    .fetch_optional(state.readers())
+    .await?
+    .ok_or_else(|| ApiError::unauthorized("unauthorized", "the token's session has ended"))
+}
+
+async fn authenticate_request(request: &HttpRequest) -> ApiResult<CurrentUser> {
+    if let Some(user) = request.extensions().get::<CurrentUser>() {
+        return Ok(user.clone());
+    }
+    authenticate_token(AppState::from_http_request(request), get_bearer_token(request)?).await
+}
+
+fn get_bearer_token(request: &HttpRequest) -> ApiResult<&str> {
+    let header = request.headers().get(AUTHORIZATION).and_then(|value| value.to_str().ok());
+    match header.and_then(|text| text.split_once(' ')) {
+        Some((scheme, token)) if scheme.eq_ignore_ascii_case("bearer") => Ok(token.trim()),
+        _ => Err(ApiError::unauthorized("unauthorized", "the header `Authorization: Bearer <token>` is missing")),
+    }
+}
+
+impl FromRequest for CurrentUser {
+    type Error = ApiError;
+    type Future = LocalBoxFuture<'static, ApiResult<Self>>;
+
+    fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
+        let request = request.clone();
+        Box::pin(async move { authenticate_request(&request).await })
+    }
+}
+
+impl FromRequest for VerifiedUser {
+    type Error = ApiError;
+    type Future = LocalBoxFuture<'static, ApiResult<Self>>;
+
+    fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
+        let request = request.clone();
+        Box::pin(async move {
+            let user = authenticate_request(&request).await?;
+            users::check_can_move_money(user.status, user.kyc_status)?;
+            Ok(Self(user))
+        })
+    }
+}
+
+impl Deref for VerifiedUser {
+    type Target = CurrentUser;
+
+    fn deref(&self) -> &CurrentUser {
+        &self.0
+    }
+}
+
+/// Middleware of the `/admin` scope.
+pub async fn require_admin(request: ServiceRequest, next: Next<BoxBody>) -> actix_web::Result<ServiceResponse> {
+    require_role(&[Role::Admin], request, next).await
+}
+
+/// Middleware of the `/agent` scope.
+pub async fn require_staff(request: ServiceRequest, next: Next<BoxBody>) -> actix_web::Result<ServiceResponse> {
+    require_role(&[Role::Agent, Role::Admin], request, next).await
+}
+
+async fn require_role(
+    roles: &[Role],
+    request: ServiceRequest,
+    next: Next<BoxBody>,
+) -> actix_web::Result<ServiceResponse> {
+    match authenticate_request(request.request()).await {
+        Ok(user) if roles.contains(&user.role) && user.status == UserStatus::Active => {
+            request.extensions_mut().insert(user);
+            next.call(request).await
+        }
+        Ok(_) => {
+            let detail = format!("the route needs an active account with a role of {roles:?}");
+            Ok(request.error_response(ApiError::forbidden("forbidden", detail)))
+        }
+        Err(error) => Ok(request.error_response(error)),
+    }
+}

@@ -1,0 +1,85 @@
+//! Settings, read from the environment. docs/operations.md lists them.
+
+use std::{
+    net::{IpAddr, SocketAddr},
+    num::NonZeroUsize,
+    path::{Path, PathBuf},
+};
+
+use clap::{ArgAction, Parser};
+use hmac::{Hmac, KeyInit, Mac};
+use secrecy::{ExposeSecret, SecretString};
+use sha2::Sha256;
+
+use crate::money::DecimalString;
+
+const MIN_SECRET_KEY_LENGTH: usize = 32;
+
+#[derive(Clone, Debug, Parser)]
+pub struct Config {
+    /// Directory of the database and the uploads.
+    #[arg(long, env = "STERNA_DATA_DIRECTORY")]
+    pub data_directory: PathBuf,
+
+    /// At least 32 random characters. Every signing and encryption key derives from it.
+    #[arg(long, env = "STERNA_SECRET_KEY", hide_env_values = true, value_parser = parse_secret_key)]
+    pub secret_key: SecretString,
+
+    /// Address and port to listen on.
+    #[arg(long, env = "STERNA_LISTEN_ADDRESS", default_value = "127.0.0.1:8080")]
+    pub listen_address: SocketAddr,
+
+    /// HTTP worker threads. The default is one per core.
+    #[arg(long, env = "STERNA_WORKER_COUNT")]
+    pub worker_count: Option<NonZeroUsize>,
+
+    /// Addresses of the reverse proxies whose X-Forwarded-For header is trusted.
+    #[arg(long, env = "STERNA_TRUSTED_PROXIES", value_delimiter = ',')]
+    pub trusted_proxies: Vec<IpAddr>,
+
+    /// Whether request rates are limited.
+    #[arg(long, env = "STERNA_RATE_LIMITS", default_value_t = true, action = ArgAction::Set)]
+    pub rate_limits: bool,
+
+    /// USD that one user may trade with the treasury in 24 hours.
+    #[arg(long, env = "STERNA_LITE_DAILY_LIMIT_USD", default_value = "100000")]
+    pub lite_daily_limit_usd: DecimalString,
+
+    /// SMTP server, such as smtps://user:password@mail.example.com. Without it mail stays in the outbox.
+    #[arg(long, env = "STERNA_SMTP_URL", hide_env_values = true, requires = "mail_sender")]
+    pub smtp_url: Option<SecretString>,
+
+    /// The From header of mail, such as "Sterna <no-reply@example.com>".
+    #[arg(long, env = "STERNA_MAIL_SENDER")]
+    pub mail_sender: Option<String>,
+}
+
+impl Config {
+    /// A configuration with the two required settings, for programs that embed the server.
+    pub fn new(data_directory: &Path, secret_key: &str) -> Result<Self, clap::Error> {
+        Self::try_parse_from([
+            "sterna-server".as_ref(),
+            "--data-directory".as_ref(),
+            data_directory.as_os_str(),
+            "--secret-key".as_ref(),
+            secret_key.as_ref(),
+        ])
+    }
+
+    /// An independent 256-bit key for each `purpose`.
+    pub fn derive_key(&self, purpose: &str) -> [u8; 32] {
+        Hmac::<Sha256>::new_from_slice(self.secret_key.expose_secret().as_bytes())
+            .expect("HMAC accepts a key of any length")
+            .chain_update(purpose)
+            .finalize()
+            .into_bytes()
+            .into()
+    }
+}
+
+fn parse_secret_key(text: &str) -> Result<SecretString, String> {
+    if text.len() < MIN_SECRET_KEY_LENGTH {
+        return Err(format!("expected at least {MIN_SECRET_KEY_LENGTH} characters"));
+    }
+    Ok(text.into())
+}

@@ -1,0 +1,44 @@
+//! The outside world, behind traits. Production passes real adapters; tests and dev pass fakes.
+
+mod clock;
+mod mailer;
+mod payments;
+
+use std::sync::Arc;
+
+pub use clock::{Clock, SystemClock};
+pub use mailer::{Mail, Mailer, SmtpMailer};
+pub use payments::{CardForm, CardOperation, PaymentProvider, PaymentStatus, SavedCard};
+use secrecy::ExposeSecret;
+
+use crate::{
+    config::Config,
+    error::{ApiError, ApiResult},
+};
+
+/// An absent provider makes its feature unavailable. Nothing falls back to a fake.
+#[derive(Clone)]
+pub struct Providers {
+    pub clock: Arc<dyn Clock>,
+    pub mailer: Option<Arc<dyn Mailer>>,
+    pub payments: Option<Arc<dyn PaymentProvider>>,
+}
+
+impl Providers {
+    /// The real adapters that `config` names.
+    pub async fn from_config(config: &Config) -> anyhow::Result<Self> {
+        let mailer: Option<Arc<dyn Mailer>> = match (&config.smtp_url, &config.mail_sender) {
+            (Some(url), Some(sender)) => Some(Arc::new(SmtpMailer::new(url.expose_secret(), sender)?)),
+            _ => None,
+        };
+        Ok(Self { clock: Arc::new(SystemClock), mailer, payments: None })
+    }
+
+    pub fn require_mailer(&self) -> ApiResult<&dyn Mailer> {
+        self.mailer.as_deref().ok_or_else(|| ApiError::provider_not_configured("SMTP server"))
+    }
+
+    pub fn require_payments(&self) -> ApiResult<&dyn PaymentProvider> {
+        self.payments.as_deref().ok_or_else(|| ApiError::provider_not_configured("payment provider"))
+    }
+}

@@ -1,0 +1,24 @@
+//! The list of every route.
+
+use actix_web::middleware::from_fn;
+use utoipa_actix_web::scope;
+
+use crate::{auth, http::ServiceConfig};
+
+pub fn configure_routes(routes: &mut ServiceConfig) {
+    crate::auth::configure_routes(routes);
+    crate::balances::configure_routes(routes);
+    crate::countries::configure_routes(routes);
+    crate::notifications::configure_routes(routes);
+    crate::stream::configure_routes(routes);
+    crate::system::configure_routes(routes);
+    crate::users::configure_routes(routes);
+    routes.service(scope("/admin").wrap(from_fn(auth::require_admin)).configure(configure_admin_routes));
+    routes.service(scope("/agent").wrap(from_fn(auth::require_staff)).configure(configure_agent_routes));
+}
+
+/// Paths are relative to `/admin`. Only admins reach them.
+fn configure_admin_routes(_routes: &mut ServiceConfig) {}
+
+/// Paths are relative to `/agent`. Agents and admins reach them.
+fn configure_agent_routes(_routes: &mut ServiceConfig) {}

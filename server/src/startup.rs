@@ -1,0 +1,100 @@
+//! Builds and runs the server, the same way for production, dev and tests.
+
+use std::net::{SocketAddr, TcpListener};
+
+use actix_cors::Cors;
+use actix_web::{App, HttpRequest, HttpResponse, HttpServer, dev::Server, middleware::from_fn, web};
+use anyhow::Context;
+use tokio::signal::unix::{SignalKind, signal};
+
+use crate::{
+    config::Config,
+    error::{ApiError, ApiResult},
+    http::{MAX_JSON_BYTES, ServiceConfig, middleware},
+    jobs,
+    providers::Providers,
+    routes::configure_routes,
+    state::AppState,
+};
+
+const SHUTDOWN_TIMEOUT_SECONDS: u64 = 20;
+
+pub struct Application {
+    pub state: AppState,
+    pub address: SocketAddr,
+    /// Answers requests once it is awaited or spawned.
+    pub server: Server,
+}
+
+pub async fn build_server(config: Config, providers: Providers) -> anyhow::Result<Application> {
+    bind_server(AppState::open(config, providers).await?, configure_api)
+}
+
+/// Binds a server whose routes `configure` registers. It adds the API by calling [`configure_api`].
+pub fn bind_server(
+    state: AppState,
+    configure: impl Fn(&mut web::ServiceConfig) + Clone + Send + 'static,
+) -> anyhow::Result<Application> {
+    let listener = TcpListener::bind(state.config.listen_address)
+        .with_context(|| format!("cannot listen on {}", state.config.listen_address))?;
+    let address = listener.local_addr()?;
+    let worker_state = state.clone();
+    let mut server = HttpServer::new(move || {
+        // Credentials are bearer tokens and never cookies, so another origin gains nothing by calling.
+        let cors = Cors::default()
+            .allow_any_origin()
+            .send_wildcard()
+            .allow_any_method()
+            .allow_any_header()
+            .expose_any_header()
+            .max_age(3600);
+        App::new()
+            .app_data(worker_state.clone())
+            .app_data(web::PayloadConfig::new(MAX_JSON_BYTES))
+            .configure(configure.clone())
+            .wrap(from_fn(middleware::render_errors))
+            .wrap(from_fn(middleware::log_request))
+            .wrap(cors)
+            .default_service(web::to(refuse_unknown_route))
+    })
+    .tcp_nodelay(true)
+    .disable_signals()
+    .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS);
+    if let Some(worker_count) = state.config.worker_count {
+        server = server.workers(worker_count.get());
+    }
+    Ok(Application { state, address, server: server.listen(listener)?.run() })
+}
+
+pub fn configure_api(config: &mut web::ServiceConfig) {
+    configure_routes(&mut ServiceConfig::new(config));
+}
+
+async fn refuse_unknown_route(request: HttpRequest) -> ApiResult<HttpResponse> {
+    Err(ApiError::not_found("route", format!("{} {}", request.method(), request.path())))
+}
+
+impl Application {
+    /// Serves requests and runs jobs. On SIGINT or SIGTERM it finishes the requests in progress and returns.
+    pub async fn run_until_signal(self) -> anyhow::Result<()> {
+        let Self { state, address, server } = self;
+        let mut interrupt = signal(SignalKind::interrupt())?;
+        let mut terminate = signal(SignalKind::terminate())?;
+        let mut scheduler = jobs::start_scheduler(&state).await?;
+        let handle = server.handle();
+        let mut server_task = tokio::spawn(server);
+        tracing::info!(%address, "listening");
+
+        tokio::select! {
+            result = &mut server_task => return Ok(result??),
+            _ = interrupt.recv() => {}
+            _ = terminate.recv() => {}
+        }
+        tracing::info!("shutting down");
+        scheduler.shutdown().await?;
+        state.hub.disconnect_all();
+        handle.stop(true).await;
+        state.database.close().await;
+        Ok(())
+    }
+}

@@ -1,0 +1,102 @@
+//! What handlers and jobs share.
+
+use std::{
+    future::{Ready, ready},
+    ops::Deref,
+    sync::Arc,
+};
+
+use actix_web::{FromRequest, HttpRequest, dev::Payload};
+use anyhow::Context;
+use sqlx::SqlitePool;
+
+use crate::{
+    auth::TokenKeys,
+    config::Config,
+    countries,
+    database::Database,
+    error::{ApiError, ApiResult},
+    http::RateLimits,
+    jobs::JobLocks,
+    markets::{self, Catalog, PriceBoard},
+    providers::Providers,
+    stream::Hub,
+    time::Timestamp,
+    transaction::WriteTransaction,
+};
+
+/// A cheap handle to the running application. Handlers take it as a parameter.
+#[derive(Clone)]
+pub struct AppState(Arc<Services>);
+
+pub struct Services {
+    pub catalog: Catalog,
+    pub config: Config,
+    pub database: Database,
+    pub hub: Hub,
+    pub job_locks: JobLocks,
+    pub prices: PriceBoard,
+    pub providers: Providers,
+    pub rate_limits: RateLimits,
+    pub token_keys: TokenKeys,
+}
+
+impl AppState {
+    /// Opens the database and loads what is held in memory.
+    pub async fn open(config: Config, providers: Providers) -> anyhow::Result<Self> {
+        let directory = &config.data_directory;
+        std::fs::create_dir_all(directory).with_context(|| format!("cannot create {}", directory.display()))?;
+        let state = Self(Arc::new(Services {
+            catalog: Catalog::default(),
+            database: Database::open(directory).await?,
+            hub: Hub::default(),
+            job_locks: JobLocks::default(),
+            prices: PriceBoard::default(),
+            rate_limits: RateLimits::new(config.rate_limits),
+            token_keys: TokenKeys::new(&config)?,
+            config,
+            providers,
+        }));
+
+        let mut transaction = state.begin_write().await?;
+        countries::install_countries(&mut transaction).await?;
+        markets::install_catalog(&mut transaction).await?;
+        transaction.commit().await?;
+        Ok(state)
+    }
+
+    pub fn now(&self) -> Timestamp {
+        self.providers.clock.now()
+    }
+
+    /// The read-only connections. They see committed data only.
+    pub fn readers(&self) -> &SqlitePool {
+        &self.database.readers
+    }
+
+    /// Waits for the write connection. Calling it while holding a transaction deadlocks.
+    pub async fn begin_write(&self) -> ApiResult<WriteTransaction> {
+        WriteTransaction::begin(self).await
+    }
+
+    pub fn from_http_request(request: &HttpRequest) -> &Self {
+        request.app_data().expect("build_server registers AppState")
+    }
+}
+
+impl Deref for AppState {
+    type Target = Services;
+
+    fn deref(&self) -> &Services {
+        &self.0
+    }
+}
+
+impl FromRequest for AppState {
+    type Error = ApiError;
+    type Future = Ready<ApiResult<Self>>;
+
+    fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
+        ready(Ok(Self::from_http_request(request).clone()))
+    }
+}

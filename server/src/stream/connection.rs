@@ -1,0 +1,160 @@
+use std::{collections::HashSet, time::Duration};
+
+use actix_web::{HttpRequest, HttpResponse, get, web};
+use actix_ws::{AggregatedMessage, AggregatedMessageStream, Session};
+use bytestring::ByteString;
+use tokio::{
+    sync::mpsc,
+    time::{Instant, interval_at, timeout},
+};
+
+use super::{ClientMessage, ServerMessage, Topic, hub::Subscriber};
+use crate::{
+    auth::{self, CurrentUser},
+    error::{ApiError, ApiResult},
+    http::ServiceConfig,
+    i18n::Language,
+    state::AppState,
+    users::Role,
+};
+
+const MAX_MESSAGE_BYTES: usize = 32 * 1024;
+const MAX_TOPIC_COUNT: usize = 50;
+const PING_INTERVAL: Duration = Duration::from_secs(20);
+/// A client that sends nothing for this long, not even a pong, is disconnected.
+const IDLE_TIMEOUT: Duration = Duration::from_secs(60);
+const CLOSE_TIMEOUT: Duration = Duration::from_secs(1);
+
+pub fn configure_routes(routes: &mut ServiceConfig) {
+    routes.service(open_stream);
+}
+
+/// Opens the WebSocket. Its messages are the schemas `ClientMessage` and `ServerMessage`.
+#[utoipa::path(security(()), responses((status = 101, description = "Switching protocols")))]
+#[get("/ws")]
+async fn open_stream(state: AppState, request: HttpRequest, payload: web::Payload) -> actix_web::Result<HttpResponse> {
+    let (response, session, frames) = actix_ws::handle(&request, payload)?;
+    let messages =
+        frames.max_frame_size(MAX_MESSAGE_BYTES).aggregate_continuations().max_continuation_size(MAX_MESSAGE_BYTES);
+    let (subscriber, queue) = state.hub.create_subscriber();
+    let language = Language::from_request(&request);
+    let connection = Connection { state, subscriber, topics: HashSet::new(), user: None, language };
+    actix_web::rt::spawn(connection.run(session, messages, queue));
+    Ok(response)
+}
+
+struct Connection {
+    state: AppState,
+    subscriber: Subscriber,
+    topics: HashSet<Topic>,
+    user: Option<CurrentUser>,
+    language: Language,
+}
+
+impl Connection {
+    async fn run(mut self, mut session: Session, messages: AggregatedMessageStream, queue: mpsc::Receiver<ByteString>) {
+        let disconnect = self.subscriber.disconnect.clone();
+        disconnect.run_until_cancelled(self.exchange_messages(&mut session, messages, queue)).await;
+        for topic in &self.topics {
+            self.state.hub.unsubscribe(topic, &self.subscriber);
+        }
+        // A client that has stopped reading cannot take the close frame.
+        let _ = timeout(CLOSE_TIMEOUT, session.close(None)).await;
+    }
+
+    async fn exchange_messages(
+        &mut self,
+        session: &mut Session,
+        mut messages: AggregatedMessageStream,
+        mut queue: mpsc::Receiver<ByteString>,
+    ) -> Result<(), actix_ws::Closed> {
+        let mut ping_timer = interval_at(Instant::now() + PING_INTERVAL, PING_INTERVAL);
+        let mut last_received_at = Instant::now();
+        loop {
+            tokio::select! {
+                Some(text) = queue.recv() => session.text(text).await?,
+                message = messages.recv() => {
+                    last_received_at = Instant::now();
+                    match message {
+                        Some(Ok(AggregatedMessage::Text(text))) => self.receive_text(&text).await,
+                        Some(Ok(AggregatedMessage::Ping(bytes))) => session.pong(&bytes).await?,
+                        Some(Ok(AggregatedMessage::Pong(_))) => {}
+                        _ => return Ok(()),
+                    }
+                }
+                _ = ping_timer.tick() => {
+                    if last_received_at.elapsed() > IDLE_TIMEOUT {
+                        return Ok(());
+                    }
+                    session.ping(b"").await?;
+                }
+            }
+        }
+    }
+
+    async fn receive_text(&mut self, text: &str) {
+        let result = match serde_json::from_str(text) {
+            Ok(message) => self.handle_message(message).await,
+            Err(error) => Err(ApiError::invalid_request(format!("invalid message: {error}"))),
+        };
+        if let Err(error) = result {
+            if error.status.is_server_error() {
+                tracing::error!(%error, "WebSocket message failed");
+            }
+            self.subscriber.send(&ServerMessage::Error(error.to_body(self.language)));
+        }
+    }
+
+    async fn handle_message(&mut self, message: ClientMessage) -> ApiResult<()> {
+        match message {
+            ClientMessage::Auth { token } => self.authenticate(&token).await,
+            ClientMessage::Subscribe { channel } => self.subscribe_to_channel(&channel),
+            ClientMessage::Unsubscribe { channel } => {
+                let topic = self.parse_channel(&channel)?;
+                self.state.hub.unsubscribe(&topic, &self.subscriber);
+                self.topics.remove(&topic);
+                Ok(())
+            }
+        }
+    }
+
+    async fn authenticate(&mut self, token: &str) -> ApiResult<()> {
+        let user = auth::authenticate_token(&self.state, token).await?;
+        if self.user.as_ref().is_some_and(|current| current.session_id != user.session_id) {
+            return Err(ApiError::invalid_request("the connection is authenticated by another session"));
+        }
+        self.add_topic(Topic::Session(user.session_id));
+        self.add_topic(Topic::User(user.id));
+        if user.role != Role::User {
+            self.add_topic(Topic::Staff);
+        }
+        self.user = Some(user);
+        self.subscriber.send(&ServerMessage::Authenticated);
+        Ok(())
+    }
+
+    fn subscribe_to_channel(&mut self, channel: &str) -> ApiResult<()> {
+        let topic = self.parse_channel(channel)?;
+        if self.topics.len() >= MAX_TOPIC_COUNT && !self.topics.contains(&topic) {
+            return Err(ApiError::invalid_request(format!("a connection allows {MAX_TOPIC_COUNT} subscriptions")));
+        }
+        self.add_topic(topic);
+        self.subscriber.send(&ServerMessage::Subscribed { channel: channel.to_owned() });
+        Ok(())
+    }
+
+    fn add_topic(&mut self, topic: Topic) {
+        self.state.hub.subscribe(topic.clone(), &self.subscriber);
+        self.topics.insert(topic);
+    }
+
+    fn parse_channel(&self, channel: &str) -> ApiResult<Topic> {
+        let get_symbol = |text| self.state.catalog.get_asset(text).map(|asset| asset.symbol.clone());
+        match channel.split_once(':') {
+            None if channel == "prices" => Ok(Topic::Prices),
+            Some(("book", symbol)) => get_symbol(symbol).map(Topic::Book),
+            Some(("trades", symbol)) => get_symbol(symbol).map(Topic::Trades),
+            _ => Err(ApiError::invalid_request(format!("channel {channel:?} is unknown"))),
+        }
+    }
+}

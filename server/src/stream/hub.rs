@@ -1,0 +1,102 @@
+use bytestring::ByteString;
+use parking_lot::RwLock;
+use rustc_hash::FxHashMap;
+use tokio::sync::mpsc;
+use tokio_util::sync::CancellationToken;
+use uuid::Uuid;
+
+use super::ServerMessage;
+use crate::id::Id;
+
+/// A client that falls this many messages behind is disconnected.
+const MAX_QUEUED_MESSAGES: usize = 1024;
+
+#[derive(Clone, Debug, PartialEq, Eq, Hash)]
+pub enum Topic {
+    Prices,
+    Book(String),
+    Trades(String),
+    User(Id),
+    /// The connections that one session authenticated.
+    Session(Id),
+    /// Every connected agent and admin.
+    Staff,
+}
+
+/// The sending side of one WebSocket connection.
+#[derive(Clone)]
+pub(super) struct Subscriber {
+    id: Uuid,
+    queue: mpsc::Sender<ByteString>,
+    pub disconnect: CancellationToken,
+}
+
+impl Subscriber {
+    pub fn send(&self, message: &ServerMessage) {
+        self.send_text(serialize_message(message));
+    }
+
+    fn send_text(&self, text: ByteString) {
+        if self.queue.try_send(text).is_err() {
+            self.disconnect.cancel();
+        }
+    }
+}
+
+/// Routes messages to connections. Publishing never waits for a client.
+#[derive(Default)]
+pub struct Hub {
+    subscribers: RwLock<FxHashMap<Topic, FxHashMap<Uuid, Subscriber>>>,
+    shutdown: CancellationToken,
+}
+
+impl Hub {
+    /// Serialises `message` once, and only when `topic` has a subscriber.
+    pub fn publish(&self, topic: &Topic, message: &ServerMessage) {
+        if let Some(subscribers) = self.subscribers.read().get(topic) {
+            let text = serialize_message(message);
+            for subscriber in subscribers.values() {
+                subscriber.send_text(text.clone());
+            }
+        }
+    }
+
+    pub fn has_subscribers(&self, topic: &Topic) -> bool {
+        self.subscribers.read().contains_key(topic)
+    }
+
+    /// Closes the connections that subscribe to `topic`.
+    pub fn disconnect(&self, topic: &Topic) {
+        if let Some(subscribers) = self.subscribers.read().get(topic) {
+            for subscriber in subscribers.values() {
+                subscriber.disconnect.cancel();
+            }
+        }
+    }
+
+    pub fn disconnect_all(&self) {
+        self.shutdown.cancel();
+    }
+
+    pub(super) fn create_subscriber(&self) -> (Subscriber, mpsc::Receiver<ByteString>) {
+        let (queue, receiver) = mpsc::channel(MAX_QUEUED_MESSAGES);
+        (Subscriber { id: Uuid::new_v4(), queue, disconnect: self.shutdown.child_token() }, receiver)
+    }
+
+    pub(super) fn subscribe(&self, topic: Topic, subscriber: &Subscriber) {
+        self.subscribers.write().entry(topic).or_default().insert(subscriber.id, subscriber.clone());
+    }
+
+    pub(super) fn unsubscribe(&self, topic: &Topic, subscriber: &Subscriber) {
+        let mut topics = self.subscribers.write();
+        let Some(subscribers) = topics.get_mut(topic) else { return };
+        subscribers.remove(&subscriber.id);
+        if subscribers.is_empty() {
+            topics.remove(topic);
+        }
+    }
+}
+
+fn serialize_message(message: &ServerMessage) -> ByteString {
+    serde_json::to_string(message).expect("a server message has only string keys").into()
+}

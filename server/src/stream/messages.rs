@@ -1,0 +1,56 @@
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+use crate::{
+    error::ErrorBody, ledger::Balance, money::DecimalString, notifications::Notification, orders::Order,
+    time::Timestamp, users::User,
+};
+
+#[derive(Debug, Deserialize, ToSchema)]
+#[serde(tag = "type", rename_all = "snake_case")]
+pub enum ClientMessage {
+    /// Starts the user's own events. `token` is an access token.
+    Auth {
+        token: String,
+    },
+    /// `channel` is `prices`, `book:SYMBOL` or `trades:SYMBOL`.
+    Subscribe {
+        channel: String,
+    },
+    Unsubscribe {
+        channel: String,
+    },
+}
+
+#[derive(Debug, Serialize, ToSchema)]
+#[serde(tag = "type", rename_all = "snake_case")]
+pub enum ServerMessage {
+    /// The user's balances that changed.
+    Balances {
+        items: Vec<Balance>,
+    },
+    Authenticated,
+    /// The list or object `resource`, such as `activity`, changed on the server.
+    Changed {
+        resource: &'static str,
+    },
+    Error(ErrorBody),
+    Notification {
+        notification: Notification,
+    },
+    Order {
+        order: Box<Order>,
+    },
+    /// Each item is `[symbol, price, change24h]`.
+    Prices {
+        ts: Timestamp,
+        items: Vec<(String, DecimalString, DecimalString)>,
+    },
+    /// From here on the connection gets every message of `channel`, so a snapshot fetched now leaves no gap.
+    Subscribed {
+        channel: String,
+    },
+    User {
+        user: Box<User>,
+    },
+}

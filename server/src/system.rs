@@ -1,0 +1,59 @@
+//! Public facts about this server.
+
+use actix_web::get;
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use crate::{
+    http::{Json, ServiceConfig},
+    money::DecimalString,
+    state::AppState,
+    time::Timestamp,
+    users::DISPLAY_FIATS,
+};
+
+#[derive(Serialize, ToSchema)]
+struct Health {
+    status: &'static str,
+    time: Timestamp,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct PublicConfig {
+    features: Features,
+    /// The currencies that a user can choose for display.
+    fiats: Vec<&'static str>,
+    lite_daily_limit_usd: DecimalString,
+}
+
+/// Whether the operator has set up the provider that each feature needs.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+struct Features {
+    card_payments: bool,
+    mail: bool,
+}
+
+pub fn configure_routes(routes: &mut ServiceConfig) {
+    routes.service(get_health).service(get_config);
+}
+
+#[utoipa::path(security(()), responses((status = OK, body = Health)))]
+#[get("/health")]
+async fn get_health(state: AppState) -> Json<Health> {
+    Json(Health { status: "ok", time: state.now() })
+}
+
+#[utoipa::path(security(()), responses((status = OK, body = PublicConfig)))]
+#[get("/config")]
+async fn get_config(state: AppState) -> Json<PublicConfig> {
+    Json(PublicConfig {
+        features: Features {
+            card_payments: state.providers.payments.is_some(),
+            mail: state.providers.mailer.is_some(),
+        },
+        fiats: DISPLAY_FIATS.to_vec(),
+        lite_daily_limit_usd: state.config.lite_daily_limit_usd,
+    })
+}

@@ -1,0 +1,8 @@
+mod app;
+mod client;
+mod socket;
+
+pub use app::{TestApp, TestUser};
+pub use client::{Client, Response};
+pub use serde_json::{Value, json};
+pub use socket::Socket;
