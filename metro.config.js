@@ -14,4 +14,8 @@ const config = mergeConfig(getDefaultConfig(__dirname), {
   resolver: { blockList: ignoredDirectories.map(createDirectoryPattern) },
 });
 
-module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});
