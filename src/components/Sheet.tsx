@@ -1,15 +1,13 @@
 import {
-  BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radii, useTheme } from '@/theme';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 import { Text } from './Text';
 
 const TOP_MARGIN = 16;
@@ -57,13 +55,13 @@ function MountedSheet({
   list = false,
   children,
 }: SheetProps & { onDismissed: () => void }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const modal = useRef<BottomSheetModal>(null);
   const isOpen = useRef(false);
+  const requestClose = useRef(onClose);
+  requestClose.current = () => dismissible && onClose();
 
   useEffect(() => {
     isOpen.current = visible;
@@ -75,24 +73,18 @@ function MountedSheet({
   useEffect(() => {
     if (!visible || Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      if (dismissible) onClose();
+      requestClose.current();
       return true;
     });
     return () => subscription.remove();
-  }, [visible, dismissible, onClose]);
+  }, [visible]);
 
+  // A new `backdropComponent` remounts the backdrop, so this callback must stay the same.
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.65}
-        pressBehavior={dismissible ? 'close' : 'none'}
-        accessibilityLabel={t('components.close')}
-      />
+      <SheetBackdrop {...props} onPress={() => requestClose.current()} />
     ),
-    [dismissible, t],
+    [],
   );
 
   const heading = title ? (
@@ -116,8 +108,8 @@ function MountedSheet({
       maxDynamicContentSize={window.height - insets.top - TOP_MARGIN}
       enablePanDownToClose={dismissible}
       backdropComponent={renderBackdrop}
-      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: radii.sheet }}
-      handleIndicatorStyle={{ backgroundColor: colors.muted, opacity: 0.5, width: 36 }}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onDismiss={() => {
         if (isOpen.current) onClose();
         onDismissed();

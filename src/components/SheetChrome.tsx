@@ -1,0 +1,38 @@
+import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+
+// These replace the library's parts, whose accessibility labels are in English only.
+
+const BACKDROP_OPACITY = 0.65;
+
+interface SheetBackdropProps extends BottomSheetBackdropProps {
+  onPress: () => void;
+}
+
+export function SheetBackdrop({ animatedIndex, onPress }: SheetBackdropProps) {
+  const { t } = useTranslation();
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.value, [-1, 0], [0, BACKDROP_OPACITY], 'clamp'),
+  }));
+
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <Pressable
+        role="button"
+        aria-label={t('components.close')}
+        onPress={onPress}
+        className="flex-1 bg-black"
+      />
+    </Animated.View>
+  );
+}
+
+export function SheetBackground({ pointerEvents }: BottomSheetBackgroundProps) {
+  return <View className="absolute inset-0 rounded-t-sheet bg-surface" style={{ pointerEvents }} />;
+}
+
+export function SheetHandle() {
+  return <View className="mb-3.5 mt-2 h-1 w-9 self-center rounded-full bg-muted/50" />;
+}
