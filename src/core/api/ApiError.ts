@@ -50,6 +50,11 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+/** A 4xx response changed nothing. After any other failure, a write may have been committed. */
+export function isRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.status !== undefined && error.status < 500;
+}
+
 /** Returns displayable text for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : t('common.errors.unexpected');

@@ -1,4 +1,4 @@
-export { ApiError, getErrorMessage, hasErrorCode } from './ApiError';
+export { ApiError, getErrorMessage, hasErrorCode, isRefusal } from './ApiError';
 export { api } from './client';
 export { resolveApiUrl } from './http';
 export { stream, useStreamChannel, useStreamMessage } from './stream';

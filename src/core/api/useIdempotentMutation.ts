@@ -1,16 +1,11 @@
 import { type UseMutationOptions, useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { v7 as createUuidV7 } from 'uuid';
-import { ApiError } from './ApiError';
+import { isRefusal } from './ApiError';
 
 interface IdempotentMutationOptions<Data, Variables>
   extends Omit<UseMutationOptions<Data, Error, Variables>, 'mutationFn'> {
   mutationFn(variables: Variables, idempotencyKey: string): Promise<Data>;
-}
-
-/** After a timeout, a lost connection or a 5xx status, the write may have been committed. */
-function isOutcomeKnown(error: unknown): boolean {
-  return error instanceof ApiError && error.status !== undefined && error.status < 500;
 }
 
 /**
@@ -34,7 +29,7 @@ export function useIdempotentMutation<Data, Variables = void>({
         keysByVariables.delete(serializedVariables);
         return data;
       } catch (error) {
-        if (isOutcomeKnown(error)) {
+        if (isRefusal(error)) {
           keysByVariables.delete(serializedVariables);
         }
         throw error;

@@ -1,5 +1,6 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Banner, Button, FormEmailField, FormTextField, PageIntro, Screen } from '@/components';
 import { MIN_PASSWORD_LENGTH } from '@/core/credentialSchemas';
 import { CountryField } from './components/CountryField';
@@ -11,15 +12,7 @@ export function SignUpScreen() {
   const { control, setFocus, submit, isSubmitting, errorMessage } = useSignUpForm();
 
   return (
-    <Screen
-      className="gap-4"
-      footer={
-        <>
-          {errorMessage ? <Banner tone="down" message={errorMessage} /> : null}
-          <Button label={t('auth.createAccount')} loading={isSubmitting} onPress={submit} />
-        </>
-      }
-    >
+    <Screen className="gap-4">
       <PageIntro title={t('auth.signUpForm.title')} message={t('auth.signUpForm.message')} />
       <FormEmailField control={control} name="email" onSubmitEditing={() => setFocus('password')} />
       <FormTextField
@@ -51,6 +44,11 @@ export function SignUpScreen() {
           />
         )}
       />
+      {/* Not a pinned footer, which on a small phone would hide the declaration and its error. */}
+      <View className="mt-auto gap-3 pt-2">
+        {errorMessage ? <Banner tone="down" message={errorMessage} /> : null}
+        <Button label={t('auth.createAccount')} loading={isSubmitting} onPress={submit} />
+      </View>
     </Screen>
   );
 }

@@ -77,11 +77,9 @@ function Illustration({ size }: { size: number }) {
               top: (0.5 + radius * Math.sin(radians)) * size - width / 2,
             }}
           >
-            <Image
-              source={logo}
-              className="rounded-full border border-border"
-              style={{ width, height: width }}
-            />
+            <View className="overflow-hidden rounded-full border border-border">
+              <Image source={logo} style={{ width, height: width }} />
+            </View>
           </Animated.View>
         );
       })}

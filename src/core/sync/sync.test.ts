@@ -1,0 +1,117 @@
+import { FakeWebSocket } from '@test/jest/FakeWebSocket';
+import { createErrorBody, mockApi } from '@test/jest/mockApi';
+import { renderHookWithProviders } from '@test/jest/render';
+import { act, waitFor } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+import { type Balance, balancesQuery } from '@/core/query/balances';
+import { setBackendReachable, useIsOffline } from '@/stores/connectivity';
+import { startSession } from '@/stores/session';
+import { useAccountSync } from './useAccountSync';
+import { PROBE_INTERVAL_MS, useConnectivityMonitor } from './useConnectivityMonitor';
+import { useStreamConnection } from './useStreamConnection';
+
+function renderSync() {
+  const rendered = renderHookWithProviders(() => {
+    useConnectivityMonitor();
+    useAccountSync();
+    useStreamConnection();
+    return { isOffline: useIsOffline() };
+  });
+  const socket = FakeWebSocket.getLatest();
+  socket.simulateOpen();
+  return { ...rendered, socket };
+}
+
+function setAppState(status: AppStateStatus) {
+  AppState.currentState = status;
+  act(() => {
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
+      listener(status);
+    }
+  });
+}
+
+function createBalance(symbol: string, available: string): Balance {
+  return { symbol, available, locked: '0', earning: '0', averageCost: null };
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  jest.mocked(AppState.addEventListener).mockClear();
+  AppState.currentState = 'active';
+  await startSession({ accessToken: 'old-access', refreshToken: 'old-refresh' });
+});
+
+afterEach(() => jest.useRealTimers());
+
+it('closes the stream in the background', () => {
+  const { socket } = renderSync();
+
+  setAppState('background');
+
+  expect(socket.readyState).not.toBe(FakeWebSocket.OPEN);
+});
+
+it('reconnects without delay on return to the foreground', () => {
+  renderSync();
+  setAppState('background');
+
+  setAppState('active');
+
+  expect(FakeWebSocket.instances).toHaveLength(2);
+});
+
+it('goes offline when the stream closes and the server does not answer', async () => {
+  mockApi.onGet('/health').networkError();
+  const { result, socket } = renderSync();
+
+  socket.close();
+
+  await waitFor(() => expect(result.current.isOffline).toBe(true));
+});
+
+it('is online and reconnected one probe interval after the server returns', async () => {
+  const { result } = renderSync();
+  act(() => setBackendReachable(false));
+  mockApi.onGet('/health').reply(200);
+
+  await act(() => jest.advanceTimersByTimeAsync(PROBE_INTERVAL_MS));
+
+  expect(result.current.isOffline).toBe(false);
+  expect(FakeWebSocket.instances).toHaveLength(2);
+});
+
+it('authenticates the stream again after it refuses an expired token', async () => {
+  mockApi.onPost('/auth/refresh').reply(200, { accessToken: 'new-access', refreshToken: 'new' });
+  const { socket } = renderSync();
+
+  socket.simulateMessage({ type: 'error', ...createErrorBody('unauthorized') });
+
+  await waitFor(() =>
+    expect(socket.sentMessages).toContainEqual({ type: 'auth', token: 'new-access' }),
+  );
+});
+
+it('keeps the balances that a message does not mention', () => {
+  const { queryClient, socket } = renderSync();
+  queryClient.setQueryData(balancesQuery.queryKey, [
+    createBalance('BTC', '1'),
+    createBalance('USD', '5'),
+  ]);
+
+  socket.simulateMessage({ type: 'balances', items: [createBalance('BTC', '2')] });
+
+  expect(queryClient.getQueryData(balancesQuery.queryKey)).toEqual([
+    createBalance('BTC', '2'),
+    createBalance('USD', '5'),
+  ]);
+});
+
+it('invalidates the queries of a changed resource', () => {
+  const { queryClient, socket } = renderSync();
+  queryClient.setQueryData(['activity', 'orders'], []);
+
+  socket.simulateMessage({ type: 'changed', resource: 'activity' });
+
+  expect(queryClient.getQueryState(['activity', 'orders'])?.isInvalidated).toBe(true);
+});
