@@ -13,7 +13,9 @@ use crate::{
 
 // Cron expressions, starting with seconds.
 const EVERY_SECOND: &str = "* * * * * *";
+const EVERY_10_SECONDS: &str = "*/10 * * * * *";
 const EVERY_MINUTE: &str = "0 * * * * *";
+const EVERY_HOUR: &str = "0 0 * * * *";
 
 pub struct Job {
     pub name: &'static str,
@@ -32,7 +34,14 @@ macro_rules! job {
 }
 
 /// In the order of [`run_all_jobs`]: mail comes last, so that it sends what the others queued.
-pub static JOBS: &[Job] = &[job!(EVERY_MINUTE, http::prune_rate_limits), job!(EVERY_SECOND, mail::send_due_mail)];
+pub static JOBS: &[Job] = &[
+    job!(EVERY_10_SECONDS, markets::save_prices),
+    job!(EVERY_HOUR, markets::prune_candles),
+    job!(EVERY_10_SECONDS, portfolio::sum_holding_changes),
+    job!(EVERY_HOUR, portfolio::prune_holding_changes),
+    job!(EVERY_MINUTE, http::prune_rate_limits),
+    job!(EVERY_SECOND, mail::send_due_mail),
+];
 
 /// One lock per job, so that a job never runs twice at once.
 pub struct JobLocks(HashMap<&'static str, Mutex<()>>);

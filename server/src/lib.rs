@@ -21,6 +21,7 @@ pub mod state;
 pub mod stream;
 pub mod time;
 pub mod transaction;
+pub mod uploads;
 
 // Features
 pub mod activity;
@@ -28,9 +29,11 @@ pub mod auth;
 pub mod balances;
 pub mod countries;
 pub mod fees;
+pub mod kyc;
 pub mod markets;
 pub mod notifications;
 pub mod orders;
+pub mod portfolio;
 pub mod staff_log;
 pub mod system;
 pub mod users;

@@ -9,7 +9,10 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     crate::auth::configure_routes(routes);
     crate::balances::configure_routes(routes);
     crate::countries::configure_routes(routes);
+    crate::kyc::configure_routes(routes);
+    crate::markets::configure_routes(routes);
     crate::notifications::configure_routes(routes);
+    crate::portfolio::configure_routes(routes);
     crate::stream::configure_routes(routes);
     crate::system::configure_routes(routes);
     crate::users::configure_routes(routes);
@@ -18,7 +21,10 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
 }
 
 /// Paths are relative to `/admin`. Only admins reach them.
-fn configure_admin_routes(_routes: &mut ServiceConfig) {}
+fn configure_admin_routes(routes: &mut ServiceConfig) {
+    crate::kyc::configure_admin_routes(routes);
+    crate::markets::configure_admin_routes(routes);
+}
 
 /// Paths are relative to `/agent`. Agents and admins reach them.
 fn configure_agent_routes(_routes: &mut ServiceConfig) {}

@@ -94,6 +94,7 @@ impl Application {
         scheduler.shutdown().await?;
         state.hub.disconnect_all();
         handle.stop(true).await;
+        crate::markets::save_prices(state.clone()).await?;
         state.database.close().await;
         Ok(())
     }

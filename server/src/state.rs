@@ -62,6 +62,7 @@ impl AppState {
         countries::install_countries(&mut transaction).await?;
         markets::install_catalog(&mut transaction).await?;
         transaction.commit().await?;
+        markets::restore_prices(&state).await?;
         Ok(state)
     }
 

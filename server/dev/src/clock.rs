@@ -9,6 +9,8 @@ use serde_json::{Value, json};
 use sterna_fakes::{FakeClock, Fakes};
 use sterna_server::{error::ApiResult, http::Json, jobs, state::AppState};
 
+use crate::prices::Simulator;
+
 const OFFSET_FILE_NAME: &str = "clock-offset-seconds";
 
 #[derive(Deserialize)]
@@ -27,11 +29,13 @@ pub fn restore_clock(data_directory: &Path) -> anyhow::Result<FakeClock> {
 pub async fn advance_clock(
     state: AppState,
     fakes: Data<Fakes>,
+    simulator: Data<Simulator>,
     Json(body): Json<ClockRequest>,
 ) -> ApiResult<Json<Value>> {
     fakes.clock.advance(TimeDelta::seconds(body.advance_seconds.into()));
     let offset_seconds = fakes.clock.get_offset().num_seconds();
     fs::write(state.config.data_directory.join(OFFSET_FILE_NAME), offset_seconds.to_string())?;
+    simulator.republish_prices().await?;
     jobs::run_all_jobs(&state).await?;
     Ok(Json(json!({ "now": state.now() })))
 }

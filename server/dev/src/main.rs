@@ -2,6 +2,7 @@
 
 mod clock;
 mod faults;
+mod prices;
 mod routes;
 mod seed;
 
@@ -47,11 +48,13 @@ async fn main() -> anyhow::Result<()> {
     config.rate_limits = !options.no_rate_limit;
     let fakes = Fakes::new(clock::restore_clock(&options.data_directory)?);
     let state = AppState::open(config, fakes.to_providers()).await?;
+    let simulator = web::Data::new(prices::start_feed(&state, !options.no_simulator).await?);
     seed::seed_once(&state, &fakes).await?;
 
     let fault = web::Data::new(faults::CurrentFault::default());
     let application = bind_server(state, move |config| {
         config.app_data(fault.clone()).app_data(web::Data::new(fakes.clone()));
+        config.app_data(simulator.clone());
         config.service(web::scope("/dev").configure(routes::configure_routes));
         sterna_fakes::configure_card_form_routes(config, fakes.payments.clone());
         config.service(web::scope("").wrap(from_fn(faults::inject_fault)).configure(configure_api));

@@ -20,6 +20,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(list_mail);
     config.service(crate::clock::advance_clock);
     config.service(crate::faults::set_fault);
+    config.service(crate::prices::set_price);
 }
 
 #[post("/users")]

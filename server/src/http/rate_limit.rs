@@ -16,6 +16,7 @@ pub enum RateLimit {
     SignInPerAccount,
     RefreshPerAddress,
     QuotePerUser,
+    UploadPerUser,
 }
 
 impl RateLimit {
@@ -26,6 +27,7 @@ impl RateLimit {
             Self::SignInPerAddress => Quota::per_minute(count(30)),
             Self::SignInPerAccount => Quota::per_hour(count(60)).allow_burst(count(10)),
             Self::RefreshPerAddress => Quota::per_minute(count(120)),
+            Self::UploadPerUser => Quota::per_hour(count(60)),
             Self::QuotePerUser => Quota::per_minute(count(60)),
         }
     }

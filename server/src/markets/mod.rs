@@ -1,7 +1,35 @@
-//! Assets and their reference prices.
+//! Assets, their reference prices and their price history. docs/markets.md describes the design.
 
+mod asset_routes;
+mod candle_buffer;
 mod catalog;
+mod chart_routes;
+mod history;
+mod interval;
+mod logos;
+mod price_routes;
 mod prices;
+mod publish;
+mod storage;
+mod watchlist;
 
+pub use candle_buffer::Candle;
 pub use catalog::{Asset, AssetNetwork, Catalog, install_catalog, reload_catalog};
-pub use prices::{PriceBoard, publish_prices};
+pub use chart_routes::HistoryPoint;
+pub use history::{PriceHistory, find_period_close, load_price_histories};
+pub use interval::{CandleInterval, ChartRange, RangeQuery};
+pub use logos::{Logo, load_logo_urls, store_logo};
+pub use price_routes::configure_admin_routes;
+pub use prices::{Price, PriceBoard, compute_change_rate};
+pub use publish::{publish_feed_update, publish_prices, record_trade};
+pub use storage::{prune_candles, restore_prices, save_prices};
+
+use crate::http::ServiceConfig;
+
+pub fn configure_routes(routes: &mut ServiceConfig) {
+    asset_routes::configure_routes(routes);
+    chart_routes::configure_routes(routes);
+    logos::configure_routes(routes);
+    price_routes::configure_routes(routes);
+    watchlist::configure_routes(routes);
+}

@@ -2,7 +2,12 @@
 
 pub mod harness;
 
+mod assets;
 mod auth;
+mod charts;
 mod errors;
+mod kyc;
 mod ledger;
+mod portfolio;
+mod prices;
 mod stream;

@@ -18,7 +18,7 @@ use sterna_server::{
 use tokio::sync::OnceCell;
 use uuid::Uuid;
 
-use crate::CardBehavior;
+use crate::{CardBehavior, identity};
 
 pub const TEST_PASSWORD: &str = "sterna-test-password";
 /// Long enough to outlast any move of the fake clock.
@@ -74,10 +74,11 @@ pub async fn create_test_account(state: &AppState, options: TestAccountOptions) 
         role: options.role,
     };
 
+    let has_submission = matches!(options.kyc_status, KycStatus::Pending | KycStatus::Rejected);
     let mut transaction = state.begin_write().await?;
     let user_id = users::insert_user(&mut transaction, &user).await?;
     sqlx::query("UPDATE users SET kyc_status = ?, email_confirmed = TRUE WHERE id = ?")
-        .bind(options.kyc_status)
+        .bind(if has_submission { KycStatus::None } else { options.kyc_status })
         .bind(user_id)
         .execute(transaction.connection())
         .await?;
@@ -85,6 +86,9 @@ pub async fn create_test_account(state: &AppState, options: TestAccountOptions) 
     let payment_method_id = None;
     let session = auth::start_session(&mut transaction, user_id).await?;
     transaction.commit().await?;
+    if has_submission {
+        identity::create_submission(state, user_id, options.kyc_status).await?;
+    }
 
     Ok(TestAccount {
         user_id,

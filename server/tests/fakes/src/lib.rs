@@ -2,6 +2,7 @@
 
 mod accounts;
 mod clock;
+mod identity;
 mod mailer;
 mod payments;
 
@@ -9,6 +10,7 @@ use std::sync::Arc;
 
 pub use accounts::{TEST_PASSWORD, TestAccount, TestAccountOptions, create_test_account, fund_account};
 pub use clock::FakeClock;
+pub use identity::{draw_id_photo, draw_selfie};
 pub use mailer::FakeMailer;
 pub use payments::{CardBehavior, FakePaymentProvider, configure_card_form_routes};
 use sterna_server::providers::Providers;

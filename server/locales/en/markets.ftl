@@ -1,0 +1,1 @@
+error-price_invalid = The price or rate for { $symbol } isn’t valid.
