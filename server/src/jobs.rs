@@ -14,6 +14,7 @@ use crate::{
 // Cron expressions, starting with seconds.
 const EVERY_SECOND: &str = "* * * * * *";
 const EVERY_10_SECONDS: &str = "*/10 * * * * *";
+const EVERY_5_SECONDS: &str = "*/5 * * * * *";
 const EVERY_MINUTE: &str = "0 * * * * *";
 const EVERY_HOUR: &str = "0 0 * * * *";
 
@@ -40,6 +41,7 @@ pub static JOBS: &[Job] = &[
     job!(EVERY_10_SECONDS, portfolio::sum_holding_changes),
     job!(EVERY_HOUR, portfolio::prune_holding_changes),
     job!(EVERY_MINUTE, http::prune_rate_limits),
+    job!(EVERY_5_SECONDS, payments::reconcile_card_payments),
     job!(EVERY_SECOND, mail::send_due_mail),
 ];
 

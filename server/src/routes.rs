@@ -13,6 +13,9 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     crate::markets::configure_routes(routes);
     crate::notifications::configure_routes(routes);
     crate::portfolio::configure_routes(routes);
+    crate::lite::configure_routes(routes);
+    crate::orders::configure_routes(routes);
+    crate::payments::configure_routes(routes);
     crate::stream::configure_routes(routes);
     crate::system::configure_routes(routes);
     crate::users::configure_routes(routes);

@@ -6,6 +6,7 @@ use utoipa::ToSchema;
 
 use crate::{
     http::{Json, ServiceConfig},
+    lite::{MIN_PURCHASE_USD, MIN_SALE_USD},
     money::DecimalString,
     state::AppState,
     time::Timestamp,
@@ -25,6 +26,8 @@ struct PublicConfig {
     /// The currencies that a user can choose for display.
     fiats: Vec<&'static str>,
     lite_daily_limit_usd: DecimalString,
+    min_purchase_usd: DecimalString,
+    min_sale_usd: DecimalString,
 }
 
 /// Whether the operator has set up the provider that each feature needs.
@@ -55,5 +58,7 @@ async fn get_config(state: AppState) -> Json<PublicConfig> {
         },
         fiats: DISPLAY_FIATS.to_vec(),
         lite_daily_limit_usd: state.config.lite_daily_limit_usd,
+        min_purchase_usd: MIN_PURCHASE_USD.into(),
+        min_sale_usd: MIN_SALE_USD.into(),
     })
 }

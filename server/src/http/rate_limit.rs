@@ -17,6 +17,7 @@ pub enum RateLimit {
     RefreshPerAddress,
     QuotePerUser,
     UploadPerUser,
+    CardFormPerUser,
 }
 
 impl RateLimit {
@@ -28,6 +29,7 @@ impl RateLimit {
             Self::SignInPerAccount => Quota::per_hour(count(60)).allow_burst(count(10)),
             Self::RefreshPerAddress => Quota::per_minute(count(120)),
             Self::UploadPerUser => Quota::per_hour(count(60)),
+            Self::CardFormPerUser => Quota::per_hour(count(20)),
             Self::QuotePerUser => Quota::per_minute(count(60)),
         }
     }

@@ -2,9 +2,9 @@ use serde::Serialize;
 use sqlx::SqliteExecutor;
 use utoipa::ToSchema;
 
-use super::Bucket;
+use super::{Bucket, account::is_user};
 use crate::{
-    error::ApiResult,
+    error::{ApiError, ApiResult},
     id::Id,
     markets::Catalog,
     money::{Amount, DecimalString, USD_DECIMALS},
@@ -83,6 +83,32 @@ pub async fn get_holding(executor: impl SqliteExecutor<'_>, owner: impl Into<Id>
     .fetch_optional(executor)
     .await?;
     Ok(holding.unwrap_or_default())
+}
+
+/// Refuses as posting would when the owner has less than `amount` available.
+pub async fn check_available(
+    executor: impl SqliteExecutor<'_>,
+    owner: impl Into<Id>,
+    symbol: &str,
+    amount: Amount,
+) -> ApiResult<()> {
+    let owner_id = owner.into();
+    if get_holding(executor, owner_id, symbol).await?.available < amount {
+        return Err(build_shortfall_error(owner_id, symbol));
+    }
+    Ok(())
+}
+
+pub(super) fn build_shortfall_error(owner_id: Id, symbol: &str) -> ApiError {
+    let error = if is_user(owner_id) {
+        ApiError::unprocessable(
+            "insufficient_funds",
+            format!("the amount, fee included, exceeds the available {symbol}"),
+        )
+    } else {
+        ApiError::unprocessable("insufficient_liquidity", format!("the house account cannot cover this much {symbol}"))
+    };
+    error.with_argument("symbol", symbol)
 }
 
 /// Every asset that the owner holds or has held.

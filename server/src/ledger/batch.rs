@@ -2,7 +2,11 @@ use std::collections::BTreeMap;
 
 use rustc_hash::{FxHashMap, FxHashSet};
 
-use super::{Balance, Entry, Holding, HouseAccount, account::is_user, balance::BalanceRow};
+use super::{
+    Balance, Entry, Holding, HouseAccount,
+    account::is_user,
+    balance::{BalanceRow, build_shortfall_error},
+};
 use crate::{
     error::{ApiError, ApiResult},
     id::Id,
@@ -117,16 +121,7 @@ fn check_not_overdrawn((owner_id, symbol): &HoldingKey, holding: &Holding) -> Ap
     if holding.available >= Amount::ZERO || *owner_id == HouseAccount::ExternalClearing.into() {
         return Ok(());
     }
-    let error = if is_user(*owner_id) {
-        let detail = format!("available {symbol} is {} minor units short", holding.available.0.unsigned_abs());
-        ApiError::unprocessable("insufficient_funds", detail)
-    } else {
-        ApiError::unprocessable(
-            "insufficient_liquidity",
-            format!("the house account cannot cover this amount of {symbol}"),
-        )
-    };
-    Err(error.with_argument("symbol", symbol.as_str()))
+    Err(build_shortfall_error(*owner_id, symbol))
 }
 
 async fn insert_entries(transaction: &mut WriteTransaction, entries: &[Entry]) -> ApiResult<()> {

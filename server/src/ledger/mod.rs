@@ -6,7 +6,7 @@ mod batch;
 mod entry;
 
 pub use account::{Account, Bucket, HouseAccount};
-pub use balance::{Balance, Holding, get_holding, list_balances};
+pub use balance::{Balance, Holding, check_available, get_holding, list_balances};
 pub use batch::Batch;
 pub use entry::{Entry, EntryKind, Hold, Reference};
 

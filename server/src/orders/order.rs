@@ -149,7 +149,7 @@ impl OrderRow {
             status: self.status,
             qty: self.quantity.to_decimal_string(decimals),
             filled_qty: self.filled_quantity.to_decimal_string(decimals),
-            avg_price: self.fill_price.or(average_price.map(DecimalString)),
+            avg_price: average_price.map(|price| self.fill_price.unwrap_or(price.into())),
             fee: self.fee.to_usd_string(),
             total: total.to_usd_string(),
             failure_reason: self.failure_reason,

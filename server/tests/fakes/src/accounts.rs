@@ -11,6 +11,7 @@ use sterna_server::{
     id::Id,
     ledger::{self, Account, EntryKind, HouseAccount, Reference},
     money::{Amount, DecimalString},
+    payments,
     state::AppState,
     transaction::WriteTransaction,
     users::{self, Email, KycStatus, NewUser, Role},
@@ -83,7 +84,10 @@ pub async fn create_test_account(state: &AppState, options: TestAccountOptions) 
         .execute(transaction.connection())
         .await?;
     fund_account(&mut transaction, user_id, options.balances).await?;
-    let payment_method_id = None;
+    let payment_method_id = match options.card {
+        Some(behavior) => Some(payments::insert_card(&mut transaction, user_id, &behavior.build_card()).await?),
+        None => None,
+    };
     let session = auth::start_session(&mut transaction, user_id).await?;
     transaction.commit().await?;
     if has_submission {
