@@ -23,7 +23,6 @@ function needsWorkletsPlugin(moduleId: string): boolean {
 
 export default defineConfig({
   root: resolveFromRoot('dev/preview'),
-  cacheDir: resolveFromRoot('dist/.vite'),
   plugins: [
     rnw({
       jsxImportSource: 'nativewind',
