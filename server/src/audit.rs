@@ -30,6 +30,7 @@ async fn list_holds(connection: &mut SqliteConnection) -> ApiResult<Vec<Hold>> {
     let mut holds = Vec::new();
     holds.extend(crate::lite::list_holds(connection).await?);
     holds.extend(crate::payments::list_holds(connection).await?);
+    holds.extend(crate::transfers::list_holds(connection).await?);
     Ok(holds)
 }
 

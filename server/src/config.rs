@@ -45,6 +45,10 @@ pub struct Config {
     #[arg(long, env = "STERNA_LITE_DAILY_LIMIT_USD", default_value = "100000")]
     pub lite_daily_limit_usd: DecimalString,
 
+    /// USD value above which a withdrawal waits for an admin's approval.
+    #[arg(long, env = "STERNA_WITHDRAWAL_APPROVAL_THRESHOLD_USD", default_value = "50000")]
+    pub withdrawal_approval_threshold_usd: DecimalString,
+
     /// SMTP server, such as smtps://user:password@mail.example.com. Without it mail stays in the outbox.
     #[arg(long, env = "STERNA_SMTP_URL", hide_env_values = true, requires = "mail_sender")]
     pub smtp_url: Option<SecretString>,

@@ -13,6 +13,7 @@ use crate::{
 
 // Cron expressions, starting with seconds.
 const EVERY_SECOND: &str = "* * * * * *";
+const EVERY_3_SECONDS: &str = "*/3 * * * * *";
 const EVERY_10_SECONDS: &str = "*/10 * * * * *";
 const EVERY_5_SECONDS: &str = "*/5 * * * * *";
 const EVERY_MINUTE: &str = "0 * * * * *";
@@ -42,6 +43,8 @@ pub static JOBS: &[Job] = &[
     job!(EVERY_HOUR, portfolio::prune_holding_changes),
     job!(EVERY_MINUTE, http::prune_rate_limits),
     job!(EVERY_5_SECONDS, payments::reconcile_card_payments),
+    job!(EVERY_3_SECONDS, transfers::expire_sends),
+    job!(EVERY_3_SECONDS, transfers::process_networks),
     job!(EVERY_SECOND, mail::send_due_mail),
 ];
 

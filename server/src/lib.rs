@@ -38,4 +38,5 @@ pub mod payments;
 pub mod portfolio;
 pub mod staff_log;
 pub mod system;
+pub mod transfers;
 pub mod users;

@@ -66,6 +66,23 @@ pub async fn notify(transaction: &mut WriteTransaction, user_id: Id, content: Ne
     Ok(())
 }
 
+/// Notifies and mails every active admin of something that needs their action.
+pub async fn notify_admins(
+    transaction: &mut WriteTransaction,
+    kind: &'static str,
+    arguments: Arguments,
+) -> ApiResult<()> {
+    let admin_ids =
+        sqlx::query_scalar!(r#"SELECT id AS "id!: Id" FROM users WHERE role = 'admin' AND status = 'active'"#)
+            .fetch_all(transaction.connection())
+            .await?;
+    for admin_id in admin_ids {
+        let content = NewNotification { kind, arguments: arguments.clone(), link: String::new(), is_mailed: true };
+        notify(transaction, admin_id, content).await?;
+    }
+    Ok(())
+}
+
 pub fn configure_routes(routes: &mut ServiceConfig) {
     routes.service(list_notifications);
 }

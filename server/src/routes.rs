@@ -18,6 +18,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     crate::payments::configure_routes(routes);
     crate::stream::configure_routes(routes);
     crate::system::configure_routes(routes);
+    crate::transfers::configure_routes(routes);
     crate::users::configure_routes(routes);
     routes.service(scope("/admin").wrap(from_fn(auth::require_admin)).configure(configure_admin_routes));
     routes.service(scope("/agent").wrap(from_fn(auth::require_staff)).configure(configure_agent_routes));
@@ -27,6 +28,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
 fn configure_admin_routes(routes: &mut ServiceConfig) {
     crate::kyc::configure_admin_routes(routes);
     crate::markets::configure_admin_routes(routes);
+    crate::transfers::configure_admin_routes(routes);
 }
 
 /// Paths are relative to `/agent`. Agents and admins reach them.

@@ -23,6 +23,7 @@ use crate::{
     stream::Hub,
     time::Timestamp,
     transaction::WriteTransaction,
+    transfers::NetworkMonitor,
 };
 
 /// A cheap handle to the running application. Handlers take it as a parameter.
@@ -35,6 +36,7 @@ pub struct Services {
     pub database: Database,
     pub hub: Hub,
     pub job_locks: JobLocks,
+    pub network_monitor: NetworkMonitor,
     pub prices: PriceBoard,
     pub providers: Providers,
     pub rate_limits: RateLimits,
@@ -51,6 +53,7 @@ impl AppState {
             database: Database::open(directory).await?,
             hub: Hub::default(),
             job_locks: JobLocks::default(),
+            network_monitor: NetworkMonitor::default(),
             prices: PriceBoard::default(),
             rate_limits: RateLimits::new(config.rate_limits),
             token_keys: TokenKeys::new(&config)?,

@@ -36,6 +36,8 @@ struct PublicConfig {
 struct Features {
     card_payments: bool,
     mail: bool,
+    /// At least one network has a node. `GET /assets/{symbol}/networks` tells which.
+    transfers: bool,
 }
 
 pub fn configure_routes(routes: &mut ServiceConfig) {
@@ -55,6 +57,7 @@ async fn get_config(state: AppState) -> Json<PublicConfig> {
         features: Features {
             card_payments: state.providers.payments.is_some(),
             mail: state.providers.mailer.is_some(),
+            transfers: !state.providers.chains.is_empty(),
         },
         fiats: DISPLAY_FIATS.to_vec(),
         lite_daily_limit_usd: state.config.lite_daily_limit_usd,

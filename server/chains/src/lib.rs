@@ -1,5 +1,6 @@
 //! Blockchain address formats and node adapters.
 
+pub mod address;
 pub mod gateway;
 pub mod network;
 

@@ -1,6 +1,7 @@
 //! The development server: the real API with fake providers, seed data and `/dev` routes.
 
 mod clock;
+mod deposits;
 mod faults;
 mod prices;
 mod routes;
@@ -47,6 +48,7 @@ async fn main() -> anyhow::Result<()> {
     config.listen_address = (options.host, options.port).into();
     config.rate_limits = !options.no_rate_limit;
     let fakes = Fakes::new(clock::restore_clock(&options.data_directory)?);
+    fakes.chains.persist_to(options.data_directory.join("fake-chains.json"))?;
     let state = AppState::open(config, fakes.to_providers()).await?;
     let simulator = web::Data::new(prices::start_feed(&state, !options.no_simulator).await?);
     seed::seed_once(&state, &fakes).await?;

@@ -19,6 +19,8 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(create_user);
     config.service(list_mail);
     config.service(crate::clock::advance_clock);
+    config.service(crate::deposits::create_deposit);
+    config.service(crate::deposits::orphan_deposit);
     config.service(crate::faults::set_fault);
     config.service(crate::prices::set_price);
 }

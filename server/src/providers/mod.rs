@@ -4,12 +4,13 @@ mod clock;
 mod mailer;
 mod payments;
 
-use std::sync::Arc;
+use std::{collections::HashMap, sync::Arc};
 
 pub use clock::{Clock, SystemClock};
 pub use mailer::{Mail, Mailer, SmtpMailer};
 pub use payments::{CardForm, CardOperation, PaymentProvider, PaymentStatus, SavedCard};
 use secrecy::ExposeSecret;
+use sterna_chains::{ChainGateway, Network};
 
 use crate::{
     config::Config,
@@ -19,6 +20,7 @@ use crate::{
 /// An absent provider makes its feature unavailable. Nothing falls back to a fake.
 #[derive(Clone)]
 pub struct Providers {
+    pub chains: HashMap<Network, Arc<dyn ChainGateway>>,
     pub clock: Arc<dyn Clock>,
     pub mailer: Option<Arc<dyn Mailer>>,
     pub payments: Option<Arc<dyn PaymentProvider>>,
@@ -31,7 +33,12 @@ impl Providers {
             (Some(url), Some(sender)) => Some(Arc::new(SmtpMailer::new(url.expose_secret(), sender)?)),
             _ => None,
         };
-        Ok(Self { clock: Arc::new(SystemClock), mailer, payments: None })
+        Ok(Self { chains: HashMap::new(), clock: Arc::new(SystemClock), mailer, payments: None })
+    }
+
+    pub fn require_chain(&self, network: Network) -> ApiResult<&dyn ChainGateway> {
+        let gateway = self.chains.get(&network).map(Arc::as_ref);
+        gateway.ok_or_else(|| ApiError::provider_not_configured(&format!("node for network {network}")))
     }
 
     pub fn require_mailer(&self) -> ApiResult<&dyn Mailer> {

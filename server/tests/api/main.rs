@@ -11,3 +11,4 @@ mod ledger;
 mod portfolio;
 mod prices;
 mod stream;
+mod transfers;

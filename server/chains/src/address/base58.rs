@@ -12,17 +12,12 @@ const HASH_LENGTH: usize = 20;
 const CHECKSUM_LENGTH: usize = 4;
 
 /// Decodes Base58Check text whose payload, version bytes included, is `payload_length` bytes.
-fn decode_checked(
-    text: &str,
-    alphabet: &Alphabet,
-    payload_length: usize,
-) -> Result<Vec<u8>, AddressError> {
+fn decode_checked(text: &str, alphabet: &Alphabet, payload_length: usize) -> Result<Vec<u8>, AddressError> {
     let create_decoder = || bs58::decode(text).with_alphabet(alphabet);
     match create_decoder().into_vec() {
-        Ok(bytes) if bytes.len() == payload_length + CHECKSUM_LENGTH => create_decoder()
-            .with_check(None)
-            .into_vec()
-            .map_err(|_| AddressError::InvalidChecksum),
+        Ok(bytes) if bytes.len() == payload_length + CHECKSUM_LENGTH => {
+            create_decoder().with_check(None).into_vec().map_err(|_| AddressError::InvalidChecksum)
+        }
         _ => Err(AddressError::InvalidFormat),
     }
 }
@@ -33,10 +28,7 @@ pub fn decode_version(text: &str, alphabet: &Alphabet) -> Result<u8, AddressErro
 }
 
 pub fn encode_hash(version: u8, hash: &[u8], alphabet: &Alphabet) -> String {
-    bs58::encode(hash)
-        .with_alphabet(alphabet)
-        .with_check_version(version)
-        .into_string()
+    bs58::encode(hash).with_alphabet(alphabet).with_check_version(version).into_string()
 }
 
 /// A Solana address is a bare 32-byte key; the format has no checksum.
@@ -94,8 +86,5 @@ fn decode_x_address(text: &str) -> Result<Address, AddressError> {
         [1, a, b, c, d, 0, 0, 0, 0] => Some(u32::from_le_bytes([a, b, c, d])),
         _ => return Err(AddressError::UnsupportedType),
     };
-    Ok(Address {
-        memo: tag.map(|tag| tag.to_string()),
-        ..Address::new(encode_xrp_address(account))
-    })
+    Ok(Address { memo: tag.map(|tag| tag.to_string()), ..Address::new(encode_xrp_address(account)) })
 }

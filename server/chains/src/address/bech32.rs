@@ -41,10 +41,7 @@ fn encode_payload(prefix: &str, payload: &[u8]) -> String {
 
 /// Accepts the Shelley payment address types of CIP-19.
 pub fn decode_cardano_address(text: &str) -> Result<Address, AddressError> {
-    if CARDANO_BYRON_PREFIXES
-        .iter()
-        .any(|prefix| text.starts_with(prefix))
-    {
+    if CARDANO_BYRON_PREFIXES.iter().any(|prefix| text.starts_with(prefix)) {
         return Err(AddressError::UnsupportedType);
     }
     match get_prefix(text).as_str() {

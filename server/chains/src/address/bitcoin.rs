@@ -29,17 +29,10 @@ fn get_prefixes(network: Network, chain_kind: ChainKind) -> AddressPrefixes {
         (_, ChainKind::Mainnet) => (Some("bc"), [0, 5]),
         (_, ChainKind::Regtest) => (Some("bcrt"), [111, 196]),
     };
-    AddressPrefixes {
-        segwit,
-        base58_versions,
-    }
+    AddressPrefixes { segwit, base58_versions }
 }
 
-pub fn decode_address(
-    network: Network,
-    chain_kind: ChainKind,
-    text: &str,
-) -> Result<Address, AddressError> {
+pub fn decode_address(network: Network, chain_kind: ChainKind, text: &str) -> Result<Address, AddressError> {
     let prefixes = get_prefixes(network, chain_kind);
     let segwit_prefix = get_prefix(text);
     if prefixes.segwit == Some(segwit_prefix.as_str()) {
@@ -71,8 +64,9 @@ fn decode_segwit_address(text: &str) -> Result<Address, AddressError> {
 pub fn encode_address(network: Network, hash: &[u8]) -> String {
     let prefixes = get_prefixes(network, ChainKind::Mainnet);
     match prefixes.segwit {
-        Some(prefix) => segwit::encode_v0(Hrp::parse_unchecked(prefix), hash)
-            .expect("a 20-byte hash is a valid witness program"),
+        Some(prefix) => {
+            segwit::encode_v0(Hrp::parse_unchecked(prefix), hash).expect("a 20-byte hash is a valid witness program")
+        }
         None => base58::encode_hash(prefixes.base58_versions[0], hash, Alphabet::BITCOIN),
     }
 }

@@ -4,10 +4,7 @@ use alloy::primitives::{Address as EvmAddress, address};
 
 use super::{Address, AddressError};
 
-const BURN_ADDRESSES: [EvmAddress; 2] = [
-    EvmAddress::ZERO,
-    address!("0x000000000000000000000000000000000000dEaD"),
-];
+const BURN_ADDRESSES: [EvmAddress; 2] = [EvmAddress::ZERO, address!("0x000000000000000000000000000000000000dEaD")];
 
 /// An address in lower case carries no checksum. Any other spelling must match EIP-55.
 pub fn decode_address(text: &str) -> Result<Address, AddressError> {

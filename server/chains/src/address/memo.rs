@@ -25,12 +25,8 @@ pub fn parse_memo(network: Network, text: &str) -> Result<Option<String>, MemoEr
             Ok(tag) if !text.starts_with('+') => Ok(Some(tag.to_string())),
             _ => Err(MemoError::InvalidTag),
         },
-        Some(MemoKind::Text { max_bytes }) if text.len() > max_bytes => {
-            Err(MemoError::TooLong { max_bytes })
-        }
-        Some(MemoKind::Text { .. }) if text.chars().any(char::is_control) => {
-            Err(MemoError::ControlCharacter)
-        }
+        Some(MemoKind::Text { max_bytes }) if text.len() > max_bytes => Err(MemoError::TooLong { max_bytes }),
+        Some(MemoKind::Text { .. }) if text.chars().any(char::is_control) => Err(MemoError::ControlCharacter),
         Some(MemoKind::Text { .. }) => Ok(Some(text.to_owned())),
     }
 }

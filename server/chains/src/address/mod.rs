@@ -13,8 +13,7 @@ mod ton;
 
 pub use memo::{MemoError, parse_memo};
 pub use payment_uri::{
-    PaymentRequest, PaymentRequestError, PaymentUri, RequestedAmount, parse_payment_request,
-    parse_payment_uri,
+    PaymentRequest, PaymentRequestError, PaymentUri, RequestedAmount, parse_payment_request, parse_payment_uri,
 };
 
 use crate::{ChainKind, Network, NetworkFamily};
@@ -36,11 +35,7 @@ pub struct Address {
 impl Address {
     fn new(text: impl Into<String>) -> Self {
         let text = text.into();
-        Self {
-            account: text.clone(),
-            text,
-            memo: None,
-        }
+        Self { account: text.clone(), text, memo: None }
     }
 }
 
@@ -65,11 +60,7 @@ pub enum AddressError {
 }
 
 /// Validates `text` as a payment address of `network`. Surrounding whitespace is ignored.
-pub fn parse_address(
-    network: Network,
-    chain_kind: ChainKind,
-    text: &str,
-) -> Result<Address, AddressError> {
+pub fn parse_address(network: Network, chain_kind: ChainKind, text: &str) -> Result<Address, AddressError> {
     let text = trim_input(text);
     if text.is_empty() {
         return Err(AddressError::Empty);
@@ -102,11 +93,7 @@ pub fn encode_address(network: Network, key: &[u8; 32]) -> String {
     }
 }
 
-fn decode_address(
-    network: Network,
-    chain_kind: ChainKind,
-    text: &str,
-) -> Result<Address, AddressError> {
+fn decode_address(network: Network, chain_kind: ChainKind, text: &str) -> Result<Address, AddressError> {
     match network.family() {
         NetworkFamily::Bitcoin => bitcoin::decode_address(network, chain_kind, text),
         NetworkFamily::Evm => evm::decode_address(text),

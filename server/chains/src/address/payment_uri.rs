@@ -71,11 +71,7 @@ pub fn parse_payment_request(
     text: &str,
 ) -> Result<PaymentRequest, PaymentRequestError> {
     let Some(uri) = parse_payment_uri(text)? else {
-        return Ok(PaymentRequest {
-            address: parse_address(network, chain_kind, text)?,
-            contract: None,
-            amount: None,
-        });
+        return Ok(PaymentRequest { address: parse_address(network, chain_kind, text)?, contract: None, amount: None });
     };
     let uri_network = uri.network.unwrap_or(match network.family() {
         NetworkFamily::Evm => network,
@@ -84,10 +80,7 @@ pub fn parse_payment_request(
     if uri_network != network {
         return Err(AddressError::WrongNetwork(uri_network).into());
     }
-    let contract = uri
-        .contract
-        .map(|contract| parse_address(network, chain_kind, &contract))
-        .transpose()?;
+    let contract = uri.contract.map(|contract| parse_address(network, chain_kind, &contract)).transpose()?;
     Ok(PaymentRequest {
         address: parse_address(network, chain_kind, &uri.recipient)?,
         contract: contract.map(|contract| contract.text),
@@ -116,13 +109,9 @@ pub fn parse_payment_uri(text: &str) -> Result<Option<PaymentUri>, PaymentReques
     .map(Some)
 }
 
-fn parse_bip21(
-    network: Network,
-    path: &str,
-    query: &str,
-) -> Result<PaymentUri, PaymentRequestError> {
-    if let Some((name, _)) = form_urlencoded::parse(query.as_bytes())
-        .find(|(name, _)| name.to_ascii_lowercase().starts_with("req-"))
+fn parse_bip21(network: Network, path: &str, query: &str) -> Result<PaymentUri, PaymentRequestError> {
+    if let Some((name, _)) =
+        form_urlencoded::parse(query.as_bytes()).find(|(name, _)| name.to_ascii_lowercase().starts_with("req-"))
     {
         return Err(PaymentRequestError::UnsupportedFeature(name.into_owned()));
     }
@@ -150,8 +139,7 @@ fn parse_eip681(path: &str, query: &str) -> Result<PaymentUri, PaymentRequestErr
         }),
         "transfer" => Ok(PaymentUri {
             network,
-            recipient: get_parameter(query, "address")?
-                .ok_or(PaymentRequestError::InvalidParameter("address"))?,
+            recipient: get_parameter(query, "address")?.ok_or(PaymentRequestError::InvalidParameter("address"))?,
             contract: Some(target.to_owned()),
             amount: get_amount(query, "uint256", parse_base_units)?,
         }),

@@ -10,10 +10,9 @@ const MULTIPLEXED_ADDRESS_LENGTH: usize = 69;
 pub fn decode_address(text: &str) -> Result<Address, AddressError> {
     match Strkey::from_string(text) {
         Ok(Strkey::PublicKeyEd25519(_)) => Ok(Address::new(text)),
-        Ok(Strkey::MuxedAccountEd25519(multiplexed)) => Ok(Address {
-            account: encode_address(&multiplexed.ed25519),
-            ..Address::new(text)
-        }),
+        Ok(Strkey::MuxedAccountEd25519(multiplexed)) => {
+            Ok(Address { account: encode_address(&multiplexed.ed25519), ..Address::new(text) })
+        }
         Ok(_) => Err(AddressError::UnsupportedType),
         Err(_) if has_account_shape(text) => Err(AddressError::InvalidChecksum),
         Err(_) => Err(AddressError::InvalidFormat),

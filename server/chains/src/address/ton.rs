@@ -37,10 +37,7 @@ pub fn decode_address(text: &str) -> Result<Address, AddressError> {
     if tag & TESTNET_FLAG != 0 {
         return Err(AddressError::Testnet);
     }
-    Ok(Address {
-        account: encode_non_bounceable(workchain, &body[2..]),
-        ..Address::new(url_safe_text)
-    })
+    Ok(Address { account: encode_non_bounceable(workchain, &body[2..]), ..Address::new(url_safe_text) })
 }
 
 pub fn encode_address(account_id: &[u8; 32]) -> String {

@@ -1,5 +1,7 @@
 //! The data of a new development database.
 
+mod transfers;
+
 use sterna_fakes::{CardBehavior, Fakes, TEST_PASSWORD, TestAccountOptions, create_test_account};
 use sterna_server::{
     state::AppState,
@@ -20,7 +22,7 @@ const LOGINS: [(&str, Role, KycStatus, &str); 7] = [
 ];
 
 /// Seeds a database that has no users yet.
-pub async fn seed_once(state: &AppState, _fakes: &Fakes) -> anyhow::Result<()> {
+pub async fn seed_once(state: &AppState, fakes: &Fakes) -> anyhow::Result<()> {
     let has_users: bool = sqlx::query_scalar("SELECT EXISTS (SELECT 1 FROM users)").fetch_one(state.readers()).await?;
     if has_users {
         return Ok(());
@@ -29,7 +31,10 @@ pub async fn seed_once(state: &AppState, _fakes: &Fakes) -> anyhow::Result<()> {
         let card = (email == HOLDER_EMAIL).then_some(CardBehavior::Succeeds);
         let options =
             TestAccountOptions { email: Some(email.to_owned()), role, kyc_status, card, ..Default::default() };
-        create_test_account(state, options).await?;
+        let account = create_test_account(state, options).await?;
+        if email == HOLDER_EMAIL {
+            transfers::seed_transfers(state, fakes, &account).await?;
+        }
     }
     Ok(())
 }

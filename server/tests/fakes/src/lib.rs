@@ -1,6 +1,7 @@
 //! Fake providers and test accounts, for the API tests and `sterna-dev`.
 
 mod accounts;
+mod chains;
 mod clock;
 mod identity;
 mod mailer;
@@ -9,6 +10,7 @@ mod payments;
 use std::sync::Arc;
 
 pub use accounts::{TEST_PASSWORD, TestAccount, TestAccountOptions, create_test_account, fund_account};
+pub use chains::{ChainFault, FakeChains, FakeOutput, FakeWithdrawal, WITHDRAWAL_CONFIRMATION_TIME, generate_tx_hash};
 pub use clock::FakeClock;
 pub use identity::{draw_id_photo, draw_selfie};
 pub use mailer::FakeMailer;
@@ -18,6 +20,7 @@ use sterna_server::providers::Providers;
 /// One fake of each provider, with its controls.
 #[derive(Clone)]
 pub struct Fakes {
+    pub chains: Arc<FakeChains>,
     pub clock: Arc<FakeClock>,
     pub mailer: Arc<FakeMailer>,
     pub payments: Arc<FakePaymentProvider>,
@@ -25,11 +28,18 @@ pub struct Fakes {
 
 impl Fakes {
     pub fn new(clock: FakeClock) -> Self {
-        Self { clock: Arc::new(clock), mailer: Arc::default(), payments: Arc::default() }
+        let clock = Arc::new(clock);
+        Self {
+            chains: Arc::new(FakeChains::new(clock.clone())),
+            clock,
+            mailer: Arc::default(),
+            payments: Arc::default(),
+        }
     }
 
     pub fn to_providers(&self) -> Providers {
         Providers {
+            chains: self.chains.to_gateways(),
             clock: self.clock.clone(),
             mailer: Some(self.mailer.clone()),
             payments: Some(self.payments.clone()),

@@ -18,6 +18,12 @@ impl FakeMailer {
         sent_mail.iter().rev().filter(|mail| mail.recipient.eq_ignore_ascii_case(recipient.trim())).cloned().collect()
     }
 
+    /// The newest six-digit code that was mailed to `recipient`.
+    pub fn find_code(&self, recipient: &str) -> Option<String> {
+        let is_code = |word: &&str| word.len() == 6 && word.bytes().all(|byte| byte.is_ascii_digit());
+        self.list_mail(recipient).iter().find_map(|mail| mail.text.split_whitespace().find(is_code).map(str::to_owned))
+    }
+
     pub fn set_failing(&self, is_failing: bool) {
         self.is_failing.store(is_failing, Ordering::SeqCst);
     }

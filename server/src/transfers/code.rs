@@ -1,0 +1,93 @@
+//! The one-time code that confirms a send.
+
+use actix_web::http::StatusCode;
+use chrono::TimeDelta;
+use hmac::{Hmac, KeyInit, Mac};
+use sha2::Sha256;
+
+use super::record::TransferRecord;
+use crate::{
+    config::Config,
+    error::{ApiError, ApiResult},
+    id::Id,
+    mail,
+    time::Timestamp,
+    transaction::WriteTransaction,
+};
+
+const CODE_LENGTH: usize = 6;
+const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
+const RESEND_INTERVAL: TimeDelta = TimeDelta::seconds(60);
+const MAX_SEND_COUNT: i64 = 4;
+/// Per transfer. A new code does not reset the count.
+const MAX_ATTEMPT_COUNT: i64 = 5;
+/// Per user. Without it, each new transfer would allow five more guesses.
+const MAX_DAILY_ATTEMPT_COUNT: i64 = 25;
+
+/// Mails a new code, which replaces the previous one. The caller saves `record`.
+pub async fn issue_code(transaction: &mut WriteTransaction, record: &mut TransferRecord) -> ApiResult<()> {
+    transaction.state.providers.require_mailer()?;
+    let code = format!("{:0CODE_LENGTH$}", rand::random_range(0..10_u32.pow(CODE_LENGTH as u32)));
+    record.code_hash = Some(build_mac(&transaction.state.config, record.id, &code).finalize().into_bytes().to_vec());
+    record.code_expires_at = Some(transaction.now + CODE_LIFETIME);
+    record.code_send_count += 1;
+
+    let mut arguments = record.build_arguments(&transaction.state.catalog)?;
+    arguments.push(("code", code.into()));
+    arguments.extend(record.payment.memo.as_deref().map(|memo| ("memo", memo.into())));
+    let template = if record.payment.memo.is_some() { "transfer_code_with_memo" } else { "transfer_code" };
+    mail::enqueue_template(transaction, record.get_owner_id()?, template, &arguments).await
+}
+
+/// Whether `code` confirms the transfer. The caller counts a wrong one.
+pub async fn verify_code(transaction: &mut WriteTransaction, record: &TransferRecord, code: &str) -> ApiResult<bool> {
+    check_daily_attempts(transaction, record.get_owner_id()?).await?;
+    let mac = build_mac(&transaction.state.config, record.id, &parse_code(code)?);
+    Ok(record.code_hash.as_ref().is_some_and(|code_hash| mac.verify_slice(code_hash).is_ok()))
+}
+
+pub fn has_expired(record: &TransferRecord, now: Timestamp) -> bool {
+    record.code_expires_at.is_some_and(|expires_at| expires_at <= now)
+}
+
+pub fn count_attempts_left(record: &TransferRecord) -> i64 {
+    MAX_ATTEMPT_COUNT - record.failed_attempt_count
+}
+
+/// When another code may be sent, or `None` when no more can be.
+pub fn find_resend_time(record: &TransferRecord) -> Option<Timestamp> {
+    let sent_at = record.code_expires_at? - CODE_LIFETIME;
+    (record.code_send_count < MAX_SEND_COUNT).then_some(sent_at + RESEND_INTERVAL)
+}
+
+pub async fn check_daily_attempts(transaction: &mut WriteTransaction, user_id: Id) -> ApiResult<()> {
+    let attempt_count = sqlx::query_scalar!(
+        r#"SELECT coalesce(sum(failed_attempt_count), 0) AS "count!: i64" FROM transfers
+           WHERE user_id = ? AND created_at > ?"#,
+        user_id,
+        transaction.now - TimeDelta::days(1)
+    )
+    .fetch_one(transaction.connection())
+    .await?;
+    if attempt_count >= MAX_DAILY_ATTEMPT_COUNT {
+        let detail = format!("{attempt_count} wrong codes in 24 hours reach the limit of {MAX_DAILY_ATTEMPT_COUNT}");
+        return Err(ApiError::new(StatusCode::TOO_MANY_REQUESTS, "transfer_codes_locked", detail));
+    }
+    Ok(())
+}
+
+/// Accepts the spaces and the hyphen with which people group digits.
+fn parse_code(text: &str) -> ApiResult<String> {
+    let code = text.replace(|character: char| character.is_whitespace() || character == '-', "");
+    if code.len() != CODE_LENGTH || !code.bytes().all(|byte| byte.is_ascii_digit()) {
+        return Err(ApiError::unprocessable("transfer_code_malformed", format!("code must be {CODE_LENGTH} digits")));
+    }
+    Ok(code)
+}
+
+/// Keyed, because an unkeyed hash of six digits is reversed by enumeration.
+fn build_mac(config: &Config, transfer_id: Id, code: &str) -> Hmac<Sha256> {
+    Hmac::<Sha256>::new_from_slice(&config.derive_key("transfer code"))
+        .expect("HMAC accepts a key of any length")
+        .chain_update(format!("{transfer_id}:{code}"))
+}

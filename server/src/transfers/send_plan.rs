@@ -1,0 +1,124 @@
+//! The rules that decide whether a send is allowed and what it costs. A preview and a real send share them.
+
+use std::sync::Arc;
+
+use sqlx::SqliteConnection;
+
+use super::{
+    deposit_addresses::{AddressOwner, find_address_owner},
+    destination::{Destination, parse_destination},
+    networks::{get_asset_network, get_available_gateway, parse_network},
+    record::estimate_value_usd,
+};
+use crate::{
+    error::{ApiError, ApiResult},
+    id::Id,
+    ledger,
+    markets::Asset,
+    money::{Amount, DecimalString, Rounding},
+    state::AppState,
+    users,
+};
+
+pub struct SendTarget {
+    pub symbol: String,
+    pub network: String,
+    pub address: String,
+    pub memo: Option<String>,
+}
+
+pub struct SendPlan {
+    pub asset: Arc<Asset>,
+    pub destination: Destination,
+    /// The Sterna user who owns the address, which makes the send internal.
+    pub recipient_id: Option<Id>,
+    pub fee: Amount,
+    pub min_amount: Amount,
+    pub available: Amount,
+}
+
+pub async fn plan_send(
+    state: &AppState,
+    connection: &mut SqliteConnection,
+    user_id: Id,
+    target: &SendTarget,
+) -> ApiResult<SendPlan> {
+    let asset = state.catalog.get_asset(&target.symbol)?;
+    let network = parse_network(&target.network)?;
+    let terms = get_asset_network(&asset, network)?;
+    let destination = parse_destination(state, network, &target.address, target.memo.as_deref())?;
+    check_may_send(connection, user_id, &destination).await?;
+    let recipient_id = find_recipient(connection, user_id, &destination).await?;
+    let fee = if recipient_id.is_some() {
+        Amount::ZERO
+    } else {
+        get_available_gateway(state, network)?;
+        Amount::from_decimal(terms.withdraw_fee, asset.decimals, Rounding::Up)?
+    };
+    Ok(SendPlan {
+        min_amount: Amount::from_decimal(terms.min_withdraw, asset.decimals, Rounding::Up)?,
+        available: ledger::get_holding(connection, user_id, &asset.symbol).await?.available,
+        asset,
+        destination,
+        recipient_id,
+        fee,
+    })
+}
+
+/// Whether this user may send to this destination now. It runs at preview, creation and confirmation.
+pub async fn check_may_send(
+    connection: &mut SqliteConnection,
+    user_id: Id,
+    _destination: &Destination,
+) -> ApiResult<()> {
+    users::get_user(connection, user_id).await?.check_can_move_money()
+}
+
+async fn find_recipient(
+    connection: &mut SqliteConnection,
+    sender_id: Id,
+    destination: &Destination,
+) -> ApiResult<Option<Id>> {
+    let Destination { network, address, account, memo } = destination;
+    let (code, detail) = match find_address_owner(connection, *network, account, memo.as_deref()).await? {
+        AddressOwner::External => return Ok(None),
+        AddressOwner::User(owner_id) if owner_id != sender_id => return Ok(Some(owner_id)),
+        AddressOwner::User(_) => ("address_is_own", format!("address {address} belongs to the sender")),
+        AddressOwner::DeletedUser => ("recipient_closed", format!("address {address} belongs to a deleted user")),
+        AddressOwner::UnknownMemo => ("memo_unknown", format!("memo {memo:?} names no user of address {address}")),
+    };
+    Err(ApiError::unprocessable(code, detail))
+}
+
+impl SendPlan {
+    /// The available balance less the fee, or zero.
+    pub fn get_max_amount(&self) -> ApiResult<Amount> {
+        Ok(self.available.checked_sub(self.fee)?.max(Amount::ZERO))
+    }
+
+    /// Refuses an amount that is too precise, below the minimum or, with the fee, above the available balance.
+    pub fn parse_amount(&self, input: DecimalString) -> ApiResult<Amount> {
+        let Asset { symbol, decimals, .. } = &*self.asset;
+        let amount = Amount::from_input("amount", input, *decimals)?;
+        if amount < self.min_amount {
+            let minimum = self.min_amount.to_decimal_string(*decimals);
+            let detail = format!("amount {input} is below the minimum of {minimum} {symbol}");
+            return Err(ApiError::unprocessable("amount_below_minimum_withdrawal", detail)
+                .with_argument("minimum", minimum)
+                .with_argument("symbol", symbol.as_str()));
+        }
+        if amount > self.get_max_amount()? {
+            let [fee, available] = [self.fee, self.available].map(|value| value.to_decimal_string(*decimals));
+            let detail = format!("amount {input} plus fee {fee} exceeds the available {available} {symbol}");
+            return Err(ApiError::unprocessable("insufficient_funds", detail).with_argument("symbol", symbol.as_str()));
+        }
+        Ok(amount)
+    }
+
+    /// An asset without a price has an unknown value, so it needs approval as well.
+    pub fn requires_approval(&self, state: &AppState, amount: Amount) -> bool {
+        let threshold = state.config.withdrawal_approval_threshold_usd;
+        self.recipient_id.is_none()
+            && estimate_value_usd(state, &self.asset, amount).is_none_or(|value_usd| value_usd > threshold)
+    }
+}
