@@ -55,7 +55,7 @@ async fn list_orders(state: AppState, user: CurrentUser, page: Query<PageQuery>)
     Ok(Json(page.build_page(orders, |order: &Order| order.id)))
 }
 
-#[utoipa::path(responses((status = OK, body = Order)))]
+#[utoipa::path(params(("id" = String, Path)), responses((status = OK, body = Order)))]
 #[get("/orders/{id}")]
 async fn get_order(state: AppState, user: CurrentUser, id: Path<Id>) -> ApiResult<Json<Order>> {
     convert_row(&state, get_order_row(state.readers(), user.id, *id).await?).map(Json)

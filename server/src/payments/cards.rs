@@ -96,7 +96,7 @@ async fn add_payment_method(
     Ok(Json(method))
 }
 
-#[utoipa::path(responses((status = OK, body = PaymentMethod)))]
+#[utoipa::path(params(("id" = String, Path)), responses((status = OK, body = PaymentMethod)))]
 #[put("/payment-methods/{id}/default")]
 async fn set_default_payment_method(
     state: AppState,
@@ -111,7 +111,7 @@ async fn set_default_payment_method(
 }
 
 /// Removes a card. When it was the default, the newest remaining card becomes the default.
-#[utoipa::path(responses((status = NO_CONTENT)))]
+#[utoipa::path(params(("id" = String, Path)), responses((status = NO_CONTENT)))]
 #[delete("/payment-methods/{id}")]
 async fn remove_payment_method(state: AppState, user: CurrentUser, id: Path<Id>) -> ApiResult<HttpResponse> {
     let mut transaction = state.begin_write().await?;

@@ -75,7 +75,7 @@ async fn cash_out(
     move_cash(&state, user.id, key, CashDirection::Withdrawal, body).await.map(Json)
 }
 
-#[utoipa::path(responses((status = OK, body = CashMovement)))]
+#[utoipa::path(params(("id" = String, Path)), responses((status = OK, body = CashMovement)))]
 #[get("/cash/{id}")]
 async fn get_cash_movement(state: AppState, user: CurrentUser, id: Path<Id>) -> ApiResult<Json<CashMovement>> {
     read_cash_movement(&state, user.id, *id).await.map(Json)
