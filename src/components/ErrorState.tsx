@@ -1,6 +1,13 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useTranslation } from 'react-i18next';
+import { ApiError } from '@/core/api';
 import { EmptyState } from './EmptyState';
+
+const titleKeys = {
+  response: 'components.error.title',
+  timeout: 'components.error.timeoutTitle',
+  network: 'components.error.offlineTitle',
+} as const;
 
 interface ErrorStateProps {
   error?: unknown;
@@ -11,14 +18,21 @@ interface ErrorStateProps {
   className?: string;
 }
 
-export function ErrorState({ message, onRetry, retrying, className }: ErrorStateProps) {
+/** Returns the server's own explanation, unless the server itself failed. */
+function getRefusalMessage(error: unknown): string | undefined {
+  return error instanceof ApiError && error.code && error.status !== 500
+    ? error.message
+    : undefined;
+}
+
+export function ErrorState({ error, message, onRetry, retrying, className }: ErrorStateProps) {
   const { t } = useTranslation();
 
   return (
     <EmptyState
       icon={CloudAlert}
-      title={t('components.error.title')}
-      message={message ?? t('components.error.message')}
+      title={t(titleKeys[error instanceof ApiError ? error.kind : 'response'])}
+      message={getRefusalMessage(error) ?? message ?? t('components.error.message')}
       action={{ label: t('components.error.retry'), onPress: onRetry, loading: retrying }}
       className={className}
     />

@@ -1,17 +1,30 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { sizes, typeScale } from '@/theme';
+import { Text as NativeText, useWindowDimensions, View } from 'react-native';
+import { type ColorName, sizes, typeScale, useTheme } from '@/theme';
 import { Text, type TextProps } from './Text';
 
 /** The width of a tabular semibold Inter digit, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.62;
 
+/** Colours the text from `startIndex` to its end. */
+export interface TextHighlight {
+  startIndex: number;
+  tone: ColorName;
+}
+
 interface FittedTextProps extends TextProps {
+  highlight?: TextHighlight;
   children: string;
 }
 
 /** A headline figure on one line, whose font shrinks until every digit fits. */
-export function FittedText({ variant = 'display', children, ...props }: FittedTextProps) {
+export function FittedText({
+  variant = 'display',
+  highlight,
+  children,
+  ...props
+}: FittedTextProps) {
+  const { colors } = useTheme();
   const window = useWindowDimensions();
   const [width, setWidth] = useState(window.width - 2 * sizes.gutter);
   const { fontSize, letterSpacing } = typeScale[variant];
@@ -29,7 +42,12 @@ export function FittedText({ variant = 'display', children, ...props }: FittedTe
         style={{ fontSize: fontSize * scale, letterSpacing: letterSpacing * scale }}
         {...props}
       >
-        {children}
+        {children.slice(0, highlight?.startIndex)}
+        {highlight && (
+          <NativeText style={{ color: colors[highlight.tone] }}>
+            {children.slice(highlight.startIndex)}
+          </NativeText>
+        )}
       </Text>
     </View>
   );

@@ -2,7 +2,7 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sizes } from '@/theme';
 import { searchItems } from '@/utils';
 import { Icon } from './Icon';
@@ -29,6 +29,8 @@ interface OptionSheetProps<Value extends string> extends SheetControlProps {
   onSelect: (value: Value) => void;
   /** Makes the sheet a full-height virtualized list with a search field. */
   searchPlaceholder?: string;
+  /** Shown in place of a searchable list that has no options. */
+  empty?: ReactNode;
   footer?: ReactNode;
 }
 
@@ -37,6 +39,7 @@ export function OptionSheet<Value extends string>({
   value,
   onSelect,
   searchPlaceholder,
+  empty,
   footer,
   ...sheetProps
 }: OptionSheetProps<Value>) {
@@ -66,6 +69,7 @@ export function OptionSheet<Value extends string>({
         <SearchableOptions
           options={options}
           placeholder={searchPlaceholder}
+          empty={empty}
           renderOption={renderOption}
         />
       )}
@@ -77,12 +81,14 @@ export function OptionSheet<Value extends string>({
 interface SearchableOptionsProps<Value extends string> {
   options: readonly SheetOption<Value>[];
   placeholder: string;
+  empty: ReactNode;
   renderOption: (option: SheetOption<Value>) => React.JSX.Element;
 }
 
 function SearchableOptions<Value extends string>({
   options,
   placeholder,
+  empty,
   renderOption,
 }: SearchableOptionsProps<Value>) {
   const { t } = useTranslation();
@@ -106,7 +112,9 @@ function SearchableOptions<Value extends string>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListEmptyComponent={
-          query === '' ? null : (
+          options.length === 0 ? (
+            <View>{empty}</View>
+          ) : (
             <Text tone="muted" className="py-10 text-center">
               {t('components.noMatches', { query: query.trim() })}
             </Text>

@@ -7,7 +7,6 @@ interface QuerySnapshot<Data> {
   data: Data | undefined;
   error: unknown;
   isFetching: boolean;
-  isPaused: boolean;
   refetch: () => unknown;
 }
 
@@ -37,7 +36,7 @@ export function QueryState<Data>({
   if (query.data !== undefined) {
     return empty && isEmpty(query.data) ? empty : children(query.data);
   }
-  if (query.error || query.isPaused) {
+  if (query.error) {
     return (
       <ErrorState
         error={query.error}

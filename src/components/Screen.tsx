@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme';
 import { joinClasses } from '@/utils';
+import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
 
 const FOCUSED_FIELD_MARGIN = 32;
@@ -28,6 +29,8 @@ interface ScreenProps {
   scroll?: boolean;
   /** Pass `false` to remove the side gutters. */
   padded?: boolean;
+  /** Pass `false` when the screen explains the offline state in its own way. */
+  offlineBanner?: boolean;
   /** Enables pull to refresh; the spinner stays until the promise settles. */
   onRefresh?: () => Promise<unknown>;
   /** Classes of the content container, such as a gap. */
@@ -45,6 +48,7 @@ export function Screen({
   footer,
   scroll = true,
   padded = true,
+  offlineBanner = true,
   onRefresh,
   className,
   testID,
@@ -82,6 +86,7 @@ export function Screen({
       ) : (
         header
       )}
+      {offlineBanner && <OfflineBanner className="mx-gutter mb-2 mt-1" />}
       {scroll ? (
         <>
           <KeyboardAwareScrollView

@@ -49,6 +49,9 @@ export function Text({
   style,
   ...props
 }: TextProps) {
+  // Inter's tabular feature also widens the hyphen. Figures use a minus sign instead.
+  const hasHyphen = typeof props.children === 'string' && props.children.includes('-');
+
   return (
     <NativeText
       maxFontSizeMultiplier={variants[variant].maxScale}
@@ -58,7 +61,7 @@ export function Text({
         toneClasses[tone],
         className,
       )}
-      style={[styles.tabular, style]}
+      style={[!hasHyphen && styles.tabular, style]}
       {...props}
     />
   );

@@ -1,5 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AssetDetailScreen } from '@/screens/AssetDetail/AssetDetailScreen';
+import { CashScreen } from '@/screens/Cash/CashScreen';
+import { LiteOrderScreen } from '@/screens/LiteOrder/LiteOrderScreen';
 import { ProfileScreen } from '@/screens/Profile/ProfileScreen';
+import { ReceiptScreen } from '@/screens/Receipt/ReceiptScreen';
 import { RegionBlockedScreen } from '@/screens/RegionBlocked/RegionBlockedScreen';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { SignUpScreen } from '@/screens/SignUp/SignUpScreen';
@@ -20,6 +24,10 @@ export function RootNavigator() {
         {isSignedIn ? (
           <Stack.Group>
             <Stack.Screen name="Tabs" component={TabNavigator} />
+            <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
+            <Stack.Screen name="LiteOrder" component={LiteOrderScreen} />
+            <Stack.Screen name="Receipt" component={ReceiptScreen} />
+            <Stack.Screen name="Cash" component={CashScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
           </Stack.Group>
         ) : (

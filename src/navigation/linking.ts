@@ -17,6 +17,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
           Wallet: 'wallet',
         },
       },
+      AssetDetail: 'asset/:symbol',
       Profile: 'profile',
     },
   },

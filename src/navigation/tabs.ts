@@ -1,8 +1,10 @@
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
 import type { ComponentType } from 'react';
 import type { IconComponent } from '@/components';
 import type { Schemas } from '@/core/api';
-import { ProfileScreen } from '@/screens/Profile/ProfileScreen';
+import { HomeScreen } from '@/screens/Home/HomeScreen';
+import { MarketsScreen } from '@/screens/Markets/MarketsScreen';
 import type { TabParamList } from './types';
 
 interface Tab {
@@ -15,5 +17,6 @@ interface Tab {
 export const TAB_ORDER = ['Home', 'Markets', 'Nfts', 'Trade', 'Earn', 'Wallet'] as const;
 
 export const tabs: Partial<Record<keyof TabParamList, Tab>> = {
-  Home: { component: ProfileScreen, icon: House },
+  Home: { component: HomeScreen, icon: House },
+  Markets: { component: MarketsScreen, icon: ChartNoAxesColumn },
 };

@@ -1,9 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Schemas } from '@/core/api';
+import type { CashDirection } from '@/core/query/cash';
+import type { MarketListName } from '@/screens/Markets/marketLists';
 
 export type TabParamList = {
   Home: undefined;
-  Markets: undefined;
+  Markets: { list?: MarketListName } | undefined;
   Nfts: undefined;
   Trade: undefined;
   Earn: undefined;
@@ -17,6 +20,10 @@ export type RootStackParamList = {
   RegionBlocked: { cause: 'signUp' | 'location' };
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  AssetDetail: { symbol: string };
+  LiteOrder: { side: Schemas['Side']; symbol?: string };
+  Receipt: { orderId: string };
+  Cash: { direction: CashDirection };
   Profile: undefined;
   VerifyIdentity: undefined;
   PaymentMethods: undefined;

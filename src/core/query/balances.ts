@@ -1,7 +1,11 @@
 import { type QueryClient, queryOptions, useQuery } from '@tanstack/react-query';
+import Big from 'big.js';
 import { api, type Schemas } from '@/core/api';
 
 export type Balance = Schemas['Balance'];
+
+/** The symbol of the balance in which trades settle. */
+export const CASH_SYMBOL = 'USD';
 
 export const balancesQuery = queryOptions({
   queryKey: ['balances'],
@@ -19,6 +23,29 @@ export function useBalance(symbol: string): Balance | undefined {
     ...balancesQuery,
     select: (balances) => balances.find((balance) => balance.symbol === symbol),
   }).data;
+}
+
+export function useAvailableAmount(symbol: string): Big {
+  return Big(useBalance(symbol)?.available ?? 0);
+}
+
+export function getTotalAmount({ available, locked, earning }: Balance): Big {
+  return Big(available).plus(locked).plus(earning);
+}
+
+function selectNonZero(balances: Balance[]): Balance[] {
+  return balances.filter((balance) => getTotalAmount(balance).gt(0));
+}
+
+/** The balances that are not zero, cash included. */
+export function useHeldBalances() {
+  return useQuery({ ...balancesQuery, select: selectNonZero });
+}
+
+/** Refetches the balances and their history, in case the WebSocket missed the change. */
+export function invalidateHoldings(queryClient: QueryClient): void {
+  queryClient.invalidateQueries(balancesQuery);
+  queryClient.invalidateQueries({ queryKey: ['portfolio'] });
 }
 
 function mergeBalances(balances: Balance[], changes: Balance[]): Balance[] {

@@ -1,12 +1,24 @@
+import asset from './asset.json';
 import auth from './auth.json';
+import cash from './cash.json';
 import common from './common.json';
 import components from './components.json';
+import home from './home.json';
+import liteOrder from './liteOrder.json';
+import markets from './markets.json';
 import profile from './profile.json';
+import receipt from './receipt.json';
 
 /** One file per feature. The property name is the first segment of each of its keys. */
 export const en = {
+  asset,
   auth,
+  cash,
   common,
   components,
+  home,
+  liteOrder,
+  markets,
   profile,
+  receipt,
 };

@@ -1,0 +1,28 @@
+import Big from 'big.js';
+import { useFormatter } from '@/utils';
+import { getChangeTone } from './PriceText';
+import { Text, type TextProps } from './Text';
+
+interface ChangeLineProps extends Omit<TextProps, 'children'> {
+  /** The change as a formatted, signed amount. */
+  amount: string;
+  /** The change as a fraction. It also decides the colour. */
+  rate: Big.BigSource;
+  period?: string;
+}
+
+/** A gain or a loss, such as "+$199.20 (1.62%) today". */
+export function ChangeLine({ amount, rate, period, tone, ...props }: ChangeLineProps) {
+  const format = useFormatter();
+
+  return (
+    <Text weight="semibold" tone={tone ?? getChangeTone(rate)} {...props}>
+      {`${amount} (${format.percent(Big(rate).abs())})`}
+      {period ? (
+        <Text variant={props.variant} weight="medium" tone="muted">
+          {` ${period}`}
+        </Text>
+      ) : null}
+    </Text>
+  );
+}

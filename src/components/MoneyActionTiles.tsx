@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '@/stores';
+import { ActionTiles, type TileAction } from './ActionTiles';
+
+/** The tiles under the balance on Home and Wallet. A locked action explains itself on its screen. */
+export function MoneyActionTiles({ className }: { className?: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+
+  const actions: TileAction[] = [
+    {
+      label: t('components.actions.buy'),
+      icon: Plus,
+      primary: true,
+      disabled: isOffline,
+      onPress: () => navigation.navigate('LiteOrder', { side: 'buy' }),
+    },
+    {
+      label: t('components.actions.sell'),
+      icon: Minus,
+      disabled: isOffline,
+      onPress: () => navigation.navigate('LiteOrder', { side: 'sell' }),
+    },
+  ];
+
+  return <ActionTiles actions={actions} className={className} />;
+}

@@ -1,0 +1,5 @@
+export * from './useBalanceMask';
+export * from './useDisplayFiat';
+export * from './useFundingSource';
+export * from './useMoneyActions';
+export * from './valuation';

@@ -1,0 +1,31 @@
+import Big from 'big.js';
+import { useMemo } from 'react';
+import { useUser } from '@/core/query/user';
+import { usePriceStore } from '@/stores';
+import { useFormatter } from '@/utils';
+
+type UsdAmount = Big.BigSource | null | undefined;
+
+/** Converts between USD and the user's display fiat. It stays in USD until the FX rate is known. */
+export function useDisplayFiat() {
+  const format = useFormatter();
+  const preferredCurrency = useUser().data?.fiat ?? 'USD';
+  const fxRate = usePriceStore((state) => state.fxRates[preferredCurrency]);
+
+  return useMemo(() => {
+    const currency = fxRate ? preferredCurrency : 'USD';
+    const fromUsd = (usd: Big.BigSource) => Big(usd).times(fxRate ?? 1);
+    const convert = (usd: UsdAmount) => (usd === null || usd === undefined ? null : fromUsd(usd));
+
+    return {
+      currency,
+      decimals: format.getCurrencyDecimals(currency),
+      fromUsd,
+      toUsd: (amount: Big.BigSource) => Big(amount).div(fxRate ?? 1),
+      formatFiat: (usd: UsdAmount, options?: { signed?: boolean; trim?: boolean }) =>
+        format.fiat(convert(usd), currency, options),
+      formatPrice: (usd: UsdAmount, options?: { signed?: boolean }) =>
+        format.price(convert(usd), currency, options),
+    };
+  }, [format, preferredCurrency, fxRate]);
+}

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton, Wordmark } from '@/components';
+
+export function HomeHeader() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <View className="min-h-14 flex-row items-center px-4">
+      <View className="flex-1 flex-row">
+        <IconButton
+          variant="circle"
+          icon={User}
+          label={t('home.profile')}
+          onPress={() => navigation.navigate('Profile')}
+        />
+      </View>
+      <Wordmark />
+      <View className="flex-1 flex-row justify-end" />
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  ChangeLine,
+  LineChart,
+  Skeleton,
+  SkeletonGroup,
+  Text,
+  TotalBalance,
+  useOfflineTime,
+} from '@/components';
+import { useBalanceMask, useDisplayFiat } from '@/core/money';
+import type { Balance } from '@/core/query/balances';
+import { usePortfolioHistory } from '@/core/query/markets';
+import { useFormatter } from '@/utils';
+
+const CHART_HEIGHT = 80;
+
+/** The total balance, today's change, and the day's chart, which moves the total when scrubbed. */
+export function Portfolio({ balances }: { balances: Balance[] }) {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const { formatFiat } = useDisplayFiat();
+  const mask = useBalanceMask();
+  const offlineTime = useOfflineTime();
+  const { data: history, isPending } = usePortfolioHistory('1D');
+  const [scrubIndex, setScrubIndex] = useState<number | null>(null);
+  const values = useMemo(() => history?.points.map(({ value }) => Number(value)) ?? [], [history]);
+  const scrubbedPoint = scrubIndex === null ? undefined : history?.points[scrubIndex];
+  const hasChart = balances.length > 0 && !offlineTime;
+  const timeCaption = offlineTime
+    ? t('home.asOf', { time: offlineTime })
+    : scrubbedPoint && format.shortDateTime(scrubbedPoint.ts);
+
+  return (
+    <View>
+      <TotalBalance centered balances={balances} pastValue={scrubbedPoint?.value} />
+      {timeCaption ? (
+        <Text variant="label" weight="medium" tone="muted" className="text-center">
+          {timeCaption}
+        </Text>
+      ) : null}
+      {hasChart && history && !timeCaption && (
+        <ChangeLine
+          variant="label"
+          amount={mask(formatFiat(history.change, { signed: true }))}
+          rate={history.changeRate}
+          period={t('home.today')}
+          className="text-center"
+        />
+      )}
+      {hasChart && history && (
+        <View className="-mx-gutter mt-4">
+          <LineChart
+            values={values}
+            height={CHART_HEIGHT}
+            label={t('home.chart')}
+            onScrub={setScrubIndex}
+          />
+        </View>
+      )}
+      {hasChart && isPending && (
+        <SkeletonGroup className="items-center gap-4 pt-1.5">
+          <Skeleton className="h-3 w-36 rounded-full" />
+          <Skeleton className="h-20 w-full rounded-card" />
+        </SkeletonGroup>
+      )}
+    </View>
+  );
+}

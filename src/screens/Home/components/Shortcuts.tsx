@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import BanknoteArrowDown from 'lucide-react-native/icons/banknote-arrow-down';
+import BanknoteArrowUp from 'lucide-react-native/icons/banknote-arrow-up';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow } from '@/components';
+import { useIsOffline } from '@/stores';
+
+export function Shortcuts() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+
+  return (
+    <ChipRow className="mt-2.5">
+      <Chip
+        icon={BanknoteArrowDown}
+        label={t('cash.deposit.title')}
+        disabled={isOffline}
+        onPress={() => navigation.navigate('Cash', { direction: 'deposit' })}
+      />
+      <Chip
+        icon={BanknoteArrowUp}
+        label={t('cash.withdrawal.title')}
+        disabled={isOffline}
+        onPress={() => navigation.navigate('Cash', { direction: 'withdrawal' })}
+      />
+    </ChipRow>
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import {
+  ChangeText,
+  CoinLogo,
+  getChangeTone,
+  PriceText,
+  Sparkline,
+  Text,
+  useIsPriceGreyed,
+  WatchButton,
+} from '@/components';
+import type { Asset } from '@/core/query/assets';
+import { usePriceStore } from '@/stores';
+import { useFormatter } from '@/utils';
+
+/** Below this window width, in points at the default font size, the name needs the room. */
+const MIN_WIDTH_FOR_SPARKLINE = 360;
+
+interface MarketRowProps {
+  asset: Asset;
+  sparkline: string[] | undefined;
+  showListingDate: boolean;
+}
+
+export const MarketRow = memo(function MarketRow({
+  asset,
+  sparkline,
+  showListingDate,
+}: MarketRowProps) {
+  const navigation = useNavigation();
+  const format = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const { symbol } = asset;
+  const hasSparkline = !showListingDate && width / fontScale >= MIN_WIDTH_FOR_SPARKLINE;
+
+  return (
+    <View testID={`market-${symbol}`} className="flex-row items-center pl-gutter pr-1.5">
+      <Pressable
+        role="button"
+        onPress={() => navigation.navigate('AssetDetail', { symbol })}
+        className="min-h-row flex-1 flex-row items-center gap-3 py-2 active:opacity-60"
+      >
+        <CoinLogo symbol={symbol} />
+        <View className="flex-1 gap-0.5">
+          <Text weight="semibold" numberOfLines={2}>
+            {asset.name}
+          </Text>
+          <Text variant="label" tone="muted">
+            {showListingDate ? `${symbol} · ${format.date(asset.listedAt)}` : symbol}
+          </Text>
+        </View>
+        {hasSparkline && sparkline && <DaySparkline symbol={symbol} prices={sparkline} />}
+        <View className="min-w-[92px] items-end gap-0.5">
+          <PriceText symbol={symbol} />
+          <ChangeText symbol={symbol} />
+        </View>
+      </Pressable>
+      <WatchButton asset={asset} iconSize={18} tone="muted" />
+    </View>
+  );
+});
+
+function DaySparkline({ symbol, prices }: { symbol: string; prices: string[] }) {
+  const tone = usePriceStore((state) => getChangeTone(state.prices[symbol]?.change24h));
+  return <Sparkline values={prices} tone={useIsPriceGreyed(symbol) ? 'muted' : tone} />;
+}
