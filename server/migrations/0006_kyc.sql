@@ -3,6 +3,8 @@ CREATE TABLE kyc_submissions (
     id               INTEGER NOT NULL PRIMARY KEY,
     user_id          INTEGER NOT NULL REFERENCES users,
     legal_name       TEXT NOT NULL,
+    -- legal_name folded for search, because SQLite's lower() knows only ASCII.
+    search_name      TEXT NOT NULL,
     date_of_birth    TEXT NOT NULL,
     id_photo         TEXT NOT NULL,
     selfie           TEXT NOT NULL,

@@ -8,6 +8,7 @@ use utoipa::{IntoParams, ToSchema};
 
 use super::{
     Decision,
+    identity::fold_case,
     review::{KycSubmission, get_submission},
     review_submission,
 };
@@ -71,11 +72,11 @@ async fn list_kyc_submissions(
                   submissions.status AS "status: _", rejection_reason, submitted_at, reviewed_at AS "reviewed_at: _"
            FROM kyc_submissions AS submissions JOIN users ON users.id = user_id
            WHERE submissions.status = ? AND submissions.id > ? AND users.status != 'deleted'
-               AND instr(lower(email || ' ' || legal_name), lower(?))
+               AND instr(email || ' ' || search_name, ?)
            ORDER BY submissions.id LIMIT ?"#,
         filter.status.unwrap_or(KycStatus::Pending),
         after_id,
-        filter.search.as_deref().unwrap_or_default().trim(),
+        fold_case(filter.search.as_deref().unwrap_or_default().trim()),
         page.get_row_limit()?
     )
     .fetch_all(state.readers())

@@ -30,6 +30,11 @@ impl Identity {
     }
 }
 
+/// Lowers the case of any script, and treats Turkish dotted and dotless I as the same letter.
+pub(super) fn fold_case(text: &str) -> String {
+    text.replace(['İ', 'ı'], "i").to_lowercase()
+}
+
 /// Accepts any script and a single name, and collapses white space.
 fn parse_legal_name(text: &str) -> ApiResult<String> {
     let name = parse_text("legalName", text, MAX_NAME_LENGTH)?;

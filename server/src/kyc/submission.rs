@@ -2,7 +2,7 @@ use serde::Serialize;
 use sqlx::SqliteExecutor;
 use utoipa::ToSchema;
 
-use super::Identity;
+use super::{Identity, identity::fold_case};
 use crate::{
     error::{ApiError, ApiResult},
     id::Id,
@@ -50,10 +50,11 @@ pub async fn submit_identity(state: &AppState, user_id: Id, identity: Identity) 
     let id_photo = id_photo.attach(&mut transaction);
     let selfie = selfie.attach(&mut transaction);
     let submission_id = sqlx::query_scalar!(
-        r#"INSERT INTO kyc_submissions (user_id, legal_name, date_of_birth, id_photo, selfie, submitted_at)
-           VALUES (?, ?, ?, ?, ?, ?) RETURNING id AS "id!: Id""#,
+        r#"INSERT INTO kyc_submissions (user_id, legal_name, search_name, date_of_birth, id_photo, selfie, submitted_at)
+           VALUES (?, ?, ?, ?, ?, ?, ?) RETURNING id AS "id!: Id""#,
         user_id,
         identity.legal_name,
+        fold_case(&identity.legal_name),
         identity.date_of_birth.to_string(),
         id_photo,
         selfie,

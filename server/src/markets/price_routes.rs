@@ -7,9 +7,11 @@ use utoipa::ToSchema;
 
 use super::{Price, publish_feed_update};
 use crate::{
+    auth::CurrentUser,
     error::ApiResult,
     http::{Json, ServiceConfig},
     money::DecimalString,
+    staff_log,
     state::AppState,
     time::Timestamp,
 };
@@ -27,7 +29,7 @@ struct PriceList {
 }
 
 /// Coins and currencies that are left out keep their values.
-#[derive(Default, Deserialize, ToSchema)]
+#[derive(Default, Serialize, Deserialize, ToSchema)]
 #[serde(default, rename_all = "camelCase", deny_unknown_fields)]
 struct FeedUpdate {
     /// USD per coin, by symbol.
@@ -56,15 +58,35 @@ async fn list_prices(state: AppState) -> Json<PriceList> {
 /// The operator's price feed. One invalid entry refuses the whole update.
 #[utoipa::path(responses((status = NO_CONTENT)))]
 #[put("/prices")]
-async fn update_prices(state: AppState, Json(body): Json<FeedUpdate>) -> ApiResult<HttpResponse> {
+async fn update_prices(
+    state: AppState,
+    admin: Option<CurrentUser>,
+    Json(body): Json<FeedUpdate>,
+) -> ApiResult<HttpResponse> {
     // A task of its own, so that a disconnecting feed cannot separate a tick from its triggers.
-    let task = tokio::spawn(async move {
-        publish_feed_update(&state, list_entries(body.prices), list_entries(body.fx_rates)).await
-    });
-    task.await??;
+    tokio::spawn(apply_update(state, admin, body)).await??;
     Ok(HttpResponse::NoContent().finish())
 }
 
-fn list_entries(values: BTreeMap<String, DecimalString>) -> Vec<(String, Decimal)> {
-    values.into_iter().map(|(key, value)| (key, value.0)).collect()
+/// An update from a signed-in `admin` goes to the staff log. One from the feed's API key, sent every second, does not.
+async fn apply_update(state: AppState, admin: Option<CurrentUser>, update: FeedUpdate) -> ApiResult<()> {
+    let before = get_current_values(&state, &update);
+    publish_feed_update(&state, list_entries(&update.prices), list_entries(&update.fx_rates)).await?;
+    let Some(admin) = admin else { return Ok(()) };
+    let mut transaction = state.begin_write().await?;
+    staff_log::record(&mut transaction, admin.id, "prices.update", "prices", &before, &update).await?;
+    transaction.commit().await
+}
+
+/// The values that `update` would replace.
+fn get_current_values(state: &AppState, update: &FeedUpdate) -> FeedUpdate {
+    let symbols = update.prices.keys().map(|symbol| symbol.trim().to_ascii_uppercase());
+    let prices = symbols.filter_map(|symbol| state.prices.find_last_price(&symbol).map(|price| (symbol, price.into())));
+    let mut fx_rates = state.prices.get_fx_rates();
+    fx_rates.retain(|currency, _| update.fx_rates.keys().any(|key| key.trim().eq_ignore_ascii_case(currency)));
+    FeedUpdate { prices: prices.collect(), fx_rates }
+}
+
+fn list_entries(values: &BTreeMap<String, DecimalString>) -> Vec<(String, Decimal)> {
+    values.iter().map(|(key, value)| (key.clone(), value.0)).collect()
 }

@@ -8,7 +8,7 @@ use sqlx::SqliteConnection;
 use crate::{
     error::ApiResult,
     id::Id,
-    markets::{self, ChartRange},
+    markets::{self, CandleInterval, ChartRange},
     money::{Amount, Rounding, multiply},
     state::AppState,
     time::Timestamp,
@@ -117,12 +117,15 @@ pub(super) async fn load_recent_changes(
 /// Values each change at the price of its time. A coin that has never had a price counts as zero.
 pub(super) async fn value_changes(state: &AppState, changes: Vec<QuantityChange>) -> ApiResult<Vec<HoldingChange>> {
     let mut prices: HashMap<(String, Timestamp), Decimal> = HashMap::new();
+    let day_start = ChartRange::Day.get_start(state.now());
     let mut valued_changes = Vec::with_capacity(changes.len());
     for QuantityChange { user_id, symbol, open_time, quantity } in changes {
-        let price = match prices.entry((symbol.clone(), open_time)) {
+        // Older changes are priced by the day, so that a long backlog needs few lookups.
+        let period = if open_time < day_start { CandleInterval::OneDay.get_open_time(open_time) } else { open_time };
+        let price = match prices.entry((symbol.clone(), period)) {
             Entry::Occupied(entry) => *entry.get(),
             Entry::Vacant(entry) => {
-                *entry.insert(markets::find_period_close(state, &symbol, open_time).await?.unwrap_or_default())
+                *entry.insert(markets::find_period_close(state, &symbol, period).await?.unwrap_or_default())
             }
         };
         let value = multiply(quantity.to_decimal(state.catalog.get_decimals(&symbol)?), price)?;
@@ -155,8 +158,10 @@ async fn sum_entries(state: &AppState, after_id: i64, last_id: i64) -> ApiResult
 /// Stores the changes of the entries in `after_id + 1..=last_id`, unless the cursor has already left `after_id`.
 async fn store_changes(state: &AppState, changes: &[HoldingChange], after_id: i64, last_id: i64) -> ApiResult<()> {
     let mut rows = Vec::new();
-    for interval in ChartRange::ALL.map(ChartRange::get_interval) {
-        rows.extend(changes.iter().map(|HoldingChange { user_id, symbol, open_time, quantity, usd_value }| {
+    for range in ChartRange::ALL {
+        let (interval, start) = (range.get_interval(), range.get_start(state.now()));
+        let changes_in_range = changes.iter().filter(|change| change.open_time >= start);
+        rows.extend(changes_in_range.map(|HoldingChange { user_id, symbol, open_time, quantity, usd_value }| {
             (interval, interval.get_open_time(*open_time).0, user_id.0, symbol, quantity, usd_value)
         }));
     }

@@ -176,6 +176,17 @@ async fn queue_is_searched_by_email() {
 }
 
 #[tokio::test]
+async fn name_search_ignores_case_beyond_ascii() {
+    let app = TestApp::start().await;
+    let (_, admin, _) = start_review(&app).await;
+    submit_identity(&*create_user_with_status(&app, "none").await).await.expect_success();
+
+    let submissions = admin.list("/admin/kyc?search=AYŞE YILMAZ").await;
+
+    assert_eq!(submissions.iter().map(|item| &item["legalName"]).collect::<Vec<_>>(), ["Ayşe Yılmaz"]);
+}
+
+#[tokio::test]
 async fn approval_reaches_the_user_live() {
     let app = TestApp::start().await;
     let (user, admin, path) = start_review(&app).await;

@@ -23,6 +23,17 @@ async fn feed_sets_prices_and_fx_rates() {
 }
 
 #[tokio::test]
+async fn price_set_by_an_admin_goes_to_the_staff_log() {
+    let app = TestApp::start().await;
+
+    send_feed_update(&app, json!({ "prices": { "BTC": "51000" } })).await.expect_success();
+
+    let query = sqlx::query_as("SELECT before_json ->> '$.prices.BTC', after_json ->> '$.prices.BTC' FROM staff_log");
+    let (before, after): (String, String) = query.fetch_one(app.state.readers()).await.unwrap();
+    assert_eq!([before, after], ["50000", "51000"]);
+}
+
+#[tokio::test]
 async fn user_cannot_set_prices() {
     let app = TestApp::start().await;
     let user = app.create_user(json!({})).await;
