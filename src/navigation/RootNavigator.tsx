@@ -1,12 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { AddCardScreen } from '@/screens/AddCard/AddCardScreen';
 import { AssetDetailScreen } from '@/screens/AssetDetail/AssetDetailScreen';
 import { CashScreen } from '@/screens/Cash/CashScreen';
 import { LiteOrderScreen } from '@/screens/LiteOrder/LiteOrderScreen';
+import { PaymentMethodsScreen } from '@/screens/PaymentMethods/PaymentMethodsScreen';
 import { ProfileScreen } from '@/screens/Profile/ProfileScreen';
 import { ReceiptScreen } from '@/screens/Receipt/ReceiptScreen';
 import { RegionBlockedScreen } from '@/screens/RegionBlocked/RegionBlockedScreen';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { SignUpScreen } from '@/screens/SignUp/SignUpScreen';
+import { VerifyIdentityScreen } from '@/screens/VerifyIdentity/VerifyIdentityScreen';
 import { WelcomeScreen } from '@/screens/Welcome/WelcomeScreen';
 import { useIsSignedIn } from '@/stores';
 import { SignedInEffects } from './SignedInEffects';
@@ -29,6 +32,9 @@ export function RootNavigator() {
             <Stack.Screen name="Receipt" component={ReceiptScreen} />
             <Stack.Screen name="Cash" component={CashScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="VerifyIdentity" component={VerifyIdentityScreen} />
+            <Stack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />
+            <Stack.Screen name="AddCard" component={AddCardScreen} />
           </Stack.Group>
         ) : (
           <Stack.Group>

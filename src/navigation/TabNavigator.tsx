@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components';
 import { useUser } from '@/core/query/user';
+import { useOpenVerificationAfterSignUp } from '@/screens/VerifyIdentity/hooks/useOpenVerificationAfterSignUp';
 import { fontFamilies, useTheme } from '@/theme';
 import { TAB_ORDER, tabs } from './tabs';
 import type { TabParamList } from './types';
@@ -16,6 +17,7 @@ export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const uiMode = useUser().data?.uiMode ?? 'lite';
+  useOpenVerificationAfterSignUp();
 
   return (
     <BottomTabs.Navigator

@@ -19,6 +19,8 @@ export const linking: LinkingOptions<RootStackParamList> = {
       },
       AssetDetail: 'asset/:symbol',
       Profile: 'profile',
+      VerifyIdentity: 'verify',
+      PaymentMethods: 'payment-methods',
     },
   },
 };

@@ -1,17 +1,11 @@
 import { queryOptions } from '@tanstack/react-query';
-import { sendHttpRequest } from '@/core/api/http';
+import { api } from '@/core/api';
 import { recordServerTime } from '@/core/serverClock';
 import { savePriceCache } from '@/stores/priceCache';
-import { applyPriceUpdates, type PriceUpdate, usePriceStore } from '@/stores/prices';
-
-interface PriceSnapshot {
-  items: (Omit<PriceUpdate, 'timeMs'> & { ts: string })[];
-  fxRates: Record<string, string>;
-  serverTime: string;
-}
+import { applyPriceUpdates, usePriceStore } from '@/stores/prices';
 
 async function loadPriceSnapshot(): Promise<number> {
-  const { items, fxRates, serverTime } = await sendHttpRequest<PriceSnapshot>({ url: '/prices' });
+  const { items, fxRates, serverTime } = await api.get('/prices');
   const serverTimeMs = Date.parse(serverTime);
   recordServerTime(serverTimeMs);
   usePriceStore.setState({ fxRates });

@@ -24,7 +24,7 @@ export function usePriceSync(): void {
 
   useStreamChannel('prices');
   useStreamMessage('prices', ({ ts, items }) => {
-    const timeMs = new Date(ts).getTime();
+    const timeMs = Date.parse(ts);
     recordServerTime(timeMs);
     applyPriceUpdates(
       items.map(([symbol, price, change24h]) => ({ symbol, price, change24h, timeMs })),

@@ -6,8 +6,10 @@ import components from './components.json';
 import home from './home.json';
 import liteOrder from './liteOrder.json';
 import markets from './markets.json';
+import paymentMethods from './paymentMethods.json';
 import profile from './profile.json';
 import receipt from './receipt.json';
+import verification from './verification.json';
 
 /** One file per feature. The property name is the first segment of each of its keys. */
 export const en = {
@@ -19,6 +21,8 @@ export const en = {
   home,
   liteOrder,
   markets,
+  paymentMethods,
   profile,
   receipt,
+  verification,
 };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { QueryState, Screen } from '@/components';
 import { useUser } from '@/core/query/user';
+import { AccountSection } from './components/AccountSection';
 import { AccountSummary, AccountSummarySkeleton } from './components/AccountSummary';
 import { SignOutButton } from './components/SignOutButton';
 
@@ -13,6 +14,7 @@ export function ProfileScreen() {
       <QueryState query={userQuery} skeleton={<AccountSummarySkeleton />}>
         {(user) => <AccountSummary user={user} />}
       </QueryState>
+      <AccountSection />
       <SignOutButton />
     </Screen>
   );

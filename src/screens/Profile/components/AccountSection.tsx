@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { ProfileRow, ProfileSection } from './ProfileSection';
+
+export function AccountSection() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <ProfileSection title={t('profile.sections.account')}>
+      <ProfileRow
+        icon={ShieldCheck}
+        title={t('profile.identity')}
+        onPress={() => navigation.navigate('VerifyIdentity')}
+      />
+      <ProfileRow
+        icon={CreditCard}
+        title={t('paymentMethods.title')}
+        onPress={() => navigation.navigate('PaymentMethods')}
+      />
+    </ProfileSection>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '@/components';
+import type { Photo } from '@/core/device';
+import type { Kyc } from '@/core/query/kyc';
+import { toIsoDate } from '../dateOfBirth';
+import { useDetailsForm } from '../hooks/useDetailsForm';
+import { useSteps } from '../hooks/useSteps';
+import { DetailsStep } from './DetailsStep';
+import { IntroStep } from './IntroStep';
+import { PhotoStep } from './PhotoStep';
+import { ReviewStep } from './ReviewStep';
+
+export function VerificationSteps({ kyc }: { kyc: Kyc }) {
+  const { t } = useTranslation();
+  const form = useDetailsForm(kyc);
+  const [idPhoto, setIdPhoto] = useState<Photo | null>(null);
+  const [selfie, setSelfie] = useState<Photo | null>(null);
+  const { step, goToNextStep, isExitRequested, cancelExit, confirmExit } = useSteps(
+    form.formState.isDirty || idPhoto !== null,
+  );
+  const { legalName, dateOfBirth } = form.getValues();
+
+  return (
+    <>
+      {step === 'intro' && <IntroStep kyc={kyc} onContinue={goToNextStep} />}
+      {step === 'details' && <DetailsStep form={form} onContinue={goToNextStep} />}
+      {step === 'idPhoto' && (
+        <PhotoStep kind={step} photo={idPhoto} onChange={setIdPhoto} onContinue={goToNextStep} />
+      )}
+      {step === 'selfie' && (
+        <PhotoStep kind={step} photo={selfie} onChange={setSelfie} onContinue={goToNextStep} />
+      )}
+      {step === 'review' && idPhoto && selfie && (
+        <ReviewStep
+          draft={{
+            legalName: legalName.trim(),
+            dateOfBirth: toIsoDate(dateOfBirth),
+            idPhoto,
+            selfie,
+          }}
+        />
+      )}
+      <ConfirmSheet
+        visible={isExitRequested}
+        title={t('verification.discard.title')}
+        message={t('verification.discard.message')}
+        confirmLabel={t('verification.discard.confirm')}
+        cancelLabel={t('verification.discard.cancel')}
+        destructive
+        onConfirm={confirmExit}
+        onClose={cancelExit}
+      />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { type AppPage, type DevServer, expect, test } from '../harness';
+import { createEmail, submitSignUp } from '../harness/authFlows';
+import { fillDetails, submitVerification } from '../harness/verificationFlows';
+
+const PENDING_TITLE = 'We’re checking your details';
+
+async function openDetailsStep(app: AppPage) {
+  await app.openAsNewUser({ kycStatus: 'none' });
+  await app.navigate('VerifyIdentity');
+  await app.getButton('Start verification').click();
+}
+
+async function review(
+  server: DevServer,
+  email: string,
+  decision: 'approve' | 'reject',
+  body?: object,
+) {
+  const admin = await server.createUser({ role: 'admin' });
+  const { items } = await server.request<{ items: { id: string }[] }>(
+    'GET',
+    `/admin/kyc?search=${encodeURIComponent(email)}`,
+    { user: admin },
+  );
+  await server.request('POST', `/admin/kyc/${items[0]?.id}/${decision}`, { user: admin, body });
+}
+
+test('a new user goes from sign-up to pending to approved', async ({ app, server }) => {
+  const email = createEmail();
+  await app.open();
+  await submitSignUp(app, { email });
+  await app.getButton('Start verification').click();
+
+  await submitVerification(app);
+  await expect(app.getText(PENDING_TITLE)).toBeVisible();
+
+  await review(server, email, 'approve');
+  await expect(app.getText('You’re verified')).toBeVisible();
+});
+
+test('a rejected user reads the reason and resubmits', async ({ app, server }) => {
+  const user = await app.openAsNewUser({ kycStatus: 'pending' });
+  await app.navigate('VerifyIdentity');
+  await review(server, user.email, 'reject', { reason: 'The ID photo is blurred.' });
+  await expect(app.getText('The ID photo is blurred.')).toBeVisible();
+
+  await app.getButton('Try again').click();
+  await submitVerification(app);
+
+  await expect(app.getText(PENDING_TITLE)).toBeVisible();
+});
+
+test('a person under 18 cannot continue', async ({ app }) => {
+  await openDetailsStep(app);
+  await fillDetails(app, { year: `${new Date().getFullYear() - 10}` });
+
+  await app.getButton('Continue').click();
+
+  await expect(app.getText('You must be at least 18')).toBeVisible();
+});
+
+test('a denied camera permission leads to system settings', async ({ app, page }) => {
+  await openDetailsStep(app);
+  await app.setDevice({ cameraPermission: 'denied' });
+  await fillDetails(app);
+  await app.getButton('Continue').click();
+
+  await app.getButton('Open settings').click();
+
+  expect(await page.evaluate(() => window.sternaDevice.openSettingsCount)).toBe(1);
+});
+
+test('leaving with typed details asks first', async ({ app, page }) => {
+  await openDetailsStep(app);
+  await fillDetails(app);
+
+  await app.getButton('Back').click();
+  await app.getButton('Do this later').click();
+  await app.getButton('Leave').click();
+
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
