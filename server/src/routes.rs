@@ -6,6 +6,7 @@ use utoipa_actix_web::scope;
 use crate::{auth, http::ServiceConfig};
 
 pub fn configure_routes(routes: &mut ServiceConfig) {
+    crate::activity::configure_routes(routes);
     crate::auth::configure_routes(routes);
     crate::balances::configure_routes(routes);
     crate::countries::configure_routes(routes);

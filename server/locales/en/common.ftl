@@ -11,6 +11,7 @@ error-idempotency_key_reused = This request was already sent with different deta
 error-insufficient_funds = You don’t have enough { $symbol } available.
 error-insufficient_liquidity = We can’t cover that much { $symbol } right now. Try a smaller amount.
 error-internal_error = Something went wrong on our side. Please try again.
+error-invalid_date_range = The start date must be before the end date.
 error-invalid_request = Some of the details are missing or not valid.
 error-not_found = We couldn’t find that.
 error-price_stale = We don’t have a current price right now. Please try again shortly.

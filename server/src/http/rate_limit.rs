@@ -13,6 +13,7 @@ use crate::{
 pub enum RateLimit {
     SignUpPerAddress,
     SignInPerAddress,
+    StatementPerUser,
     SignInPerAccount,
     RefreshPerAddress,
     QuotePerUser,
@@ -26,6 +27,7 @@ impl RateLimit {
         match self {
             Self::SignUpPerAddress => Quota::per_hour(count(20)),
             Self::SignInPerAddress => Quota::per_minute(count(30)),
+            Self::StatementPerUser => Quota::per_minute(count(6)),
             Self::SignInPerAccount => Quota::per_hour(count(60)).allow_burst(count(10)),
             Self::RefreshPerAddress => Quota::per_minute(count(120)),
             Self::UploadPerUser => Quota::per_hour(count(60)),

@@ -2,12 +2,15 @@
 
 pub mod harness;
 
+mod activity;
 mod assets;
 mod auth;
 mod charts;
 mod errors;
 mod kyc;
 mod ledger;
+mod lite;
+mod payments;
 mod portfolio;
 mod prices;
 mod stream;
