@@ -2,8 +2,8 @@
 
 use std::collections::HashMap;
 
-use futures_util::future::BoxFuture;
-use tokio::sync::Mutex;
+use futures_util::future::{BoxFuture, join_all};
+use tokio::sync::{Mutex, MutexGuard};
 use tokio_cron_scheduler::JobScheduler;
 
 use crate::{
@@ -54,6 +54,13 @@ pub struct JobLocks(HashMap<&'static str, Mutex<()>>);
 impl Default for JobLocks {
     fn default() -> Self {
         Self(JOBS.iter().map(|job| (job.name, Mutex::default())).collect())
+    }
+}
+
+impl JobLocks {
+    /// Waits for the runs in progress, and keeps new ones from starting while the guards live.
+    pub async fn lock_all(&self) -> Vec<MutexGuard<'_, ()>> {
+        join_all(self.0.values().map(Mutex::lock)).await
     }
 }
 

@@ -1,11 +1,17 @@
 //! Builds and runs the server, the same way for production, dev and tests.
 
-use std::net::{SocketAddr, TcpListener};
+use std::{
+    net::{SocketAddr, TcpListener},
+    time::Duration,
+};
 
 use actix_cors::Cors;
 use actix_web::{App, HttpRequest, HttpResponse, HttpServer, dev::Server, middleware::from_fn, web};
 use anyhow::Context;
-use tokio::signal::unix::{SignalKind, signal};
+use tokio::{
+    signal::unix::{SignalKind, signal},
+    time::timeout,
+};
 
 use crate::{
     config::Config,
@@ -17,7 +23,7 @@ use crate::{
     state::AppState,
 };
 
-const SHUTDOWN_TIMEOUT_SECONDS: u64 = 20;
+const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
 
 pub struct Application {
     pub state: AppState,
@@ -59,7 +65,7 @@ pub fn bind_server(
     })
     .tcp_nodelay(true)
     .disable_signals()
-    .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS);
+    .shutdown_timeout(SHUTDOWN_TIMEOUT.as_secs());
     if let Some(worker_count) = state.config.worker_count {
         server = server.workers(worker_count.get());
     }
@@ -95,6 +101,7 @@ impl Application {
         state.hub.disconnect_all();
         handle.stop(true).await;
         crate::markets::save_prices(state.clone()).await?;
+        let _job_guards = timeout(SHUTDOWN_TIMEOUT, state.job_locks.lock_all()).await;
         state.database.close().await;
         Ok(())
     }

@@ -1,5 +1,6 @@
 //! The data of a new development database.
 
+mod purchases;
 mod transfers;
 
 use sterna_fakes::{CardBehavior, Fakes, TEST_PASSWORD, TestAccountOptions, create_test_account};
@@ -27,12 +28,14 @@ pub async fn seed_once(state: &AppState, fakes: &Fakes) -> anyhow::Result<()> {
     if has_users {
         return Ok(());
     }
+    purchases::fund_treasury(state).await?;
     for (email, role, kyc_status, _) in LOGINS {
         let card = (email == HOLDER_EMAIL).then_some(CardBehavior::Succeeds);
         let options =
             TestAccountOptions { email: Some(email.to_owned()), role, kyc_status, card, ..Default::default() };
         let account = create_test_account(state, options).await?;
         if email == HOLDER_EMAIL {
+            purchases::seed_purchases(state, fakes, &account).await?;
             transfers::seed_transfers(state, fakes, &account).await?;
         }
     }
