@@ -31,6 +31,7 @@ async fn list_holds(connection: &mut SqliteConnection) -> ApiResult<Vec<Hold>> {
     holds.extend(crate::lite::list_holds(connection).await?);
     holds.extend(crate::payments::list_holds(connection).await?);
     holds.extend(crate::transfers::list_holds(connection).await?);
+    holds.extend(crate::trading::list_holds(connection).await?);
     Ok(holds)
 }
 

@@ -3,7 +3,7 @@
 use actix_web::get;
 
 use crate::{
-    auth::CurrentUser,
+    api_keys::ReadAccess,
     error::ApiResult,
     http::{Json, Page, ServiceConfig},
     ledger::{self, Balance},
@@ -17,6 +17,6 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
 /// Every asset that the user holds or has held. Cash has the symbol `USD`.
 #[utoipa::path(responses((status = OK, body = Page<Balance>)))]
 #[get("/balances")]
-async fn list_balances(state: AppState, user: CurrentUser) -> ApiResult<Json<Page<Balance>>> {
-    Ok(Json(Page::complete(ledger::list_balances(state.readers(), &state.catalog, user.id).await?)))
+async fn list_balances(state: AppState, caller: ReadAccess) -> ApiResult<Json<Page<Balance>>> {
+    Ok(Json(Page::complete(ledger::list_balances(state.readers(), &state.catalog, caller.user_id).await?)))
 }

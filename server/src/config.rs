@@ -49,6 +49,14 @@ pub struct Config {
     #[arg(long, env = "STERNA_WITHDRAWAL_APPROVAL_THRESHOLD_USD", default_value = "50000")]
     pub withdrawal_approval_threshold_usd: DecimalString,
 
+    /// The most orders and cancels that share one commit.
+    #[arg(long, env = "STERNA_ORDER_BATCH_SIZE", default_value = "512")]
+    pub order_batch_size: NonZeroUsize,
+
+    /// Orders and cancels that may wait for a commit. Further ones are refused with 503.
+    #[arg(long, env = "STERNA_ORDER_QUEUE_CAPACITY", default_value = "4096")]
+    pub order_queue_capacity: NonZeroUsize,
+
     /// SMTP server, such as smtps://user:password@mail.example.com. Without it mail stays in the outbox.
     #[arg(long, env = "STERNA_SMTP_URL", hide_env_values = true, requires = "mail_sender")]
     pub smtp_url: Option<SecretString>,

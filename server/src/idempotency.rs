@@ -1,6 +1,9 @@
 //! Makes a repeated request return its first result instead of moving money again.
 
-use std::future::{Ready, ready};
+use std::{
+    collections::BTreeMap,
+    future::{Ready, ready},
+};
 
 use actix_web::{FromRequest, HttpRequest, dev::Payload};
 use serde::{Serialize, de::DeserializeOwned};
@@ -94,6 +97,69 @@ impl IdempotentRequest {
         let key = self.key.as_deref().unwrap_or_default();
         let detail = format!("{HEADER_NAME} {key:?} was used for a different request");
         Err(ApiError::conflict("idempotency_key_reused", detail))
+    }
+}
+
+/// [`IdempotentRequest::find_result`] and [`IdempotentRequest::store_result`] for many requests, one statement each.
+pub struct IdempotencyBatch {
+    /// By key and user.
+    results: BTreeMap<(String, Id), StoredResult>,
+}
+
+struct StoredResult {
+    request_hash: Vec<u8>,
+    json: String,
+    is_new: bool,
+}
+
+impl IdempotencyBatch {
+    pub async fn load(transaction: &mut WriteTransaction, requests: &[&IdempotentRequest]) -> ApiResult<Self> {
+        let keys: Vec<_> =
+            requests.iter().filter_map(|request| Some((request.key.as_ref()?, request.user_id.0))).collect();
+        let rows = sqlx::query!(
+            "SELECT stored.key, user_id, request_hash, result_json FROM jsonb_each(?)
+             CROSS JOIN idempotency_keys AS stored ON stored.key = value ->> 0 AND user_id = value ->> 1",
+            serde_json::to_string(&keys)?
+        )
+        .fetch_all(transaction.connection())
+        .await?;
+        let results = rows.into_iter().map(|row| {
+            let result = StoredResult { request_hash: row.request_hash, json: row.result_json, is_new: false };
+            ((row.key, Id(row.user_id)), result)
+        });
+        Ok(Self { results: results.collect() })
+    }
+
+    /// Also finds a result that was added to this batch.
+    pub fn find_result<T: DeserializeOwned>(&self, request: &IdempotentRequest) -> ApiResult<Option<T>> {
+        let result = request.key.clone().and_then(|key| self.results.get(&(key, request.user_id)));
+        let Some(result) = result else { return Ok(None) };
+        request.check_same_request(&result.request_hash)?;
+        Ok(Some(serde_json::from_str(&result.json)?))
+    }
+
+    pub fn add_result(&mut self, request: &IdempotentRequest, result: &impl Serialize) -> ApiResult<()> {
+        if let Some(key) = request.key.clone() {
+            let (request_hash, json) = (request.request_hash.to_vec(), serde_json::to_string(result)?);
+            self.results.insert((key, request.user_id), StoredResult { request_hash, json, is_new: true });
+        }
+        Ok(())
+    }
+
+    pub async fn write(self, transaction: &mut WriteTransaction) -> ApiResult<()> {
+        let rows: Vec<_> = (self.results.iter())
+            .filter(|(_, result)| result.is_new)
+            .map(|((key, user_id), result)| (key, user_id.0, hex::encode(&result.request_hash), &result.json))
+            .collect();
+        sqlx::query!(
+            "INSERT INTO idempotency_keys (key, user_id, request_hash, result_json, created_at)
+             SELECT value ->> 0, value ->> 1, unhex(value ->> 2), value ->> 3, ? FROM jsonb_each(?)",
+            transaction.now,
+            serde_json::to_string(&rows)?
+        )
+        .execute(transaction.connection())
+        .await?;
+        Ok(())
     }
 }
 

@@ -25,6 +25,7 @@ pub mod uploads;
 
 // Features
 pub mod activity;
+pub mod api_keys;
 pub mod auth;
 pub mod balances;
 pub mod countries;
@@ -38,5 +39,6 @@ pub mod payments;
 pub mod portfolio;
 pub mod staff_log;
 pub mod system;
+pub mod trading;
 pub mod transfers;
 pub mod users;

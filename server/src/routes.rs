@@ -7,6 +7,7 @@ use crate::{auth, http::ServiceConfig};
 
 pub fn configure_routes(routes: &mut ServiceConfig) {
     crate::activity::configure_routes(routes);
+    crate::api_keys::configure_routes(routes);
     crate::auth::configure_routes(routes);
     crate::balances::configure_routes(routes);
     crate::countries::configure_routes(routes);
@@ -20,6 +21,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     crate::stream::configure_routes(routes);
     crate::system::configure_routes(routes);
     crate::transfers::configure_routes(routes);
+    crate::trading::configure_routes(routes);
     crate::users::configure_routes(routes);
     routes.service(scope("/admin").wrap(from_fn(auth::require_admin)).configure(configure_admin_routes));
     routes.service(scope("/agent").wrap(from_fn(auth::require_staff)).configure(configure_agent_routes));
@@ -30,6 +32,7 @@ fn configure_admin_routes(routes: &mut ServiceConfig) {
     crate::kyc::configure_admin_routes(routes);
     crate::markets::configure_admin_routes(routes);
     crate::transfers::configure_admin_routes(routes);
+    crate::api_keys::configure_admin_routes(routes);
 }
 
 /// Paths are relative to `/agent`. Agents and admins reach them.

@@ -22,6 +22,7 @@ use crate::{
     providers::Providers,
     stream::Hub,
     time::Timestamp,
+    trading::{self, Engine},
     transaction::WriteTransaction,
     transfers::NetworkMonitor,
 };
@@ -34,6 +35,7 @@ pub struct Services {
     pub catalog: Catalog,
     pub config: Config,
     pub database: Database,
+    pub engine: Engine,
     pub hub: Hub,
     pub job_locks: JobLocks,
     pub network_monitor: NetworkMonitor,
@@ -51,6 +53,7 @@ impl AppState {
         let state = Self(Arc::new(Services {
             catalog: Catalog::default(),
             database: Database::open(directory).await?,
+            engine: Engine::start(config.order_queue_capacity, config.order_batch_size),
             hub: Hub::default(),
             job_locks: JobLocks::default(),
             network_monitor: NetworkMonitor::default(),
@@ -66,6 +69,7 @@ impl AppState {
         markets::install_catalog(&mut transaction).await?;
         transaction.commit().await?;
         markets::restore_prices(&state).await?;
+        trading::restore_markets(&state).await?;
         Ok(state)
     }
 

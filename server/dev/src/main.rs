@@ -3,6 +3,7 @@
 mod clock;
 mod deposits;
 mod faults;
+mod market_makers;
 mod prices;
 mod routes;
 mod seed;
@@ -52,6 +53,9 @@ async fn main() -> anyhow::Result<()> {
     let state = AppState::open(config, fakes.to_providers()).await?;
     let simulator = web::Data::new(prices::start_feed(&state, !options.no_simulator).await?);
     seed::seed_once(&state, &fakes).await?;
+    if !options.no_simulator {
+        market_makers::start_market_makers(&state).await?;
+    }
 
     let fault = web::Data::new(faults::CurrentFault::default());
     let application = bind_server(state, move |config| {

@@ -10,6 +10,7 @@ use actix_web::{
 use futures_util::future::LocalBoxFuture;
 
 use crate::{
+    api_keys,
     error::{ApiError, ApiResult},
     id::Id,
     state::AppState,
@@ -31,6 +32,9 @@ pub struct VerifiedUser(pub CurrentUser);
 
 /// Reads the session on every request, so that a sign-out or a freeze takes effect at once.
 pub async fn authenticate_token(state: &AppState, access_token: &str) -> ApiResult<CurrentUser> {
+    if api_keys::is_api_key(access_token) {
+        return Err(ApiError::forbidden("forbidden", "this route needs a session, not an API key"));
+    }
     let claims = state.token_keys.access.verify(access_token, state.now())?;
     sqlx::query_as!(
         CurrentUser,
@@ -52,7 +56,7 @@ async fn authenticate_request(request: &HttpRequest) -> ApiResult<CurrentUser> {
     authenticate_token(AppState::from_http_request(request), get_bearer_token(request)?).await
 }
 
-fn get_bearer_token(request: &HttpRequest) -> ApiResult<&str> {
+pub fn get_bearer_token(request: &HttpRequest) -> ApiResult<&str> {
     let header = request.headers().get(AUTHORIZATION).and_then(|value| value.to_str().ok());
     match header.and_then(|text| text.split_once(' ')) {
         Some((scheme, token)) if scheme.eq_ignore_ascii_case("bearer") => Ok(token.trim()),
@@ -94,7 +98,13 @@ impl Deref for VerifiedUser {
 
 /// Middleware of the `/admin` scope.
 pub async fn require_admin(request: ServiceRequest, next: Next<BoxBody>) -> actix_web::Result<ServiceResponse> {
-    require_role(&[Role::Admin], request, next).await
+    let Some(secret) = get_bearer_token(request.request()).ok().filter(|token| api_keys::is_api_key(token)) else {
+        return require_role(&[Role::Admin], request, next).await;
+    };
+    match api_keys::authorize_price_feed(request.request(), secret).await {
+        Ok(()) => next.call(request).await,
+        Err(error) => Ok(request.error_response(error)),
+    }
 }
 
 /// Middleware of the `/agent` scope.

@@ -6,7 +6,7 @@ mod routes;
 mod sessions;
 mod tokens;
 
-pub use current_user::{CurrentUser, VerifiedUser, authenticate_token, require_admin, require_staff};
+pub use current_user::{CurrentUser, VerifiedUser, authenticate_token, get_bearer_token, require_admin, require_staff};
 pub use password::{hash_new_password, verify_password};
 pub use routes::configure_routes;
 pub use sessions::{SessionTokens, end_session, start_session};

@@ -19,6 +19,9 @@ pub enum RateLimit {
     QuotePerUser,
     UploadPerUser,
     CardFormPerUser,
+    OrderPerUser,
+    CancelAllPerUser,
+    ApiKeyPerUser,
 }
 
 impl RateLimit {
@@ -32,6 +35,9 @@ impl RateLimit {
             Self::RefreshPerAddress => Quota::per_minute(count(120)),
             Self::UploadPerUser => Quota::per_hour(count(60)),
             Self::CardFormPerUser => Quota::per_hour(count(20)),
+            Self::OrderPerUser => Quota::per_second(count(100)).allow_burst(count(500)),
+            Self::CancelAllPerUser => Quota::per_second(count(5)).allow_burst(count(20)),
+            Self::ApiKeyPerUser => Quota::per_hour(count(30)),
             Self::QuotePerUser => Quota::per_minute(count(60)),
         }
     }

@@ -114,7 +114,8 @@ impl Batch {
     }
 }
 
-fn check_not_overdrawn((owner_id, symbol): &HoldingKey, holding: &Holding) -> ApiResult<()> {
+/// Gives the error with which the ledger refuses a holding that has gone below zero.
+pub fn check_not_overdrawn((owner_id, symbol): &HoldingKey, holding: &Holding) -> ApiResult<()> {
     if holding.locked < Amount::ZERO || holding.earning < Amount::ZERO {
         return Err(ApiError::internal(format!("owner {owner_id} releases more {symbol} than is held: {holding:?}")));
     }
@@ -180,7 +181,7 @@ fn publish_balances(transaction: &mut WriteTransaction, holdings: BTreeMap<Holdi
         balances_by_user.entry(owner_id).or_default().push(balance);
     }
     for (user_id, items) in balances_by_user {
-        transaction.publish(Topic::User(user_id), ServerMessage::Balances { items });
+        transaction.publish(Topic::Trading(user_id), ServerMessage::Balances { items });
     }
     Ok(())
 }

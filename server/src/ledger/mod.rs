@@ -7,7 +7,7 @@ mod entry;
 
 pub use account::{Account, Bucket, HouseAccount};
 pub use balance::{Balance, Holding, check_available, get_holding, list_balances};
-pub use batch::Batch;
+pub use batch::{Batch, check_not_overdrawn};
 pub use entry::{Entry, EntryKind, Hold, Reference};
 
 use crate::{error::ApiResult, transaction::WriteTransaction};

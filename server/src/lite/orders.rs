@@ -256,6 +256,6 @@ async fn publish_order(transaction: &mut WriteTransaction, order: &OpenOrder) ->
     let row = get_order_row(transaction.connection(), order.user_id, order.id).await?;
     let order = row.into_order(order.terms.coin_decimals)?;
     activity::record(transaction, &[order.to_activity_event()]).await?;
-    transaction.publish(Topic::User(order.user_id), ServerMessage::Order { order: Box::new(order) });
+    transaction.publish(Topic::Trading(order.user_id), ServerMessage::Order { order: Box::new(order) });
     Ok(())
 }

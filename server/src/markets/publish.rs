@@ -26,7 +26,8 @@ pub async fn publish_prices(state: &AppState, prices: Vec<(String, Decimal)>) ->
 }
 
 /// Everything that a price change sets off. It sees each tick once, in order, when the board already holds it.
-async fn run_price_triggers(_state: &AppState, _prices: &[(String, Decimal)]) -> ApiResult<()> {
+async fn run_price_triggers(state: &AppState, prices: &[(String, Decimal)]) -> ApiResult<()> {
+    crate::trading::trigger_stop_orders(state, prices).await?;
     Ok(())
 }
 

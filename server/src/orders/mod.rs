@@ -4,7 +4,7 @@ mod order;
 mod routes;
 
 pub use order::{
-    FailureReason, Order, OrderRow, OrderSource, OrderStatus, OrderType, Side, TimeInForce, get_order_row,
-    list_order_rows,
+    CancelReason, FailureReason, Order, OrderRow, OrderSource, OrderStatus, OrderType, Side, TimeInForce,
+    get_order_row, list_order_rows,
 };
 pub use routes::configure_routes;

@@ -72,6 +72,22 @@ pub enum FailureReason {
     PriceChanged,
 }
 
+/// Why the unfilled part of a Pro order was cancelled.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(rename_all = "snake_case")]
+pub enum CancelReason {
+    Requested,
+    /// A market, IOC or FOK order found too little to trade with.
+    Expired,
+    /// A post-only order would have traded at once.
+    PostOnly,
+    /// The order would have traded with another order of the same user.
+    SelfTrade,
+    AccountFrozen,
+    TradingHalted,
+}
+
 #[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Order {
@@ -102,6 +118,9 @@ pub struct Order {
     pub limit_price: Option<DecimalString>,
     pub stop_price: Option<DecimalString>,
     pub time_in_force: Option<TimeInForce>,
+    pub cancel_reason: Option<CancelReason>,
+    /// When a stop-limit order's stop price was reached. Null while it waits.
+    pub triggered_at: Option<Timestamp>,
 }
 
 /// A row of `orders`.
@@ -127,6 +146,8 @@ pub struct OrderRow {
     pub limit_price: Option<DecimalString>,
     pub stop_price: Option<DecimalString>,
     pub time_in_force: Option<TimeInForce>,
+    pub cancel_reason: Option<CancelReason>,
+    pub triggered_at: Option<Timestamp>,
 }
 
 impl OrderRow {
@@ -160,6 +181,8 @@ impl OrderRow {
             limit_price: self.limit_price,
             stop_price: self.stop_price,
             time_in_force: self.time_in_force,
+            cancel_reason: self.cancel_reason,
+            triggered_at: self.triggered_at,
         })
     }
 }
@@ -217,7 +240,8 @@ pub async fn list_order_rows(
                   source AS "source: _", status AS "status: _", quantity, filled_quantity, filled_value, fee,
                   failure_reason AS "failure_reason: _", created_at, fill_price AS "fill_price: _",
                   fee_rate AS "fee_rate: _", fiat_amount AS "fiat_amount: _", card_label,
-                  limit_price AS "limit_price: _", stop_price AS "stop_price: _", time_in_force AS "time_in_force: _"
+                  limit_price AS "limit_price: _", stop_price AS "stop_price: _", time_in_force AS "time_in_force: _",
+                  cancel_reason AS "cancel_reason: _", triggered_at AS "triggered_at: _"
            FROM jsonb_each(?) CROSS JOIN orders ON orders.id = value WHERE user_id = ?"#,
         serde_json::to_string(&row_ids)?,
         user_id

@@ -2,63 +2,148 @@ use actix_web::{
     get, post,
     web::{Path, Query},
 };
-use serde::{Deserialize, Serialize};
-use utoipa::ToSchema;
+use serde::{Deserialize, Deserializer, Serialize, de};
+use serde_json::Value;
+use utoipa::{IntoParams, ToSchema};
 
-use super::{Order, OrderRow, get_order_row, list_order_rows};
+use super::{Order, OrderRow, OrderSource, get_order_row, list_order_rows};
 use crate::{
-    auth::{CurrentUser, VerifiedUser},
+    api_keys::{ReadAccess, TradeAccess},
     error::ApiResult,
-    http::{Json, Page, PageQuery, ServiceConfig},
+    http::{Json, Page, PageQuery, RateLimit, ServiceConfig},
     id::Id,
     idempotency::IdempotencyKey,
     lite,
     state::AppState,
+    trading::{self, ProOrderRequest},
+    users,
 };
+
+#[derive(Serialize, ToSchema)]
+#[serde(untagged)]
+enum OrderRequest {
+    Quote(QuoteOrderRequest),
+    Pro(ProOrderRequest),
+}
 
 #[derive(Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-struct OrderRequest {
+struct QuoteOrderRequest {
     quote_id: Id,
+}
+
+/// The derived implementation would answer every mistake with "did not match any variant".
+impl<'de> Deserialize<'de> for OrderRequest {
+    fn deserialize<D: Deserializer<'de>>(deserializer: D) -> Result<Self, D::Error> {
+        let body = Value::deserialize(deserializer)?;
+        let request = match body.get("quoteId") {
+            Some(_) => serde_path_to_error::deserialize(body).map(Self::Quote),
+            None => serde_path_to_error::deserialize(body).map(Self::Pro),
+        };
+        request.map_err(de::Error::custom)
+    }
+}
+
+#[derive(Clone, Copy, PartialEq, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+enum StatusFilter {
+    Open,
+    Closed,
+}
+
+#[derive(Deserialize, IntoParams)]
+struct OrderFilter {
+    /// `open` includes partially filled orders. `closed` is filled, cancelled or failed.
+    #[param(inline)]
+    status: Option<StatusFilter>,
+    symbol: Option<String>,
+    #[param(inline)]
+    source: Option<OrderSource>,
 }
 
 pub fn configure_routes(routes: &mut ServiceConfig) {
     routes.service(create_order).service(list_orders).service(get_order);
 }
 
-/// Answers with the order, also when its charge or its price check failed.
+/// Confirms a Lite quote or places a Pro order. Answers with the order, also when its charge or its price check failed.
 #[utoipa::path(params(IdempotencyKey), responses((status = OK, body = Order)))]
 #[post("/orders")]
 async fn create_order(
     state: AppState,
-    user: VerifiedUser,
+    caller: TradeAccess,
     key: IdempotencyKey,
     Json(body): Json<OrderRequest>,
 ) -> ApiResult<Json<Order>> {
-    lite::confirm_quote(&state, key.bind(user.id, &body)?, body.quote_id).await.map(Json)
+    state.rate_limits.check(RateLimit::OrderPerUser, caller.user_id)?;
+    let key = key.bind(caller.user_id, &body)?;
+    match body {
+        OrderRequest::Pro(request) => trading::place_order(&state, key, request).await.map(Json),
+        OrderRequest::Quote(request) => {
+            // A quote can charge a card or pay out to one.
+            caller.check_is_session()?;
+            users::get_user(state.readers(), caller.user_id).await?.check_can_move_money()?;
+            lite::confirm_quote(&state, key, request.quote_id).await.map(Json)
+        }
+    }
 }
 
 /// The user's orders, newest first.
-#[utoipa::path(params(PageQuery), responses((status = OK, body = Page<Order>)))]
+#[utoipa::path(params(OrderFilter, PageQuery), responses((status = OK, body = Page<Order>)))]
 #[get("/orders")]
-async fn list_orders(state: AppState, user: CurrentUser, page: Query<PageQuery>) -> ApiResult<Json<Page<Order>>> {
-    let order_ids = sqlx::query_scalar!(
-        r#"SELECT id AS "id!: Id" FROM orders WHERE user_id = ? AND id < ? ORDER BY id DESC LIMIT ?"#,
-        user.id,
-        page.get_before_id()?,
-        page.get_row_limit()?
-    )
-    .fetch_all(state.readers())
-    .await?;
-    let rows = list_order_rows(state.readers(), user.id, &order_ids).await?;
+async fn list_orders(
+    state: AppState,
+    caller: ReadAccess,
+    filter: Query<OrderFilter>,
+    page: Query<PageQuery>,
+) -> ApiResult<Json<Page<Order>>> {
+    let order_ids = list_order_ids(&state, caller.user_id, &filter, &page).await?;
+    let rows = list_order_rows(state.readers(), caller.user_id, &order_ids).await?;
     let orders = rows.into_iter().map(|row| convert_row(&state, row)).collect::<ApiResult<_>>()?;
     Ok(Json(page.build_page(orders, |order: &Order| order.id)))
 }
 
 #[utoipa::path(params(("id" = String, Path)), responses((status = OK, body = Order)))]
 #[get("/orders/{id}")]
-async fn get_order(state: AppState, user: CurrentUser, id: Path<Id>) -> ApiResult<Json<Order>> {
-    convert_row(&state, get_order_row(state.readers(), user.id, *id).await?).map(Json)
+async fn get_order(state: AppState, caller: ReadAccess, id: Path<Id>) -> ApiResult<Json<Order>> {
+    convert_row(&state, get_order_row(state.readers(), caller.user_id, *id).await?).map(Json)
+}
+
+async fn list_order_ids(state: &AppState, user_id: Id, filter: &OrderFilter, page: &PageQuery) -> ApiResult<Vec<Id>> {
+    let asset = filter.symbol.as_deref().map(|symbol| state.catalog.get_asset(symbol)).transpose()?;
+    let symbol = asset.as_ref().map(|asset| asset.symbol.as_str());
+    let (before_id, row_limit) = (page.get_before_id()?, page.get_row_limit()?);
+    // Open orders have their own index, so that a long history does not slow them down.
+    let order_ids = if filter.status == Some(StatusFilter::Open) {
+        sqlx::query_scalar!(
+            r#"SELECT id AS "id!: Id" FROM orders INDEXED BY open_orders_by_user
+               WHERE user_id = ?1 AND status IN ('open', 'partially_filled') AND id < ?2
+                   AND (?3 IS NULL OR symbol = ?3) AND (?4 IS NULL OR source = ?4)
+               ORDER BY id DESC LIMIT ?5"#,
+            user_id,
+            before_id,
+            symbol,
+            filter.source,
+            row_limit
+        )
+        .fetch_all(state.readers())
+        .await?
+    } else {
+        sqlx::query_scalar!(
+            r#"SELECT id AS "id!: Id" FROM orders
+               WHERE user_id = ?1 AND id < ?2 AND (?3 IS NULL OR symbol = ?3) AND (?4 IS NULL OR source = ?4)
+                   AND NOT (?5 AND status IN ('open', 'partially_filled'))
+               ORDER BY id DESC LIMIT ?6"#,
+            user_id,
+            before_id,
+            symbol,
+            filter.source,
+            filter.status == Some(StatusFilter::Closed),
+            row_limit
+        )
+        .fetch_all(state.readers())
+        .await?
+    };
+    Ok(order_ids)
 }
 
 fn convert_row(state: &AppState, row: OrderRow) -> ApiResult<Order> {

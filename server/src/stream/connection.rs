@@ -10,6 +10,7 @@ use tokio::{
 
 use super::{ClientMessage, ServerMessage, Topic, hub::Subscriber};
 use crate::{
+    api_keys::{self, ApiKeyScope, Caller, Credential},
     auth::{self, CurrentUser},
     error::{ApiError, ApiResult},
     http::ServiceConfig,
@@ -38,7 +39,7 @@ async fn open_stream(state: AppState, request: HttpRequest, payload: web::Payloa
         frames.max_frame_size(MAX_MESSAGE_BYTES).aggregate_continuations().max_continuation_size(MAX_MESSAGE_BYTES);
     let (subscriber, queue) = state.hub.create_subscriber();
     let language = Language::from_request(&request);
-    let connection = Connection { state, subscriber, topics: HashSet::new(), user: None, language };
+    let connection = Connection { state, subscriber, topics: HashSet::new(), credential: None, user: None, language };
     actix_web::rt::spawn(connection.run(session, messages, queue));
     Ok(response)
 }
@@ -47,6 +48,8 @@ struct Connection {
     state: AppState,
     subscriber: Subscriber,
     topics: HashSet<Topic>,
+    credential: Option<Credential>,
+    /// `None` for an API key.
     user: Option<CurrentUser>,
     language: Language,
 }
@@ -119,17 +122,30 @@ impl Connection {
     }
 
     async fn authenticate(&mut self, token: &str) -> ApiResult<()> {
-        let user = auth::authenticate_token(&self.state, token).await?;
-        if self.user.as_ref().is_some_and(|current| current.session_id != user.session_id) {
-            return Err(ApiError::invalid_request("the connection is authenticated by another session"));
+        if api_keys::is_api_key(token) {
+            self.bind_caller(api_keys::authenticate_key(&self.state, token, ApiKeyScope::Read).await?)?;
+        } else {
+            let user = auth::authenticate_token(&self.state, token).await?;
+            self.bind_caller(Caller { user_id: user.id, credential: Credential::Session(user.session_id) })?;
+            self.add_topic(Topic::User(user.id));
+            if user.role != Role::User {
+                self.add_topic(Topic::Staff);
+            }
+            self.user = Some(user);
         }
-        self.add_topic(Topic::Session(user.session_id));
-        self.add_topic(Topic::User(user.id));
-        if user.role != Role::User {
-            self.add_topic(Topic::Staff);
-        }
-        self.user = Some(user);
         self.subscriber.send(&ServerMessage::Authenticated);
+        Ok(())
+    }
+
+    fn bind_caller(&mut self, Caller { user_id, credential }: Caller) -> ApiResult<()> {
+        if *self.credential.get_or_insert(credential) != credential {
+            return Err(ApiError::invalid_request("the connection is authenticated by another session or API key"));
+        }
+        self.add_topic(match credential {
+            Credential::Session(id) => Topic::Session(id),
+            Credential::ApiKey(id) => Topic::ApiKey(id),
+        });
+        self.add_topic(Topic::Trading(user_id));
         Ok(())
     }
 

@@ -17,6 +17,10 @@ pub enum Topic {
     Book(String),
     Trades(String),
     User(Id),
+    /// A user's balances and orders: the part of their events that an API key may read.
+    Trading(Id),
+    /// The connections that one API key authenticated.
+    ApiKey(Id),
     /// The connections that one session authenticated.
     Session(Id),
     /// Every connected agent and admin.

@@ -2,14 +2,20 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use crate::{
-    error::ErrorBody, ledger::Balance, money::DecimalString, notifications::Notification, orders::Order,
-    time::Timestamp, users::User,
+    error::ErrorBody,
+    ledger::Balance,
+    money::DecimalString,
+    notifications::Notification,
+    orders::Order,
+    time::Timestamp,
+    trading::{BookLevels, Trade},
+    users::User,
 };
 
 #[derive(Debug, Deserialize, ToSchema)]
 #[serde(tag = "type", rename_all = "snake_case")]
 pub enum ClientMessage {
-    /// Starts the user's own events. `token` is an access token.
+    /// Starts the user's own events. `token` is an access token or, for balances and orders only, an API key.
     Auth {
         token: String,
     },
@@ -30,6 +36,8 @@ pub enum ServerMessage {
         items: Vec<Balance>,
     },
     Authenticated,
+    /// The levels of a book that changed. A quantity of 0 removes its level.
+    Book(BookLevels),
     /// The list or object `resource`, such as `activity`, changed on the server.
     Changed {
         resource: &'static str,
@@ -49,6 +57,11 @@ pub enum ServerMessage {
     /// From here on the connection gets every message of `channel`, so a snapshot fetched now leaves no gap.
     Subscribed {
         channel: String,
+    },
+    /// New trades, oldest first.
+    Trades {
+        symbol: String,
+        items: Vec<Trade>,
     },
     User {
         user: Box<User>,

@@ -3,6 +3,7 @@
 pub mod harness;
 
 mod activity;
+mod api_keys;
 mod assets;
 mod auth;
 mod charts;
@@ -14,4 +15,5 @@ mod payments;
 mod portfolio;
 mod prices;
 mod stream;
+mod trading;
 mod transfers;
