@@ -68,7 +68,7 @@ async fn create_api_key(
 }
 
 /// Revokes a key at once. The orders that it placed stay open.
-#[utoipa::path(responses((status = NO_CONTENT)))]
+#[utoipa::path(params(("id" = String, Path)), responses((status = NO_CONTENT)))]
 #[delete("/api-keys/{id}")]
 async fn revoke_api_key(state: AppState, user: CurrentUser, id: Path<Id>) -> ApiResult<HttpResponse> {
     let mut transaction = state.begin_write().await?;
@@ -101,7 +101,7 @@ async fn create_operator_key(
     Ok(Json(created_key))
 }
 
-#[utoipa::path(responses((status = NO_CONTENT)))]
+#[utoipa::path(params(("id" = String, Path)), responses((status = NO_CONTENT)))]
 #[delete("/api-keys/{id}")]
 async fn revoke_operator_key(state: AppState, admin: CurrentUser, id: Path<Id>) -> ApiResult<HttpResponse> {
     let mut transaction = state.begin_write().await?;

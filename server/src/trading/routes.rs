@@ -111,7 +111,7 @@ async fn list_market_trades(
 }
 
 /// The fills of one of the caller's Pro orders, newest first.
-#[utoipa::path(params(PageQuery), responses((status = OK, body = Page<Fill>)))]
+#[utoipa::path(params(("id" = String, Path), PageQuery), responses((status = OK, body = Page<Fill>)))]
 #[get("/orders/{id}/fills")]
 async fn list_order_fills(
     state: AppState,
@@ -124,7 +124,7 @@ async fn list_order_fills(
 }
 
 /// Cancels a Pro order and releases its funds. Cancelling it again returns the same order.
-#[utoipa::path(responses((status = OK, body = Order)))]
+#[utoipa::path(params(("id" = String, Path)), responses((status = OK, body = Order)))]
 #[delete("/orders/{id}")]
 async fn cancel_order(state: AppState, caller: TradeAccess, id: Path<Id>) -> ApiResult<Json<Order>> {
     Ok(Json(cancellation::cancel_order(&state, caller.user_id, *id).await?))
