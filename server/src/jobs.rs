@@ -41,6 +41,7 @@ pub static JOBS: &[Job] = &[
     job!(EVERY_HOUR, markets::prune_candles),
     job!(EVERY_10_SECONDS, portfolio::sum_holding_changes),
     job!(EVERY_HOUR, portfolio::prune_holding_changes),
+    job!(EVERY_MINUTE, auth::prune_expired_credentials),
     job!(EVERY_MINUTE, http::prune_rate_limits),
     job!(EVERY_5_SECONDS, payments::reconcile_card_payments),
     job!(EVERY_3_SECONDS, transfers::expire_sends),

@@ -37,6 +37,7 @@ pub mod notifications;
 pub mod orders;
 pub mod payments;
 pub mod portfolio;
+pub mod security;
 pub mod staff_log;
 pub mod system;
 pub mod trading;

@@ -18,6 +18,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     crate::lite::configure_routes(routes);
     crate::orders::configure_routes(routes);
     crate::payments::configure_routes(routes);
+    crate::security::configure_routes(routes);
     crate::stream::configure_routes(routes);
     crate::system::configure_routes(routes);
     crate::transfers::configure_routes(routes);

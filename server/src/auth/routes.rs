@@ -3,15 +3,17 @@ use serde::Deserialize;
 use utoipa::ToSchema;
 
 use super::{
-    CurrentUser, SessionTokens, end_session, hash_new_password, sessions::refresh_session, start_session,
-    verify_password,
+    CurrentUser, SessionTokens, VerifiedPassword,
+    devices::{DeviceDescription, mail_new_device, register_device},
+    end_session, hash_new_password,
+    sessions::refresh_session,
+    start_session,
 };
 use crate::{
     countries,
     error::{ApiError, ApiResult},
     http::{Json, RateLimit, ServiceConfig, get_client_address},
     i18n::Language,
-    id::Id,
     state::AppState,
     users::{self, Email, NewUser, Role},
 };
@@ -26,6 +28,8 @@ struct SignUpRequest {
     country: String,
     /// Whether the person is a US citizen or resident.
     us_declared: bool,
+    #[serde(flatten)]
+    device: DeviceDescription,
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -35,6 +39,10 @@ struct SignInRequest {
     password: String,
     /// Where the device is, as an ISO 3166-1 alpha-2 code.
     device_country: Option<String>,
+    /// A TOTP or recovery code. Without it an account with TOTP on answers 403 `totp_required`.
+    totp_code: Option<String>,
+    #[serde(flatten)]
+    device: DeviceDescription,
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -45,6 +53,10 @@ struct RefreshRequest {
 
 pub fn configure_routes(routes: &mut ServiceConfig) {
     routes.service(sign_up).service(sign_in).service(refresh_tokens).service(sign_out);
+    super::devices::configure_routes(routes);
+    super::email_routes::configure_routes(routes);
+    super::password_routes::configure_routes(routes);
+    super::two_factor_routes::configure_routes(routes);
 }
 
 /// Creates an account, whose language is the request's `Accept-Language`.
@@ -55,7 +67,8 @@ async fn sign_up(
     request: HttpRequest,
     Json(body): Json<SignUpRequest>,
 ) -> ApiResult<Json<SessionTokens>> {
-    state.rate_limits.check(RateLimit::SignUpPerAddress, get_client_address(&request))?;
+    let ip_address = get_client_address(&request);
+    state.rate_limits.check(RateLimit::SignUpPerAddress, ip_address)?;
     if body.us_declared {
         return Err(ApiError::forbidden("us_not_allowed", "usDeclared is true"));
     }
@@ -75,6 +88,7 @@ async fn sign_up(
     let mut transaction = state.begin_write().await?;
     let user_id = users::insert_user(&mut transaction, &user).await?;
     let tokens = start_session(&mut transaction, user_id).await?;
+    register_device(&mut transaction, &tokens, &body.device, ip_address).await?;
     transaction.commit().await?;
     Ok(Json(tokens))
 }
@@ -86,27 +100,19 @@ async fn sign_in(
     request: HttpRequest,
     Json(body): Json<SignInRequest>,
 ) -> ApiResult<Json<SessionTokens>> {
-    state.rate_limits.check(RateLimit::SignInPerAddress, get_client_address(&request))?;
+    let ip_address = get_client_address(&request);
+    state.rate_limits.check(RateLimit::SignInPerAddress, ip_address)?;
     if let Some(device_country) = &body.device_country {
         countries::check_not_us("deviceCountry", device_country)?;
     }
-    let email = Email::parse(&body.email)?;
-    state.rate_limits.check(RateLimit::SignInPerAccount, email.as_str())?;
+    let password = VerifiedPassword::verify_by_email(&state, &Email::parse(&body.email)?, body.password).await?;
 
-    let account = sqlx::query!(
-        r#"SELECT id AS "id: Id", password_hash FROM users WHERE email = ? AND status != 'deleted'"#,
-        email
-    )
-    .fetch_optional(state.readers())
-    .await?;
-    let (user_id, password_hash) = account.map(|row| (row.id, row.password_hash)).unzip();
-    let is_correct = verify_password(body.password, password_hash).await?;
-    let Some(user_id) = user_id.filter(|_| is_correct) else {
-        return Err(ApiError::unauthorized("invalid_credentials", "email and password match no account"));
-    };
-
-    let mut transaction = state.begin_write().await?;
-    let tokens = start_session(&mut transaction, user_id).await?;
+    let mut transaction = password.begin_write(&state, body.totp_code.as_deref()).await?;
+    let tokens = start_session(&mut transaction, password.user_id).await?;
+    let is_new_device = register_device(&mut transaction, &tokens, &body.device, ip_address).await?;
+    if is_new_device {
+        mail_new_device(&mut transaction, &tokens.user, &body.device, ip_address).await?;
+    }
     transaction.commit().await?;
     Ok(Json(tokens))
 }

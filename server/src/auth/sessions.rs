@@ -3,17 +3,19 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
+use super::{attempts::delete_expired_attempts, email_codes::delete_expired_codes};
 use crate::{
     error::{ApiError, ApiResult},
     id::Id,
     state::AppState,
-    stream::Topic,
+    stream::{self, Topic},
     transaction::WriteTransaction,
     users::{self, User},
 };
 
 const ACCESS_TOKEN_LIFETIME: TimeDelta = TimeDelta::minutes(15);
-const REFRESH_TOKEN_LIFETIME: TimeDelta = TimeDelta::days(60);
+pub const REFRESH_TOKEN_LIFETIME: TimeDelta = TimeDelta::days(60);
+const PRUNE_BATCH_SIZE: i64 = 500;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -77,6 +79,52 @@ pub async fn end_session(transaction: &mut WriteTransaction, session_id: Id) -> 
     sqlx::query!("DELETE FROM sessions WHERE id = ?", session_id).execute(transaction.connection()).await?;
     transaction.after_commit(move |state| state.hub.disconnect(&Topic::Session(session_id)));
     Ok(())
+}
+
+/// Ends every session of the user except `kept_session_id`, and forgets the other devices.
+pub async fn end_user_sessions(
+    transaction: &mut WriteTransaction,
+    user_id: Id,
+    kept_session_id: Option<Id>,
+) -> ApiResult<()> {
+    let session_ids = sqlx::query_scalar!(
+        r#"SELECT id AS "id!: Id" FROM sessions WHERE user_id = ? AND id IS NOT ?"#,
+        user_id,
+        kept_session_id
+    )
+    .fetch_all(transaction.connection())
+    .await?;
+    for session_id in session_ids {
+        end_session(transaction, session_id).await?;
+    }
+    sqlx::query!(
+        "DELETE FROM known_devices
+         WHERE user_id = ? AND device_digest IS NOT (SELECT device_digest FROM sessions WHERE id = ?)",
+        user_id,
+        kept_session_id
+    )
+    .execute(transaction.connection())
+    .await?;
+    stream::publish_change(transaction, user_id, "sessions");
+    Ok(())
+}
+
+/// Deletes sessions whose refresh token has expired, expired mailed codes, and failed attempts that no longer count.
+pub async fn prune_expired_credentials(state: AppState) -> ApiResult<()> {
+    let mut transaction = state.begin_write().await?;
+    let session_ids = sqlx::query_scalar!(
+        r#"SELECT id AS "id!: Id" FROM sessions WHERE refreshed_at <= ? LIMIT ?"#,
+        transaction.now - REFRESH_TOKEN_LIFETIME,
+        PRUNE_BATCH_SIZE
+    )
+    .fetch_all(transaction.connection())
+    .await?;
+    for session_id in session_ids {
+        end_session(&mut transaction, session_id).await?;
+    }
+    delete_expired_codes(&mut transaction).await?;
+    delete_expired_attempts(&mut transaction).await?;
+    transaction.commit().await
 }
 
 async fn issue_tokens(

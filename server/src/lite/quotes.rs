@@ -15,7 +15,7 @@ use crate::{
     ledger::{self, HouseAccount},
     money::{Amount, DecimalString, USD},
     orders::Side,
-    payments,
+    payments, security,
     state::AppState,
     time::Timestamp,
     transaction::WriteTransaction,
@@ -77,6 +77,9 @@ async fn create_quote(state: AppState, user: VerifiedUser, Json(body): Json<Quot
     let asset = state.catalog.get_tradable_asset(&body.symbol)?;
     let mut transaction = state.begin_write().await?;
     let card = payments::find_usable_card(&mut transaction, user.id, body.payment_method_id).await?;
+    if body.side == Side::Sell && card.is_some() {
+        security::check_withdrawals_not_paused(transaction.connection(), user.id, state.now()).await?;
+    }
     let fees = users::get_user(transaction.connection(), user.id).await?.fee_schedule;
     let is_card_buy = body.side == Side::Buy && card.is_some();
     let fee_rate = if is_card_buy { fees.card_rate } else { fees.taker_rate };

@@ -4,7 +4,7 @@ use actix_web::{HttpResponse, delete, get, patch, post, web::Path};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use super::{destination::parse_destination, networks::parse_network};
+use super::{allowlist::announce_new_entry, destination::parse_destination, networks::parse_network};
 use crate::{
     auth::CurrentUser,
     error::{ApiError, ApiResult},
@@ -120,6 +120,7 @@ async fn save_address(
     .ok_or_else(|| {
         ApiError::conflict("address_already_saved", format!("address {} is already saved", destination.address))
     })?;
+    announce_new_entry(&mut transaction, user.id, &destination).await?;
     transaction.commit().await?;
     Ok(Json(row.try_into()?))
 }

@@ -3,19 +3,22 @@
 use actix_web::http::StatusCode;
 use chrono::TimeDelta;
 use hmac::{Hmac, KeyInit, Mac};
+use serde::{Deserialize, Serialize};
 use sha2::Sha256;
+use utoipa::ToSchema;
 
 use super::record::TransferRecord;
 use crate::{
+    auth,
     config::Config,
     error::{ApiError, ApiResult},
     id::Id,
     mail,
     time::Timestamp,
     transaction::WriteTransaction,
+    users,
 };
 
-const CODE_LENGTH: usize = 6;
 const CODE_LIFETIME: TimeDelta = TimeDelta::minutes(10);
 const RESEND_INTERVAL: TimeDelta = TimeDelta::seconds(60);
 const MAX_SEND_COUNT: i64 = 4;
@@ -24,12 +27,28 @@ const MAX_ATTEMPT_COUNT: i64 = 5;
 /// Per user. Without it, each new transfer would allow five more guesses.
 const MAX_DAILY_ATTEMPT_COUNT: i64 = 25;
 
-/// Mails a new code, which replaces the previous one. The caller saves `record`.
+/// Where the user finds the code.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum TransferCodeKind {
+    Email,
+    Totp,
+}
+
+pub fn get_kind(record: &TransferRecord) -> TransferCodeKind {
+    if record.code_hash.is_some() { TransferCodeKind::Email } else { TransferCodeKind::Totp }
+}
+
+/// Mails a new code, which replaces the previous one, unless the user has TOTP on. The caller saves `record`.
 pub async fn issue_code(transaction: &mut WriteTransaction, record: &mut TransferRecord) -> ApiResult<()> {
-    transaction.state.providers.require_mailer()?;
-    let code = format!("{:0CODE_LENGTH$}", rand::random_range(0..10_u32.pow(CODE_LENGTH as u32)));
-    record.code_hash = Some(build_mac(&transaction.state.config, record.id, &code).finalize().into_bytes().to_vec());
     record.code_expires_at = Some(transaction.now + CODE_LIFETIME);
+    if uses_totp(transaction, record).await? {
+        record.code_hash = None;
+        return Ok(());
+    }
+    transaction.state.providers.require_mailer()?;
+    let code = auth::generate_numeric_code();
+    record.code_hash = Some(build_mac(&transaction.state.config, record.id, &code).finalize().into_bytes().to_vec());
     record.code_send_count += 1;
 
     let mut arguments = record.build_arguments(&transaction.state.catalog)?;
@@ -42,7 +61,11 @@ pub async fn issue_code(transaction: &mut WriteTransaction, record: &mut Transfe
 /// Whether `code` confirms the transfer. The caller counts a wrong one.
 pub async fn verify_code(transaction: &mut WriteTransaction, record: &TransferRecord, code: &str) -> ApiResult<bool> {
     check_daily_attempts(transaction, record.get_owner_id()?).await?;
-    let mac = build_mac(&transaction.state.config, record.id, &parse_code(code)?);
+    let code = parse_code(code)?;
+    if uses_totp(transaction, record).await? {
+        return auth::consume_second_factor(transaction, record.get_owner_id()?, &code).await;
+    }
+    let mac = build_mac(&transaction.state.config, record.id, &code);
     Ok(record.code_hash.as_ref().is_some_and(|code_hash| mac.verify_slice(code_hash).is_ok()))
 }
 
@@ -57,7 +80,8 @@ pub fn count_attempts_left(record: &TransferRecord) -> i64 {
 /// When another code may be sent, or `None` when no more can be.
 pub fn find_resend_time(record: &TransferRecord) -> Option<Timestamp> {
     let sent_at = record.code_expires_at? - CODE_LIFETIME;
-    (record.code_send_count < MAX_SEND_COUNT).then_some(sent_at + RESEND_INTERVAL)
+    let can_resend = get_kind(record) == TransferCodeKind::Email && record.code_send_count < MAX_SEND_COUNT;
+    can_resend.then_some(sent_at + RESEND_INTERVAL)
 }
 
 pub async fn check_daily_attempts(transaction: &mut WriteTransaction, user_id: Id) -> ApiResult<()> {
@@ -76,11 +100,14 @@ pub async fn check_daily_attempts(transaction: &mut WriteTransaction, user_id: I
     Ok(())
 }
 
-/// Accepts the spaces and the hyphen with which people group digits.
+async fn uses_totp(transaction: &mut WriteTransaction, record: &TransferRecord) -> ApiResult<bool> {
+    Ok(users::get_user(transaction.connection(), record.get_owner_id()?).await?.two_factor_enabled)
+}
+
 fn parse_code(text: &str) -> ApiResult<String> {
-    let code = text.replace(|character: char| character.is_whitespace() || character == '-', "");
-    if code.len() != CODE_LENGTH || !code.bytes().all(|byte| byte.is_ascii_digit()) {
-        return Err(ApiError::unprocessable("transfer_code_malformed", format!("code must be {CODE_LENGTH} digits")));
+    let code = auth::normalize_code(text);
+    if !auth::is_numeric_code(&code) {
+        return Err(ApiError::unprocessable("transfer_code_malformed", "code must be 6 digits"));
     }
     Ok(code)
 }

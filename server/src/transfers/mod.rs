@@ -4,6 +4,7 @@ mod activity_event;
 mod address_book;
 mod address_routes;
 mod admin_routes;
+mod allowlist;
 mod chain_job;
 mod code;
 mod deposit_addresses;
@@ -35,3 +36,4 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     address_routes::configure_routes(routes);
     routes::configure_routes(routes);
 }
+pub use sends::cancel_unsigned_sends;

@@ -5,6 +5,7 @@ use std::sync::Arc;
 use sqlx::SqliteConnection;
 
 use super::{
+    allowlist::check_allowlist,
     deposit_addresses::{AddressOwner, find_address_owner},
     destination::{Destination, parse_destination},
     networks::{get_asset_network, get_available_gateway, parse_network},
@@ -16,7 +17,9 @@ use crate::{
     ledger,
     markets::Asset,
     money::{Amount, DecimalString, Rounding},
+    security,
     state::AppState,
+    time::Timestamp,
     users,
 };
 
@@ -47,7 +50,7 @@ pub async fn plan_send(
     let network = parse_network(&target.network)?;
     let terms = get_asset_network(&asset, network)?;
     let destination = parse_destination(state, network, &target.address, target.memo.as_deref())?;
-    check_may_send(connection, user_id, &destination).await?;
+    check_may_send(connection, user_id, &destination, state.now()).await?;
     let recipient_id = find_recipient(connection, user_id, &destination).await?;
     let fee = if recipient_id.is_some() {
         Amount::ZERO
@@ -69,9 +72,16 @@ pub async fn plan_send(
 pub async fn check_may_send(
     connection: &mut SqliteConnection,
     user_id: Id,
-    _destination: &Destination,
+    destination: &Destination,
+    now: Timestamp,
 ) -> ApiResult<()> {
-    users::get_user(connection, user_id).await?.check_can_move_money()
+    let user = users::get_user(&mut *connection, user_id).await?;
+    user.check_can_move_money()?;
+    if !user.email_confirmed {
+        return Err(ApiError::forbidden("email_not_confirmed", "emailConfirmed is false"));
+    }
+    security::check_withdrawals_not_paused(&mut *connection, user_id, now).await?;
+    check_allowlist(connection, user_id, destination, now).await
 }
 
 async fn find_recipient(

@@ -100,7 +100,8 @@ async fn attempt_confirmation(
 ) -> ApiResult<()> {
     let Payment { network, address, memo, .. } = &record.payment;
     let destination = parse_destination(&transaction.state, *network, address, memo.as_deref())?;
-    check_may_send(transaction.connection(), record.get_owner_id()?, &destination).await?;
+    let now = transaction.now;
+    check_may_send(transaction.connection(), record.get_owner_id()?, &destination, now).await?;
     if code::verify_code(transaction, record, code).await? {
         return accept_send(transaction, record).await;
     }
@@ -172,6 +173,22 @@ pub async fn cancel_send(transaction: &mut WriteTransaction, record: &mut Transf
     }
     let detail = format!("transfer {} is a deposit, or is already signed or settled", record.id);
     Err(ApiError::conflict("transfer_not_cancellable", detail))
+}
+
+/// Cancels every send of the user that can still be cancelled, because someone else may have started it.
+pub async fn cancel_unsigned_sends(transaction: &mut WriteTransaction, user_id: Id) -> ApiResult<()> {
+    let ids = sqlx::query_scalar!(
+        r#"SELECT id AS "id!: Id" FROM transfers WHERE user_id = ? AND status IN ('awaiting_code', 'pending')"#,
+        user_id
+    )
+    .fetch_all(transaction.connection())
+    .await?;
+    for mut record in list_records(transaction.connection(), &ids).await? {
+        if record.can_cancel() {
+            fail_withdrawal(transaction, &mut record, TransferFailureReason::Cancelled).await?;
+        }
+    }
+    Ok(())
 }
 
 /// Releases the funds of sends whose code has expired.

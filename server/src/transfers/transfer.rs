@@ -4,7 +4,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 
 use super::{
-    code,
+    code::{self, TransferCodeKind},
     record::{TransferFailureReason, TransferKind, TransferRecord, TransferStatus, list_records},
 };
 use crate::{
@@ -50,6 +50,7 @@ pub struct Transfer {
     pub failure_reason: Option<TransferFailureReason>,
     pub can_cancel: bool,
     /// Null unless the status is `awaiting_code`, like the other code fields.
+    pub code_kind: Option<TransferCodeKind>,
     pub code_expires_at: Option<Timestamp>,
     /// The earliest time for another code. Also null when no more can be sent.
     pub code_resend_at: Option<Timestamp>,
@@ -74,6 +75,7 @@ impl Transfer {
             required_confirmations: if record.is_internal() { 0 } else { network.required_confirmations() },
             hold_reason: find_hold_reason(state, &record),
             can_cancel: record.can_cancel(),
+            code_kind: is_awaiting_code.then(|| code::get_kind(&record)),
             code_expires_at: record.code_expires_at.filter(|_| is_awaiting_code),
             code_resend_at: code::find_resend_time(&record).filter(|_| is_awaiting_code),
             code_attempts_left: is_awaiting_code.then(|| code::count_attempts_left(&record)),

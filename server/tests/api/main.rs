@@ -14,6 +14,7 @@ mod lite;
 mod payments;
 mod portfolio;
 mod prices;
+mod security;
 mod stream;
 mod trading;
 mod transfers;

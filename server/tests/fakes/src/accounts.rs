@@ -33,6 +33,7 @@ pub struct TestAccountOptions {
     pub email: Option<String>,
     pub country: String,
     pub kyc_status: KycStatus,
+    pub email_confirmed: bool,
     pub role: Role,
     pub balances: BTreeMap<String, DecimalString>,
     pub card: Option<CardBehavior>,
@@ -44,6 +45,7 @@ impl Default for TestAccountOptions {
             email: None,
             country: "PT".to_owned(),
             kyc_status: KycStatus::Approved,
+            email_confirmed: true,
             role: Role::User,
             balances: BTreeMap::new(),
             card: None,
@@ -78,8 +80,9 @@ pub async fn create_test_account(state: &AppState, options: TestAccountOptions) 
     let has_submission = matches!(options.kyc_status, KycStatus::Pending | KycStatus::Rejected);
     let mut transaction = state.begin_write().await?;
     let user_id = users::insert_user(&mut transaction, &user).await?;
-    sqlx::query("UPDATE users SET kyc_status = ?, email_confirmed = TRUE WHERE id = ?")
+    sqlx::query("UPDATE users SET kyc_status = ?, email_confirmed = ? WHERE id = ?")
         .bind(if has_submission { KycStatus::None } else { options.kyc_status })
+        .bind(options.email_confirmed)
         .bind(user_id)
         .execute(transaction.connection())
         .await?;
@@ -89,6 +92,12 @@ pub async fn create_test_account(state: &AppState, options: TestAccountOptions) 
         None => None,
     };
     let session = auth::start_session(&mut transaction, user_id).await?;
+    // The session must not be pruned while its long-lived access token is in use.
+    sqlx::query("UPDATE sessions SET refreshed_at = ? WHERE id = ?")
+        .bind(state.now() + ACCESS_TOKEN_LIFETIME)
+        .bind(session.session_id)
+        .execute(transaction.connection())
+        .await?;
     transaction.commit().await?;
     if has_submission {
         identity::create_submission(state, user_id, options.kyc_status).await?;
