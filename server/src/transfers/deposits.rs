@@ -11,7 +11,10 @@ use super::{
     chain_job::{ChainRun, ChainRunError},
     deposit_addresses::{AddressOwner, find_address_owner},
     networks::get_chain_kind,
-    record::{Payment, TransferFailureReason, TransferKind, TransferRecord, TransferStatus, get_record, list_records},
+    record::{
+        Payment, TransferFailureReason, TransferKind, TransferRecord, TransferStatus, estimate_value_usd, get_record,
+        list_records,
+    },
     settlement::credit_deposit,
 };
 use crate::{
@@ -59,11 +62,8 @@ async fn apply_scan(run: &ChainRun<'_>, scan: &DepositScan, previous_cursor: Opt
         unseen_ids.retain(|&unseen_id| Some(unseen_id) != id);
     }
     if scan.has_reached_tip {
-        for mut record in list_records(transaction.connection(), &unseen_ids).await? {
-            record.status = TransferStatus::Failed;
-            record.failure_reason = Some(TransferFailureReason::Reorganised);
-            record.confirmations = 0;
-            record.save(&mut transaction).await?;
+        for record in list_records(transaction.connection(), &unseen_ids).await? {
+            mark_reorganised(&mut transaction, record).await?;
         }
     }
     if has_cursor_moved {
@@ -92,13 +92,13 @@ async fn apply_deposit(
     network: Network,
     deposit: &ObservedDeposit,
 ) -> ApiResult<Option<Id>> {
-    let decimals = transaction.state.catalog.get_decimals(&deposit.symbol)?;
+    let asset = transaction.state.catalog.get_asset(&deposit.symbol)?;
     let payment = Payment {
         symbol: deposit.symbol.clone(),
         network,
         address: deposit.address.clone(),
         memo: deposit.memo.clone(),
-        amount: Amount::from_decimal(deposit.amount, decimals, Rounding::Down)?,
+        amount: Amount::from_decimal(deposit.amount, asset.decimals, Rounding::Down)?,
     };
     if payment.amount == Amount::ZERO {
         return Ok(None);
@@ -110,8 +110,18 @@ async fn apply_deposit(
         None => TransferRecord::create(transaction, TransferKind::Deposit, None, payment.clone()).await?,
     };
     // After a reorganisation the same transaction can have another effect, so the chain's view replaces ours.
+    let user_id = find_owner_id(transaction, &payment).await?;
+    if base.user_id.is_some() && base.user_id != user_id {
+        // Closes the event in the previous owner's Activity.
+        mark_reorganised(transaction, base.clone()).await?;
+    }
     let mut record = TransferRecord {
-        user_id: find_owner_id(transaction, &payment).await?,
+        user_id,
+        value_usd: if payment == base.payment {
+            base.value_usd
+        } else {
+            estimate_value_usd(&transaction.state, &asset, payment.amount)
+        },
         status: TransferStatus::Pending,
         failure_reason: None,
         payment,
@@ -126,6 +136,13 @@ async fn apply_deposit(
         record.save(transaction).await?;
     }
     Ok(Some(record.id))
+}
+
+async fn mark_reorganised(transaction: &mut WriteTransaction, mut record: TransferRecord) -> ApiResult<()> {
+    record.status = TransferStatus::Failed;
+    record.failure_reason = Some(TransferFailureReason::Reorganised);
+    record.confirmations = 0;
+    record.save(transaction).await
 }
 
 async fn find_stored_deposit(

@@ -1,3 +1,4 @@
+mod activity;
 mod address_book;
 mod addresses;
 mod approval;
