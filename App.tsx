@@ -3,6 +3,7 @@ import '@/core/polyfills';
 import '@/core/i18n';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
+import { useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -54,7 +55,12 @@ export function App({ services, apiUrl }: AppProps) {
 function Navigation() {
   const { system } = useDeviceServices();
   const theme = useNavigationTheme();
+  const isRestoringCache = useIsRestoring();
   useConnectivityMonitor();
+  // The tabs depend on the cached user, and the stream must not invalidate an empty cache.
+  if (isRestoringCache) {
+    return null;
+  }
 
   return (
     <NavigationContainer

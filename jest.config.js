@@ -27,6 +27,9 @@ module.exports = {
     '^@test/(.*)$': '<rootDir>/test/$1',
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
   },
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/jest/removeUnsupportedApis.ts',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/jest/setup.ts'],
 };

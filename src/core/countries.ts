@@ -8,8 +8,11 @@ import tr from 'i18n-iso-countries/langs/tr.json';
 import vi from 'i18n-iso-countries/langs/vi.json';
 import zh from 'i18n-iso-countries/langs/zh.json';
 
+// The library's Portuguese data gives Sint Maarten the name of Saint Martin.
+const correctedPt = { ...pt, countries: { ...pt.countries, SX: 'Sint Maarten' } };
+
 // Hermes has no Intl.DisplayNames.
-for (const localeData of [en, es, ko, pt, ru, tr, vi, zh]) {
+for (const localeData of [en, es, ko, correctedPt, ru, tr, vi, zh]) {
   countries.registerLocale(localeData as LocaleData);
 }
 

@@ -16,6 +16,7 @@ import { useMoneyActions } from '@/core/money/useMoneyActions';
 import { useConfig } from '@/core/query/config';
 import { usePaymentMethods } from '@/core/query/paymentMethods';
 import type { RootScreenProps } from '@/navigation/types';
+import { DefaultCardPreview } from './components/DefaultCardPreview';
 import { ManagedCard } from './components/ManagedCard';
 
 export function PaymentMethodsScreen({ navigation }: RootScreenProps<'PaymentMethods'>) {
@@ -23,6 +24,7 @@ export function PaymentMethodsScreen({ navigation }: RootScreenProps<'PaymentMet
   const cardsQuery = usePaymentMethods();
   const { isEnabled, isLocked } = useMoneyActions();
   const hasProvider = useConfig().data?.features.cardPayments ?? true;
+  const defaultCard = cardsQuery.data?.find((card) => card.isDefault);
   const emptyCause = hasProvider ? 'empty' : 'unavailable';
 
   return (
@@ -62,6 +64,7 @@ export function PaymentMethodsScreen({ navigation }: RootScreenProps<'PaymentMet
         {(cards) => (
           <>
             <VerificationLock compact />
+            {defaultCard && <DefaultCardPreview card={defaultCard} />}
             <Card padding="rows">
               {cards.map((card) => (
                 <ManagedCard key={card.id} card={card} />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconBadge, ListRow, Tag, Text } from '@/components';
 import { formatCardLabel, type PaymentMethod } from '@/core/query/paymentMethods';
 import { getServerNow } from '@/core/serverClock';
+import { formatExpiry, isExpired } from '../expiry';
 
 interface CardRowProps {
   card: PaymentMethod;
@@ -13,9 +14,8 @@ interface CardRowProps {
 
 export function CardRow({ card, disabled, onPress }: CardRowProps) {
   const { t } = useTranslation();
-  const date = `${String(card.expMonth).padStart(2, '0')}/${String(card.expYear).slice(-2)}`;
-  // `expMonth` counts from 1 and `Date.UTC` from 0, so this is the start of the next month.
-  const isExpired = Date.UTC(card.expYear, card.expMonth) <= getServerNow();
+  const date = formatExpiry(card);
+  const hasExpired = isExpired(card, getServerNow());
 
   return (
     <ListRow
@@ -23,8 +23,8 @@ export function CardRow({ card, disabled, onPress }: CardRowProps) {
       title={formatCardLabel(card)}
       subtitle={
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Text variant="label" tone={isExpired ? 'down' : 'muted'}>
-            {t(isExpired ? 'paymentMethods.expired' : 'paymentMethods.expires', { date })}
+          <Text variant="label" tone={hasExpired ? 'down' : 'muted'}>
+            {t(hasExpired ? 'paymentMethods.expired' : 'paymentMethods.expires', { date })}
           </Text>
           {card.isDefault && <Tag label={t('paymentMethods.default')} tone="brand" />}
         </View>

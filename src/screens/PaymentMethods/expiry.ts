@@ -1,0 +1,13 @@
+import type { PaymentMethod } from '@/core/query/paymentMethods';
+
+type Expiry = Pick<PaymentMethod, 'expMonth' | 'expYear'>;
+
+/** `MM/YY`, as printed on a card in every locale. */
+export function formatExpiry({ expMonth, expYear }: Expiry): string {
+  return `${String(expMonth).padStart(2, '0')}/${String(expYear).slice(-2)}`;
+}
+
+export function isExpired({ expMonth, expYear }: Expiry, nowMs: number): boolean {
+  // `expMonth` counts from 1 and `Date.UTC` from 0, so this is the start of the next month.
+  return Date.UTC(expYear, expMonth) <= nowMs;
+}
