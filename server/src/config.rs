@@ -11,7 +11,7 @@ use hmac::{Hmac, KeyInit, Mac};
 use secrecy::{ExposeSecret, SecretString};
 use sha2::Sha256;
 
-use crate::money::DecimalString;
+use crate::{money::DecimalString, providers::nodes::NodeConfig};
 
 const MIN_SECRET_KEY_LENGTH: usize = 32;
 
@@ -64,6 +64,9 @@ pub struct Config {
     /// The From header of mail, such as "Sterna <no-reply@example.com>".
     #[arg(long, env = "STERNA_MAIL_SENDER")]
     pub mail_sender: Option<String>,
+
+    #[command(flatten)]
+    pub nodes: NodeConfig,
 }
 
 impl Config {

@@ -35,7 +35,8 @@ async fn main() -> anyhow::Result<()> {
 }
 
 async fn serve(config: Config) -> anyhow::Result<()> {
-    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,sterna_server=info".into());
+    let filter =
+        EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,sterna_server=info,sterna_chains=info".into());
     tracing_subscriber::fmt().json().flatten_event(true).with_span_list(false).with_env_filter(filter).init();
     let providers = Providers::from_config(&config).await?;
     build_server(config, providers).await?.run_until_signal().await

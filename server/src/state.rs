@@ -19,7 +19,7 @@ use crate::{
     http::RateLimits,
     jobs::JobLocks,
     markets::{self, Catalog, PriceBoard},
-    providers::Providers,
+    providers::{Providers, nodes},
     stream::Hub,
     time::Timestamp,
     trading::{self, Engine},
@@ -34,7 +34,7 @@ pub struct AppState(Arc<Services>);
 pub struct Services {
     pub catalog: Catalog,
     pub config: Config,
-    pub database: Database,
+    pub database: Arc<Database>,
     pub engine: Engine,
     pub hub: Hub,
     pub job_locks: JobLocks,
@@ -47,12 +47,14 @@ pub struct Services {
 
 impl AppState {
     /// Opens the database and loads what is held in memory.
-    pub async fn open(config: Config, providers: Providers) -> anyhow::Result<Self> {
+    pub async fn open(config: Config, mut providers: Providers) -> anyhow::Result<Self> {
         let directory = &config.data_directory;
         std::fs::create_dir_all(directory).with_context(|| format!("cannot create {}", directory.display()))?;
+        let database = Arc::new(Database::open(directory).await?);
+        providers.chains.extend(nodes::connect_gateways(&config.nodes, database.clone()).await?);
         let state = Self(Arc::new(Services {
             catalog: Catalog::default(),
-            database: Database::open(directory).await?,
+            database,
             engine: Engine::start(config.order_queue_capacity, config.order_batch_size),
             hub: Hub::default(),
             job_locks: JobLocks::default(),

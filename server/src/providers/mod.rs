@@ -2,6 +2,7 @@
 
 mod clock;
 mod mailer;
+pub mod nodes;
 mod payments;
 
 use std::{collections::HashMap, sync::Arc};
@@ -27,7 +28,7 @@ pub struct Providers {
 }
 
 impl Providers {
-    /// The real adapters that `config` names.
+    /// The real adapters that `config` names. `AppState::open` adds the nodes', which need the database.
     pub async fn from_config(config: &Config) -> anyhow::Result<Self> {
         let mailer: Option<Arc<dyn Mailer>> = match (&config.smtp_url, &config.mail_sender) {
             (Some(url), Some(sender)) => Some(Arc::new(SmtpMailer::new(url.expose_secret(), sender)?)),
