@@ -39,6 +39,7 @@ pub mod payments;
 pub mod portfolio;
 pub mod security;
 pub mod staff_log;
+pub mod support;
 pub mod system;
 pub mod trading;
 pub mod transfers;

@@ -20,6 +20,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     crate::payments::configure_routes(routes);
     crate::security::configure_routes(routes);
     crate::stream::configure_routes(routes);
+    crate::support::configure_routes(routes);
     crate::system::configure_routes(routes);
     crate::transfers::configure_routes(routes);
     crate::trading::configure_routes(routes);
@@ -37,4 +38,6 @@ fn configure_admin_routes(routes: &mut ServiceConfig) {
 }
 
 /// Paths are relative to `/agent`. Agents and admins reach them.
-fn configure_agent_routes(_routes: &mut ServiceConfig) {}
+fn configure_agent_routes(routes: &mut ServiceConfig) {
+    crate::support::configure_agent_routes(routes);
+}

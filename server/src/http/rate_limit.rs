@@ -11,6 +11,7 @@ use crate::{
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, strum::EnumIter)]
 pub enum RateLimit {
+    ChatMessagePerUser,
     SignUpPerAddress,
     SignInPerAddress,
     StatementPerUser,
@@ -31,6 +32,7 @@ impl RateLimit {
     fn get_quota(self) -> Quota {
         let count = |count| NonZeroU32::new(count).expect("a quota is positive");
         match self {
+            Self::ChatMessagePerUser => Quota::per_minute(count(60)),
             Self::SignUpPerAddress => Quota::per_hour(count(20)),
             Self::SignInPerAddress => Quota::per_minute(count(30)),
             Self::StatementPerUser => Quota::per_minute(count(6)),

@@ -12,10 +12,11 @@ use super::{ClientMessage, ServerMessage, Topic, hub::Subscriber};
 use crate::{
     api_keys::{self, ApiKeyScope, Caller, Credential},
     auth::{self, CurrentUser},
-    error::{ApiError, ApiResult},
+    error::{ApiError, ApiResult, ErrorBody},
     http::ServiceConfig,
     i18n::Language,
     state::AppState,
+    support::{self, Draft},
     users::Role,
 };
 
@@ -101,16 +102,26 @@ impl Connection {
             Err(error) => Err(ApiError::invalid_request(format!("invalid message: {error}"))),
         };
         if let Err(error) = result {
-            if error.status.is_server_error() {
-                tracing::error!(%error, "WebSocket message failed");
-            }
-            self.subscriber.send(&ServerMessage::Error(error.to_body(self.language)));
+            self.subscriber.send(&ServerMessage::Error(self.render_error(&error)));
         }
+    }
+
+    fn render_error(&self, error: &ApiError) -> ErrorBody {
+        if error.status.is_server_error() {
+            tracing::error!(%error, "WebSocket message failed");
+        }
+        error.to_body(self.language)
     }
 
     async fn handle_message(&mut self, message: ClientMessage) -> ApiResult<()> {
         match message {
             ClientMessage::Auth { token } => self.authenticate(&token).await,
+            ClientMessage::Send { client_id, language, text } => {
+                if let Err(error) = self.send_chat_message(&client_id, language, &text).await {
+                    self.subscriber.send(&ServerMessage::SendFailed { client_id, error: self.render_error(&error) });
+                }
+                Ok(())
+            }
             ClientMessage::Subscribe { channel } => self.subscribe_to_channel(&channel),
             ClientMessage::Unsubscribe { channel } => {
                 let topic = self.parse_channel(&channel)?;
@@ -146,6 +157,15 @@ impl Connection {
             Credential::ApiKey(id) => Topic::ApiKey(id),
         });
         self.add_topic(Topic::Trading(user_id));
+        Ok(())
+    }
+
+    async fn send_chat_message(&self, client_id: &str, language: Language, text: &str) -> ApiResult<()> {
+        let user = self
+            .user
+            .as_ref()
+            .ok_or_else(|| ApiError::unauthorized("unauthorized", "send needs an auth message first"))?;
+        support::send_user_message(&self.state, user, language, Draft::from_text(client_id, text)?).await?;
         Ok(())
     }
 

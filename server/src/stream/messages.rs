@@ -3,10 +3,13 @@ use utoipa::ToSchema;
 
 use crate::{
     error::ErrorBody,
+    i18n::Language,
+    id::Id,
     ledger::Balance,
     money::DecimalString,
     notifications::Notification,
     orders::Order,
+    support::ChatMessage,
     time::Timestamp,
     trading::{BookLevels, Trade},
     users::User,
@@ -18,6 +21,14 @@ pub enum ClientMessage {
     /// Starts the user's own events. `token` is an access token or, for balances and orders only, an API key.
     Auth {
         token: String,
+    },
+    /// A support chat message, answered by `message` or `send_failed`. A repeated `clientId` is stored once.
+    #[serde(rename_all = "camelCase")]
+    Send {
+        client_id: String,
+        /// The language of the thread, when the message opens one.
+        language: Language,
+        text: String,
     },
     /// `channel` is `prices`, `book:SYMBOL` or `trades:SYMBOL`.
     Subscribe {
@@ -43,6 +54,10 @@ pub enum ServerMessage {
         resource: &'static str,
     },
     Error(ErrorBody),
+    /// A support chat message of either side.
+    Message {
+        message: ChatMessage,
+    },
     Notification {
         notification: Notification,
     },
@@ -54,9 +69,18 @@ pub enum ServerMessage {
         ts: Timestamp,
         items: Vec<(String, DecimalString, DecimalString)>,
     },
+    #[serde(rename_all = "camelCase")]
+    SendFailed {
+        client_id: String,
+        error: ErrorBody,
+    },
     /// From here on the connection gets every message of `channel`, so a snapshot fetched now leaves no gap.
     Subscribed {
         channel: String,
+    },
+    #[serde(rename_all = "camelCase")]
+    ThreadClosed {
+        thread_id: Id,
     },
     /// New trades, oldest first.
     Trades {

@@ -16,5 +16,6 @@ mod portfolio;
 mod prices;
 mod security;
 mod stream;
+mod support;
 mod trading;
 mod transfers;
