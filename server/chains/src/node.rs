@@ -25,6 +25,11 @@ pub fn build_deep_reorganisation_error(block_hash: impl std::fmt::Display) -> Ga
     GatewayError::Unavailable(format!("block {block_hash} had the required confirmations but was reorganised away"))
 }
 
+/// Such a payment would debit the user and credit nobody.
+pub fn build_own_address_error(address: &str) -> GatewayError {
+    GatewayError::Rejected(format!("address {address} belongs to the hot wallet"))
+}
+
 pub fn build_unsigned_withdrawal_error(withdrawal_id: &str) -> GatewayError {
     GatewayError::Unavailable(format!("withdrawal {withdrawal_id} has no signed transaction"))
 }

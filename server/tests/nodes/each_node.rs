@@ -11,6 +11,7 @@ test_on_each_node!(
     withdrawal_arrives_in_full,
     withdrawals_of_one_run_all_arrive,
     signing_a_withdrawal_again_returns_the_same_transaction,
+    withdrawal_to_the_hot_wallet_is_refunded,
     holdings_match_the_ledger,
     empty_hot_wallet_leaves_the_withdrawal_pending_and_tells_staff,
     withdrawal_is_paid_once_the_hot_wallet_is_funded,
@@ -115,6 +116,17 @@ async fn signing_a_withdrawal_again_returns_the_same_transaction(mut exchange: E
 
     assert_eq!(exchange.get_transfer(&id).await["txHash"], tx_hash);
     assert_eq!(exchange.node.get_received(&recipient).await, dec!(0.4));
+}
+
+async fn withdrawal_to_the_hot_wallet_is_refunded(exchange: Exchange<impl TestNode>) {
+    exchange.deposit(dec!(1)).await;
+    let hot_address = exchange.get_holdings().await.hot_wallet_address;
+    let id = exchange.request_withdrawal(exchange.symbol, &hot_address, dec!(0.4)).await;
+
+    exchange.synchronise().await;
+
+    assert_eq!(exchange.get_transfer(&id).await["status"], "failed");
+    assert_eq!(exchange.get_available(exchange.symbol).await, dec!(1));
 }
 
 async fn holdings_match_the_ledger(exchange: Exchange<impl TestNode>) {

@@ -1,5 +1,5 @@
 use sterna_chains::{GatewayError, gateway::WithdrawalRequest};
-use sterna_server::transfers;
+use sterna_server::{state::AppState, transfers};
 
 use crate::harness::*;
 
@@ -116,4 +116,17 @@ async fn withdrawals_signed_before_any_broadcast_share_no_input() {
     let result = gateway.sign_withdrawal(&WithdrawalRequest { id: "second".to_owned(), ..first }).await;
 
     assert!(matches!(result, Err(GatewayError::InsufficientFunds { .. })), "{result:?}");
+}
+
+#[tokio::test]
+async fn another_wallet_pauses_the_network() {
+    let exchange = Exchange::<Litecoind>::start().await;
+    let other_node = Litecoind::start().await;
+    let mut config = exchange.app.state.config.clone();
+    config.nodes = other_node.build_config(other_node.get_rpc_address());
+    let state = AppState::open(config, exchange.app.state.providers.clone()).await.unwrap();
+
+    let error = state.providers.chains[&exchange.network].check_health().await.unwrap_err();
+
+    assert!(error.to_string().contains("loaded wallet does not own address"), "{error}");
 }

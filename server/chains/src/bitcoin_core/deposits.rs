@@ -148,7 +148,7 @@ impl BitcoinCoreGateway {
         Ok(address)
     }
 
-    async fn is_deposit_address(&self, address: &str) -> Result<bool, GatewayError> {
+    pub(super) async fn is_deposit_address(&self, address: &str) -> Result<bool, GatewayError> {
         Ok(self.store.get::<u32>(&format_index_key(address)).await?.is_some())
     }
 }

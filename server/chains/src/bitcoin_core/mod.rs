@@ -124,11 +124,15 @@ impl BitcoinCoreGateway {
         let Some(address) = self.store.get::<String>(HOT_WALLET_KEY).await? else {
             return self.get_balance().await.map(drop);
         };
-        let info: AddressInfo = self.rpc.call("getaddressinfo", json!([address])).await?;
-        if !info.is_mine {
+        if !self.is_own_address(&address).await? {
             return Err(GatewayError::Unavailable(format!("loaded wallet does not own address {address}")));
         }
         Ok(())
+    }
+
+    async fn is_own_address(&self, address: &str) -> Result<bool, GatewayError> {
+        let info: Option<AddressInfo> = self.rpc.find("getaddressinfo", json!([address])).await?;
+        Ok(info.is_some_and(|info| info.is_mine))
     }
 
     async fn get_balance(&self) -> Result<Decimal, GatewayError> {

@@ -65,7 +65,7 @@ impl WalletRpc {
             .map_err(|error| build_error(None, format!("unexpected result: {error}")))
     }
 
-    /// Returns `None` if the node does not know the transaction or block that `params` names.
+    /// Returns `None` if the node does not know the transaction, block or address that `params` names.
     pub async fn find<T: DeserializeOwned>(&self, method: &'static str, params: Value) -> Result<Option<T>, RpcError> {
         match self.call(method, params).await {
             Err(error) if error.code == Some(INVALID_ADDRESS_OR_KEY) => Ok(None),

@@ -19,7 +19,7 @@ use super::{
 use crate::{
     GatewayError,
     gateway::{WithdrawalRequest, WithdrawalStatus},
-    node::build_unsigned_withdrawal_error,
+    node::{build_own_address_error, build_unsigned_withdrawal_error},
     store::Change,
 };
 
@@ -90,6 +90,9 @@ impl BitcoinCoreGateway {
             return Ok(stored.txid);
         }
 
+        if self.is_own_address(&request.address).await? && !self.is_deposit_address(&request.address).await? {
+            return Err(build_own_address_error(&request.address));
+        }
         let block_hash = self.rpc.call("getbestblockhash", json!([])).await?;
         self.lock_unusable_outputs().await?;
         let hex = self.build_signed_transaction(request).await?;

@@ -13,7 +13,7 @@ use super::{
 use crate::{
     GatewayError,
     gateway::{WithdrawalRequest, WithdrawalStatus},
-    node::build_unsigned_withdrawal_error,
+    node::{build_own_address_error, build_unsigned_withdrawal_error},
     store::Change,
 };
 
@@ -80,6 +80,10 @@ impl EvmGateway {
             .address
             .parse()
             .map_err(|_| GatewayError::Rejected(format!("address {:?} is invalid", request.address)))?;
+        let hot_address = self.wallet.get_hot_address();
+        if recipient == hot_address {
+            return Err(build_own_address_error(&request.address));
+        }
         let amount = to_base_units(request.amount, asset.decimals).ok_or_else(|| {
             GatewayError::Rejected(format!("amount {} does not fit {} decimals", request.amount, asset.decimals))
         })?;
@@ -87,7 +91,6 @@ impl EvmGateway {
         self.load_or_create_position().await?;
 
         let tip = self.rpc.get_tip().await?;
-        let hot_address = self.wallet.get_hot_address();
         let call = Call::build_transfer(token, recipient, amount);
         // First, because the estimate would report a lack of tokens as a rejection.
         self.check_hot_balance(token, &asset.symbol, amount, &tip).await?;
