@@ -46,6 +46,8 @@ pub static JOBS: &[Job] = &[
     job!(EVERY_5_SECONDS, payments::reconcile_card_payments),
     job!(EVERY_3_SECONDS, transfers::expire_sends),
     job!(EVERY_3_SECONDS, transfers::process_networks),
+    job!(EVERY_HOUR, reserves::contribute_to_fund),
+    job!(EVERY_MINUTE, reserves::take_daily_snapshot),
     job!(EVERY_SECOND, mail::send_due_mail),
 ];
 

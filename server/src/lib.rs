@@ -38,6 +38,7 @@ pub mod orders;
 pub mod payments;
 pub mod portfolio;
 pub mod security;
+pub mod reserves;
 pub mod staff_log;
 pub mod support;
 pub mod system;

@@ -19,6 +19,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     crate::orders::configure_routes(routes);
     crate::payments::configure_routes(routes);
     crate::security::configure_routes(routes);
+    crate::reserves::configure_routes(routes);
     crate::stream::configure_routes(routes);
     crate::support::configure_routes(routes);
     crate::system::configure_routes(routes);

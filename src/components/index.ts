@@ -36,6 +36,7 @@ export * from './PriceText';
 export * from './ProgressBar';
 export * from './QueryState';
 export * from './ReceiptActions';
+export { ReservesLink } from './ReservesLink';
 export * from './Screen';
 export * from './ScreenHeader';
 export * from './SearchField';

@@ -5,8 +5,10 @@ import { CashScreen } from '@/screens/Cash/CashScreen';
 import { LiteOrderScreen } from '@/screens/LiteOrder/LiteOrderScreen';
 import { PaymentMethodsScreen } from '@/screens/PaymentMethods/PaymentMethodsScreen';
 import { ProfileScreen } from '@/screens/Profile/ProfileScreen';
+import { ProtectionFundScreen } from '@/screens/ProtectionFund/ProtectionFundScreen';
 import { ReceiptScreen } from '@/screens/Receipt/ReceiptScreen';
 import { RegionBlockedScreen } from '@/screens/RegionBlocked/RegionBlockedScreen';
+import { ReservesScreen } from '@/screens/Reserves/ReservesScreen';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { SignUpScreen } from '@/screens/SignUp/SignUpScreen';
 import { VerifyIdentityScreen } from '@/screens/VerifyIdentity/VerifyIdentityScreen';
@@ -31,6 +33,8 @@ export function RootNavigator() {
             <Stack.Screen name="LiteOrder" component={LiteOrderScreen} />
             <Stack.Screen name="Receipt" component={ReceiptScreen} />
             <Stack.Screen name="Cash" component={CashScreen} />
+            <Stack.Screen name="ProtectionFund" component={ProtectionFundScreen} />
+            <Stack.Screen name="Reserves" component={ReservesScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
             <Stack.Screen name="VerifyIdentity" component={VerifyIdentityScreen} />
             <Stack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />

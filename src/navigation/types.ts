@@ -28,6 +28,8 @@ export type RootStackParamList = {
   VerifyIdentity: undefined;
   PaymentMethods: undefined;
   AddCard: undefined;
+  ProtectionFund: undefined;
+  Reserves: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

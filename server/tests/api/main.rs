@@ -15,6 +15,7 @@ mod payments;
 mod portfolio;
 mod prices;
 mod security;
+mod reserves;
 mod stream;
 mod support;
 mod trading;

@@ -9,6 +9,7 @@ import markets from './markets.json';
 import paymentMethods from './paymentMethods.json';
 import profile from './profile.json';
 import receipt from './receipt.json';
+import reserves from './reserves.json';
 import verification from './verification.json';
 
 /** One file per feature. The property name is the first segment of each of its keys. */
@@ -24,5 +25,6 @@ export const en = {
   paymentMethods,
   profile,
   receipt,
+  reserves,
   verification,
 };

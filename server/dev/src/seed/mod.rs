@@ -28,7 +28,7 @@ pub async fn seed_once(state: &AppState, fakes: &Fakes) -> anyhow::Result<()> {
     if has_users {
         return Ok(());
     }
-    purchases::fund_treasury(state).await?;
+    purchases::fund_treasury(state, fakes).await?;
     for (email, role, kyc_status, _) in LOGINS {
         let card = (email == HOLDER_EMAIL).then_some(CardBehavior::Succeeds);
         let options =

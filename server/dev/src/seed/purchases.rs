@@ -13,7 +13,7 @@ use sterna_server::{
     payments,
     providers::Providers,
     state::AppState,
-    users,
+    transfers, users,
 };
 
 const INVENTORY_USD_PER_COIN: Decimal = dec!(2_000_000);
@@ -31,11 +31,16 @@ const PURCHASES: [(i64, &str, Decimal); 8] = [
     (2, "BTC", dec!(1000)),
 ];
 
-pub async fn fund_treasury(state: &AppState) -> anyhow::Result<()> {
+/// Puts the inventory on the fake chains as well, so that the reserves page shows it.
+pub async fn fund_treasury(state: &AppState, fakes: &Fakes) -> anyhow::Result<()> {
     let mut inventory = vec![(USD.to_owned(), TREASURY_CASH_USD.into())];
     for asset in state.catalog.list_assets() {
         let price = state.prices.find_last_price(&asset.symbol).context("the price feed starts before the seed")?;
-        inventory.push((asset.symbol.clone(), (INVENTORY_USD_PER_COIN / price).ceil().into()));
+        let amount = (INVENTORY_USD_PER_COIN / price).ceil();
+        if let Some(entry) = asset.networks.first() {
+            fakes.chains.fund_hot_wallet(transfers::parse_network(&entry.network)?, &asset.symbol, amount);
+        }
+        inventory.push((asset.symbol.clone(), amount.into()));
     }
     let mut transaction = state.begin_write().await?;
     fund_account(&mut transaction, HouseAccount::Treasury, inventory).await?;

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Umbrella from 'lucide-react-native/icons/umbrella';
 import { useTranslation } from 'react-i18next';
 import { ProfileRow, ProfileSection } from './ProfileSection';
 
@@ -19,6 +20,11 @@ export function AccountSection() {
         icon={CreditCard}
         title={t('paymentMethods.title')}
         onPress={() => navigation.navigate('PaymentMethods')}
+      />
+      <ProfileRow
+        icon={Umbrella}
+        title={t('reserves.fund.title')}
+        onPress={() => navigation.navigate('ProtectionFund')}
       />
     </ProfileSection>
   );
