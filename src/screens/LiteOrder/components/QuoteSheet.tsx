@@ -17,7 +17,7 @@ import { useDeviceServices } from '@/core/device';
 import { type TimedQuote, useConfirmQuote } from '@/core/query/quotes';
 import { useIsOffline } from '@/stores';
 import { useFormatter } from '@/utils';
-import { useCountdown } from '../hooks/useCountdown';
+import { useCountdown } from '@/utils/useCountdown';
 
 /** An order fails when the price has moved by more than this fraction. */
 const MAX_PRICE_MOVE = '0.01';

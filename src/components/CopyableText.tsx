@@ -1,0 +1,50 @@
+import Copy from 'lucide-react-native/icons/copy';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDeviceServices } from '@/core/device';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { FieldFrame } from './TextField';
+import { useToast } from './Toast';
+
+/** Returns a function that copies a text and confirms it with a toast. */
+export function useCopyText(): (text: string) => void {
+  const { t } = useTranslation();
+  const { clipboard, haptics } = useDeviceServices();
+  const toast = useToast();
+
+  return (text) => {
+    clipboard.setText(text);
+    haptics.trigger('success');
+    toast.showSuccess(t('components.copied'));
+  };
+}
+
+interface CopyableTextProps {
+  label: string;
+  value: string;
+  /** Shown in place of `value`, for example in groups. */
+  displayText?: string;
+}
+
+export function CopyableText({ label, value, displayText = value }: CopyableTextProps) {
+  const { t } = useTranslation();
+  const copyText = useCopyText();
+
+  return (
+    <FieldFrame label={label}>
+      <View className="min-h-button flex-row items-center gap-2 rounded-control bg-raised py-2 pl-3.5 pr-1">
+        <Text selectable weight="medium" className="min-w-0 flex-1">
+          {displayText}
+        </Text>
+        <IconButton
+          icon={Copy}
+          iconSize={20}
+          tone="brand"
+          label={t('components.copy')}
+          onPress={() => copyText(value)}
+        />
+      </View>
+    </FieldFrame>
+  );
+}
