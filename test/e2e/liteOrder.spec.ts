@@ -135,6 +135,14 @@ test('an amount below the minimum cannot be reviewed', async ({ app }) => {
   await expect(app.getButton('Review order')).toBeDisabled();
 });
 
+test('a refused quote is explained under the amount', async ({ app, page }) => {
+  await app.openAsNewUser({ card: 'succeeds' });
+
+  await reviewOrder(app, 'Buy', '200000');
+
+  await expect(page.getByRole('alert')).toContainText(/limit|a day/);
+});
+
 test('buying is locked until the identity check is approved', async ({ app }) => {
   await app.openAsNewUser({ kycStatus: 'pending' });
 

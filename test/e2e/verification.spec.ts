@@ -1,6 +1,6 @@
-import { type AppPage, type DevServer, expect, test } from '../harness';
+import { type AppPage, expect, test } from '../harness';
 import { createEmail, submitSignUp } from '../harness/authFlows';
-import { fillDetails, submitVerification } from '../harness/verificationFlows';
+import { fillDetails, reviewVerification, submitVerification } from '../harness/verificationFlows';
 
 const PENDING_TITLE = 'We’re checking your details';
 
@@ -8,21 +8,6 @@ async function openDetailsStep(app: AppPage) {
   await app.openAsNewUser({ kycStatus: 'none' });
   await app.navigate('VerifyIdentity');
   await app.getButton('Start verification').click();
-}
-
-async function review(
-  server: DevServer,
-  email: string,
-  decision: 'approve' | 'reject',
-  body?: object,
-) {
-  const admin = await server.createUser({ role: 'admin' });
-  const { items } = await server.request<{ items: { id: string }[] }>(
-    'GET',
-    `/admin/kyc?search=${encodeURIComponent(email)}`,
-    { user: admin },
-  );
-  await server.request('POST', `/admin/kyc/${items[0]?.id}/${decision}`, { user: admin, body });
 }
 
 test('a new user goes from sign-up to pending to approved', async ({ app, server }) => {
@@ -34,14 +19,14 @@ test('a new user goes from sign-up to pending to approved', async ({ app, server
   await submitVerification(app);
   await expect(app.getText(PENDING_TITLE)).toBeVisible();
 
-  await review(server, email, 'approve');
+  await reviewVerification(server, email, 'approve');
   await expect(app.getText('You’re verified')).toBeVisible();
 });
 
 test('a rejected user reads the reason and resubmits', async ({ app, server }) => {
   const user = await app.openAsNewUser({ kycStatus: 'pending' });
   await app.navigate('VerifyIdentity');
-  await review(server, user.email, 'reject', { reason: 'The ID photo is blurred.' });
+  await reviewVerification(server, user.email, 'reject', { reason: 'The ID photo is blurred.' });
   await expect(app.getText('The ID photo is blurred.')).toBeVisible();
 
   await app.getButton('Try again').click();

@@ -1,4 +1,5 @@
 import type { AppPage } from './AppPage';
+import type { DevServer } from './DevServer';
 
 export async function fillDetails(app: AppPage, { year = '1990' } = {}): Promise<void> {
   await app.getField('Full legal name').fill('Maria Keller');
@@ -19,4 +20,20 @@ export async function submitVerification(app: AppPage): Promise<void> {
   await takePhoto(app);
   await takePhoto(app);
   await app.getButton('Send for review').click();
+}
+
+/** Decides the user's submission as an admin. */
+export async function reviewVerification(
+  server: DevServer,
+  email: string,
+  decision: 'approve' | 'reject',
+  body?: object,
+) {
+  const admin = await server.createUser({ role: 'admin' });
+  const { items } = await server.request<{ items: { id: string }[] }>(
+    'GET',
+    `/admin/kyc?search=${encodeURIComponent(email)}`,
+    { user: admin },
+  );
+  await server.request('POST', `/admin/kyc/${items[0]?.id}/${decision}`, { user: admin, body });
 }

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountEntry, type ButtonProps, Divider, FundingRow, useToast } from '@/components';
+import { shallow } from 'zustand/shallow';
+import { AmountEntry, type ButtonProps, Divider, FundingRow } from '@/components';
 import { getErrorMessage } from '@/core/api';
 import { useFundingSource, useMoneyActions } from '@/core/money';
 import type { Asset } from '@/core/query/assets';
@@ -13,6 +14,8 @@ import { useOrderAmount } from '../hooks/useOrderAmount';
 import type { Side } from '../orderAmounts';
 import { AssetRow } from './AssetRow';
 import { QuoteSheet } from './QuoteSheet';
+
+const ONE_CENT = '0.01';
 
 interface OrderFormProps {
   side: Side;
@@ -26,28 +29,36 @@ interface OrderFormProps {
 export function OrderForm({ side, asset, choices, onSelectAsset, onPlaced }: OrderFormProps) {
   const { t } = useTranslation();
   const format = useFormatter();
-  const toast = useToast();
   const navigation = useNavigation();
   const { isEnabled, isOffline } = useMoneyActions();
   const fees = useUser().data?.feeSchedule;
   const source = useFundingSource(side === 'sell' ? CASH_SYMBOL : undefined);
-  const hasCash = useAvailableAmount(CASH_SYMBOL).gt(0);
+  const hasCash = useAvailableAmount(CASH_SYMBOL).gte(ONE_CENT);
   const isPaidByCard = side === 'buy' && source.card !== undefined;
   const needsCard = side === 'buy' && !source.isLoading && source.cards.length === 0 && !hasCash;
   const feeRate = (isPaidByCard || needsCard ? fees?.cardRate : fees?.takerRate) ?? '0';
   const amount = useOrderAmount({ side, asset, feeRate, isPaidByCard: isPaidByCard || needsCard });
 
   const createQuote = useCreateQuote();
-  const [offer, setOffer] = useState<{ request: QuoteRequest; quote: TimedQuote }>();
+  const [quote, setQuote] = useState<TimedQuote>();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function requestQuote(request: QuoteRequest) {
+  const request: QuoteRequest = {
+    side,
+    symbol: asset.symbol,
+    paymentMethodId: source.card?.id,
+    ...amount.request,
+  };
+  // A refusal stays under the amount until the order is changed.
+  const quoteError = shallow(createQuote.variables, request) ? createQuote.error : null;
+
+  function requestQuote() {
     createQuote.mutate(request, {
-      onSuccess: (quote) => {
-        setOffer({ request, quote });
+      onSuccess: (newQuote) => {
+        setQuote(newQuote);
         setIsSheetVisible(true);
       },
-      onError: (error) => toast.showError(getErrorMessage(error)),
+      onError: () => setIsSheetVisible(false),
     });
   }
 
@@ -60,13 +71,7 @@ export function OrderForm({ side, asset, choices, onSelectAsset, onPlaced }: Ord
     label: t('liteOrder.review'),
     disabled: !isEnabled || !amount.request || source.isLoading,
     loading: createQuote.isPending,
-    onPress: () =>
-      requestQuote({
-        side,
-        symbol: asset.symbol,
-        paymentMethodId: source.card?.id,
-        ...amount.request,
-      }),
+    onPress: requestQuote,
   };
   const cardRate = side === 'buy' ? fees?.cardRate : fees?.takerRate;
 
@@ -76,6 +81,7 @@ export function OrderForm({ side, asset, choices, onSelectAsset, onPlaced }: Ord
         title={t(`liteOrder.${side}.title`, { name: asset.name })}
         action={needsCard ? addCardAction : reviewAction}
         {...amount.entry}
+        error={quoteError ? getErrorMessage(quoteError) : amount.entry.error}
       >
         <AssetRow side={side} asset={asset} choices={choices} onSelect={onSelectAsset} />
         <Divider />
@@ -86,13 +92,13 @@ export function OrderForm({ side, asset, choices, onSelectAsset, onPlaced }: Ord
           cardDescription={cardRate && t('liteOrder.feeRate', { rate: format.rate(cardRate) })}
         />
       </AmountEntry>
-      {offer && (
+      {quote && (
         <QuoteSheet
           visible={isSheetVisible}
           onClose={() => setIsSheetVisible(false)}
-          quote={offer.quote}
+          quote={quote}
           isRefreshing={createQuote.isPending}
-          onRefresh={() => requestQuote(offer.request)}
+          onRefresh={requestQuote}
           onPlaced={onPlaced}
         />
       )}
