@@ -1,6 +1,7 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/core/api';
+import { joinClasses } from '@/utils';
 import { EmptyState } from './EmptyState';
 
 const titleKeys = {
@@ -34,7 +35,7 @@ export function ErrorState({ error, message, onRetry, retrying, className }: Err
       title={t(titleKeys[error instanceof ApiError ? error.kind : 'response'])}
       message={getRefusalMessage(error) ?? message ?? t('components.error.message')}
       action={{ label: t('components.error.retry'), onPress: onRetry, loading: retrying }}
-      className={className}
+      className={joinClasses('grow', className)}
     />
   );
 }

@@ -27,7 +27,7 @@ export function Tabs<Value extends string>({
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-5"
+        contentContainerClassName="gap-4"
       >
         {options.map((option) => {
           const isSelected = option.value === value;
@@ -36,7 +36,7 @@ export function Tabs<Value extends string>({
               key={option.value}
               role="tab"
               aria-selected={isSelected}
-              hitSlop={{ left: 10, right: 10 }}
+              hitSlop={{ left: 8, right: 8 }}
               onPress={() => onChange(option.value)}
               className={joinClasses(
                 'min-h-touch justify-center border-b-2 active:opacity-60',

@@ -1,7 +1,7 @@
 import { type AppPage, expect, test } from '../harness';
 import { placeOrder, reviewOrder, typeOnKeypad } from '../harness/liteOrder';
 
-const HOLDINGS = { BTC: '0.1142', ETH: '0.85', USDT: '1990.37', USD: '250' };
+const SEEDED_HOLDER = { email: 'holder@sterna.test', password: 'sterna-test-password' };
 
 async function captureWhenShown(app: AppPage, text: string | RegExp, name: string) {
   await expect(app.getText(text).first()).toBeVisible();
@@ -9,11 +9,11 @@ async function captureWhenShown(app: AppPage, text: string | RegExp, name: strin
 }
 
 test('home, markets and asset detail', async ({ app, page, context }) => {
-  await app.openAsNewUser({ balances: HOLDINGS });
+  await app.openAs(SEEDED_HOLDER);
   await captureWhenShown(app, 'today', 'home');
 
   await app.navigate('Tabs', { screen: 'Markets' });
-  await app.getButton('Add Bitcoin to watchlist').click();
+  await app.getButton('Add Tether to watchlist').click();
   await app.captureScreenshots('markets');
   await page.getByRole('tab', { name: 'New listings' }).click();
   await app.captureScreenshots('markets-new');
@@ -79,7 +79,7 @@ test('pending purchase', async ({ app }) => {
 });
 
 test('sell', async ({ app }) => {
-  await app.openAsNewUser({ balances: HOLDINGS });
+  await app.openAsNewUser({ balances: { BTC: '0.1142' } });
   await reviewOrder(app, 'Sell', '250');
   await captureWhenShown(app, 'You receive', 'sell-quote');
 });

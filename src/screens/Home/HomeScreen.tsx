@@ -7,6 +7,7 @@ import { FirstPurchaseCard } from './components/FirstPurchaseCard';
 import { Holdings } from './components/Holdings';
 import { HomeHeader } from './components/HomeHeader';
 import { HomeSkeleton } from './components/HomeSkeleton';
+import { PopularCoins } from './components/PopularCoins';
 import { Portfolio } from './components/Portfolio';
 import { Shortcuts } from './components/Shortcuts';
 import { TopMovers } from './components/TopMovers';
@@ -33,7 +34,7 @@ export function HomeScreen() {
             )}
             <Shortcuts />
             <TopMovers />
-            {balances.length > 0 && <Holdings balances={balances} />}
+            {balances.length > 0 ? <Holdings balances={balances} /> : <PopularCoins />}
           </>
         )}
       </QueryState>

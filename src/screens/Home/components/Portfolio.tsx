@@ -12,10 +12,18 @@ import {
 } from '@/components';
 import { useBalanceMask, useDisplayFiat } from '@/core/money';
 import type { Balance } from '@/core/query/balances';
-import { usePortfolioHistory } from '@/core/query/markets';
+import { type HistoryPoint, usePortfolioHistory } from '@/core/query/markets';
 import { useFormatter } from '@/utils';
 
 const CHART_HEIGHT = 80;
+
+/** Drops the time before the first funds arrived, whose jump from zero would flatten the rest. */
+function selectFundedPoints(points: HistoryPoint[]): HistoryPoint[] {
+  const firstIndex = points.findIndex(({ value }) => Number(value) > 0);
+  const fundedPoints = points.slice(Math.max(firstIndex, 0));
+  // A line needs two points.
+  return fundedPoints.length === 1 ? [...fundedPoints, ...fundedPoints] : fundedPoints;
+}
 
 /** The total balance, today's change, and the day's chart, which moves the total when scrubbed. */
 export function Portfolio({ balances }: { balances: Balance[] }) {
@@ -26,8 +34,9 @@ export function Portfolio({ balances }: { balances: Balance[] }) {
   const offlineTime = useOfflineTime();
   const { data: history, isPending } = usePortfolioHistory('1D');
   const [scrubIndex, setScrubIndex] = useState<number | null>(null);
-  const values = useMemo(() => history?.points.map(({ value }) => Number(value)) ?? [], [history]);
-  const scrubbedPoint = scrubIndex === null ? undefined : history?.points[scrubIndex];
+  const points = useMemo(() => selectFundedPoints(history?.points ?? []), [history]);
+  const values = useMemo(() => points.map(({ value }) => Number(value)), [points]);
+  const scrubbedPoint = scrubIndex === null ? undefined : points[scrubIndex];
   const hasChart = balances.length > 0 && !offlineTime;
   const timeCaption = offlineTime
     ? t('home.asOf', { time: offlineTime })
