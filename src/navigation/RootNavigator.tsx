@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ActivityScreen } from '@/screens/Activity/ActivityScreen';
 import { AddCardScreen } from '@/screens/AddCard/AddCardScreen';
 import { AssetDetailScreen } from '@/screens/AssetDetail/AssetDetailScreen';
 import { CashScreen } from '@/screens/Cash/CashScreen';
@@ -11,6 +12,7 @@ import { RegionBlockedScreen } from '@/screens/RegionBlocked/RegionBlockedScreen
 import { ReservesScreen } from '@/screens/Reserves/ReservesScreen';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { SignUpScreen } from '@/screens/SignUp/SignUpScreen';
+import { TransferScreen } from '@/screens/Transfer/TransferScreen';
 import { VerifyIdentityScreen } from '@/screens/VerifyIdentity/VerifyIdentityScreen';
 import { WelcomeScreen } from '@/screens/Welcome/WelcomeScreen';
 import { useIsSignedIn } from '@/stores';
@@ -35,6 +37,8 @@ export function RootNavigator() {
             <Stack.Screen name="Cash" component={CashScreen} />
             <Stack.Screen name="ProtectionFund" component={ProtectionFundScreen} />
             <Stack.Screen name="Reserves" component={ReservesScreen} />
+            <Stack.Screen name="Activity" component={ActivityScreen} />
+            <Stack.Screen name="Transfer" component={TransferScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
             <Stack.Screen name="VerifyIdentity" component={VerifyIdentityScreen} />
             <Stack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />

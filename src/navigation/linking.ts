@@ -18,6 +18,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
         },
       },
       AssetDetail: 'asset/:symbol',
+      Activity: 'activity',
       Profile: 'profile',
       VerifyIdentity: 'verify',
       PaymentMethods: 'payment-methods',

@@ -24,6 +24,8 @@ export type RootStackParamList = {
   LiteOrder: { side: Schemas['Side']; symbol?: string };
   Receipt: { orderId: string };
   Cash: { direction: CashDirection };
+  Activity: { category?: Schemas['ActivityCategory']; symbol?: string } | undefined;
+  Transfer: { id: string };
   Profile: undefined;
   VerifyIdentity: undefined;
   PaymentMethods: undefined;

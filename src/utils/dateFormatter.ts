@@ -29,6 +29,8 @@ export function createDateFormatter(locale: string) {
     month: createFormat({ month: 'long', year: 'numeric' }),
     /** `Thursday` */
     weekday: createFormat({ weekday: 'long' }),
+    /** `T` */
+    narrowWeekday: createFormat({ weekday: 'narrow' }),
     /** `0:42` for 42 seconds */
     countdown: (seconds: number) =>
       `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`,

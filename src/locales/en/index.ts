@@ -1,3 +1,4 @@
+import activity from './activity.json';
 import asset from './asset.json';
 import auth from './auth.json';
 import cash from './cash.json';
@@ -10,10 +11,12 @@ import paymentMethods from './paymentMethods.json';
 import profile from './profile.json';
 import receipt from './receipt.json';
 import reserves from './reserves.json';
+import transfer from './transfer.json';
 import verification from './verification.json';
 
 /** One file per feature. The property name is the first segment of each of its keys. */
 export const en = {
+  activity,
   asset,
   auth,
   cash,
@@ -26,5 +29,6 @@ export const en = {
   profile,
   receipt,
   reserves,
+  transfer,
   verification,
 };

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import History from 'lucide-react-native/icons/history';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,7 +20,14 @@ export function HomeHeader() {
         />
       </View>
       <Wordmark />
-      <View className="flex-1 flex-row justify-end" />
+      <View className="flex-1 flex-row justify-end">
+        <IconButton
+          variant="circle"
+          icon={History}
+          label={t('activity.title')}
+          onPress={() => navigation.navigate('Activity')}
+        />
+      </View>
     </View>
   );
 }

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AmountHeadline, Button, Card, CodeInput, Screen, SendSummary, Text } from '@/components';
+import { getErrorMessage, isRefusal } from '@/core/api';
+import { useDeviceServices } from '@/core/device';
+import { type Transfer, useConfirmTransfer } from '@/core/query/transfers';
+import { useIsOffline } from '@/stores';
+import { useFormatter } from '@/utils';
+import { CancelSendButton } from './CancelSendButton';
+import { ResendCode } from './ResendCode';
+
+const CODE_LENGTH = 6;
+
+export function CodeStep({ transfer }: { transfer: Transfer }) {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const { haptics } = useDeviceServices();
+  const isOffline = useIsOffline();
+  const confirmation = useConfirmTransfer(transfer.id);
+  const [code, setCode] = useState('');
+
+  function confirmSend() {
+    confirmation.mutate(code, {
+      onError(error) {
+        haptics.trigger('error');
+        // After a timeout the code stays, so that a retry reuses its idempotency key.
+        if (isRefusal(error)) setCode('');
+      },
+    });
+  }
+
+  function changeCode(text: string) {
+    setCode(text);
+    if (confirmation.isError) confirmation.reset();
+  }
+
+  return (
+    <Screen
+      title={t('transfer.code.title')}
+      className="gap-5"
+      footer={
+        <Button
+          label={t('transfer.code.confirm')}
+          loading={confirmation.isPending}
+          disabled={isOffline || code.length < CODE_LENGTH}
+          onPress={confirmSend}
+        />
+      }
+    >
+      <AmountHeadline
+        amount={format.coin(transfer.amount, transfer.symbol)}
+        usdValue={transfer.valueUsd}
+      />
+      <Card padding="details">
+        <SendSummary {...transfer} />
+      </Card>
+      <View className="gap-1">
+        <Text role="heading" variant="heading">
+          {t('transfer.code.heading')}
+        </Text>
+        <Text variant="label" tone="muted" className="mb-2">
+          {t(`transfer.code.${transfer.codeKind ?? 'email'}`, {
+            time: transfer.codeExpiresAt && format.time(transfer.codeExpiresAt),
+          })}
+        </Text>
+        <CodeInput
+          label={t('transfer.code.label')}
+          value={code}
+          length={CODE_LENGTH}
+          onChangeText={changeCode}
+          error={confirmation.error ? getErrorMessage(confirmation.error) : undefined}
+        />
+        <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-3">
+          {transfer.codeResendAt && (
+            <ResendCode transferId={transfer.id} resendAt={transfer.codeResendAt} />
+          )}
+          <CancelSendButton transfer={transfer} variant="ghost" size="small" className="-mx-3" />
+        </View>
+      </View>
+    </Screen>
+  );
+}
