@@ -28,6 +28,7 @@ pub async fn find_violations(readers: &SqlitePool) -> ApiResult<Vec<String>> {
 /// Every feature that locks funds or puts them in Earn adds its holds here.
 async fn list_holds(connection: &mut SqliteConnection) -> ApiResult<Vec<Hold>> {
     let mut holds = Vec::new();
+    holds.extend(crate::earn::list_holds(connection).await?);
     holds.extend(crate::lite::list_holds(connection).await?);
     holds.extend(crate::payments::list_holds(connection).await?);
     holds.extend(crate::transfers::list_holds(connection).await?);

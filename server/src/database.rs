@@ -15,6 +15,7 @@ const READ_CONNECTION_COUNT: u32 = 8;
 pub struct Database {
     pub readers: SqlitePool,
     writer: SqlitePool,
+    checkpointer: SqlitePool,
     /// Held until a commit's events are published, so that they go out in commit order.
     write_lock: Arc<Mutex<()>>,
 }
@@ -36,12 +37,13 @@ impl Database {
             .idle_timeout(None)
             .max_lifetime(None)
             .test_before_acquire(false)
-            .connect_with(options)
+            .connect_with(options.clone())
             .await
             .with_context(|| format!("cannot open the database in {}", data_directory.display()))?;
         sqlx::migrate!().run(&writer).await.context("cannot migrate the database")?;
         let readers = open_read_pool(data_directory).await?;
-        Ok(Self { readers, writer, write_lock: Arc::default() })
+        let checkpointer = SqlitePoolOptions::new().max_connections(1).connect_lazy_with(options);
+        Ok(Self { readers, writer, checkpointer, write_lock: Arc::default() })
     }
 
     pub(crate) async fn begin_immediate(&self) -> sqlx::Result<(Transaction<'static, Sqlite>, OwnedMutexGuard<()>)> {
@@ -49,9 +51,17 @@ impl Database {
         Ok((self.writer.begin_with("BEGIN IMMEDIATE").await?, guard))
     }
 
+    /// Copies the WAL into the database without holding up writes. A job that writes a lot calls it between its
+    /// transactions, because otherwise the commit that fills the WAL does this work on the write connection.
+    pub async fn checkpoint(&self) -> sqlx::Result<()> {
+        sqlx::query("PRAGMA wal_checkpoint(PASSIVE)").execute(&self.checkpointer).await?;
+        Ok(())
+    }
+
     /// Waits for the running write, then closes every connection.
     pub async fn close(&self) {
         self.readers.close().await;
+        self.checkpointer.close().await;
         self.writer.close().await;
     }
 }

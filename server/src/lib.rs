@@ -25,10 +25,12 @@ pub mod uploads;
 
 // Features
 pub mod activity;
+pub mod alerts;
 pub mod api_keys;
 pub mod auth;
 pub mod balances;
 pub mod countries;
+pub mod earn;
 pub mod fees;
 pub mod kyc;
 pub mod lite;
@@ -37,6 +39,7 @@ pub mod notifications;
 pub mod orders;
 pub mod payments;
 pub mod portfolio;
+pub mod recurring;
 pub mod security;
 pub mod reserves;
 pub mod staff_log;

@@ -7,10 +7,12 @@ use crate::{auth, http::ServiceConfig};
 
 pub fn configure_routes(routes: &mut ServiceConfig) {
     crate::activity::configure_routes(routes);
+    crate::alerts::configure_routes(routes);
     crate::api_keys::configure_routes(routes);
     crate::auth::configure_routes(routes);
     crate::balances::configure_routes(routes);
     crate::countries::configure_routes(routes);
+    crate::earn::configure_routes(routes);
     crate::kyc::configure_routes(routes);
     crate::markets::configure_routes(routes);
     crate::notifications::configure_routes(routes);
@@ -18,6 +20,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     crate::lite::configure_routes(routes);
     crate::orders::configure_routes(routes);
     crate::payments::configure_routes(routes);
+    crate::recurring::configure_routes(routes);
     crate::security::configure_routes(routes);
     crate::reserves::configure_routes(routes);
     crate::stream::configure_routes(routes);
@@ -32,6 +35,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
 
 /// Paths are relative to `/admin`. Only admins reach them.
 fn configure_admin_routes(routes: &mut ServiceConfig) {
+    crate::earn::configure_admin_routes(routes);
     crate::kyc::configure_admin_routes(routes);
     crate::markets::configure_admin_routes(routes);
     crate::transfers::configure_admin_routes(routes);

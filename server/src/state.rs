@@ -11,6 +11,7 @@ use anyhow::Context;
 use sqlx::SqlitePool;
 
 use crate::{
+    alerts::{self, AlertThresholds},
     auth::TokenKeys,
     config::Config,
     countries,
@@ -32,6 +33,7 @@ use crate::{
 pub struct AppState(Arc<Services>);
 
 pub struct Services {
+    pub alert_thresholds: AlertThresholds,
     pub catalog: Catalog,
     pub config: Config,
     pub database: Arc<Database>,
@@ -53,6 +55,7 @@ impl AppState {
         let database = Arc::new(Database::open(directory).await?);
         providers.chains.extend(nodes::connect_gateways(&config.nodes, database.clone()).await?);
         let state = Self(Arc::new(Services {
+            alert_thresholds: AlertThresholds::default(),
             catalog: Catalog::default(),
             database,
             engine: Engine::start(config.order_queue_capacity, config.order_batch_size),
@@ -71,6 +74,7 @@ impl AppState {
         markets::install_catalog(&mut transaction).await?;
         transaction.commit().await?;
         markets::restore_prices(&state).await?;
+        alerts::restore_thresholds(&state).await?;
         trading::restore_markets(&state).await?;
         Ok(state)
     }

@@ -11,6 +11,7 @@ use crate::{
     money::{Amount, DecimalString, USD, USD_DECIMALS},
     orders::{FailureReason, Order, OrderSource, Side, get_order_row},
     payments::{self, Card, NewPayment},
+    recurring,
     state::AppState,
     stream::{ServerMessage, Topic},
     transaction::WriteTransaction,
@@ -256,6 +257,9 @@ async fn publish_order(transaction: &mut WriteTransaction, order: &OpenOrder) ->
     let row = get_order_row(transaction.connection(), order.user_id, order.id).await?;
     let order = row.into_order(order.terms.coin_decimals)?;
     activity::record(transaction, &[order.to_activity_event()]).await?;
+    if order.source == OrderSource::Recurring {
+        recurring::settle_order_run(transaction, order.id).await?;
+    }
     transaction.publish(Topic::Trading(order.user_id), ServerMessage::Order { order: Box::new(order) });
     Ok(())
 }

@@ -21,7 +21,7 @@ pub use interval::{CandleInterval, ChartRange, RangeQuery};
 pub use logos::{Logo, load_logo_urls, store_logo};
 pub use price_routes::configure_admin_routes;
 pub use prices::{Price, PriceBoard, compute_change_rate};
-pub use publish::{publish_feed_update, publish_prices, record_trade};
+pub use publish::{MAX_PRICE, check_price, publish_feed_update, publish_prices, record_trade};
 pub use storage::{prune_candles, restore_prices, save_prices};
 
 use crate::http::ServiceConfig;

@@ -11,7 +11,7 @@ use crate::{
     users::DISPLAY_FIATS,
 };
 
-const MAX_PRICE: Decimal = dec!(1_000_000_000);
+pub const MAX_PRICE: Decimal = dec!(1_000_000_000);
 const MAX_PRICE_DECIMALS: u32 = 18;
 
 /// Publishes reference prices, given as symbol and USD price. One invalid entry refuses them all.
@@ -27,8 +27,8 @@ pub async fn publish_prices(state: &AppState, prices: Vec<(String, Decimal)>) ->
 
 /// Everything that a price change sets off. It sees each tick once, in order, when the board already holds it.
 async fn run_price_triggers(state: &AppState, prices: &[(String, Decimal)]) -> ApiResult<()> {
-    crate::trading::trigger_stop_orders(state, prices).await?;
-    Ok(())
+    let stop_order_result = crate::trading::trigger_stop_orders(state, prices).await;
+    stop_order_result.and(crate::alerts::fire_crossed_alerts(state, prices).await)
 }
 
 /// Publishes `prices` and `fx_rates`, the latter as currency and units per USD. One invalid entry refuses them all.
@@ -85,7 +85,7 @@ fn parse_fx_rate(currency: &str, rate: Decimal) -> ApiResult<(String, DecimalStr
     Ok((code, rate.into()))
 }
 
-fn check_price(symbol: &str, price: Decimal) -> ApiResult<()> {
+pub fn check_price(symbol: &str, price: Decimal) -> ApiResult<()> {
     if price > Decimal::ZERO && price <= MAX_PRICE && price.normalize().scale() <= MAX_PRICE_DECIMALS {
         return Ok(());
     }

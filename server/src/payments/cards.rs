@@ -10,6 +10,7 @@ use crate::{
     http::{Json, Page, RateLimit, ServiceConfig},
     id::Id,
     providers::SavedCard,
+    recurring,
     state::AppState,
     stream,
     transaction::WriteTransaction,
@@ -110,7 +111,7 @@ async fn set_default_payment_method(
     Ok(Json(PaymentMethod { is_default: true, ..method }))
 }
 
-/// Removes a card. When it was the default, the newest remaining card becomes the default.
+/// Removes a card and pauses its recurring buys. When it was the default, the newest remaining card becomes the default.
 #[utoipa::path(params(("id" = String, Path)), responses((status = NO_CONTENT)))]
 #[delete("/payment-methods/{id}")]
 async fn remove_payment_method(state: AppState, user: CurrentUser, id: Path<Id>) -> ApiResult<HttpResponse> {
@@ -119,6 +120,7 @@ async fn remove_payment_method(state: AppState, user: CurrentUser, id: Path<Id>)
     sqlx::query!("UPDATE payment_methods SET removed_at = ? WHERE id = ?", transaction.now, method.id)
         .execute(transaction.connection())
         .await?;
+    recurring::pause_card_plans(&mut transaction, user.id, method.id).await?;
     let remaining_methods = read_payment_methods(transaction.connection(), user.id).await?;
     store_default(&mut transaction, user.id, remaining_methods.first().map(|method| method.id)).await?;
     transaction.commit().await?;

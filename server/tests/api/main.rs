@@ -3,10 +3,12 @@
 pub mod harness;
 
 mod activity;
+mod alerts;
 mod api_keys;
 mod assets;
 mod auth;
 mod charts;
+mod earn;
 mod errors;
 mod kyc;
 mod ledger;
@@ -14,6 +16,7 @@ mod lite;
 mod payments;
 mod portfolio;
 mod prices;
+mod recurring;
 mod security;
 mod reserves;
 mod stream;

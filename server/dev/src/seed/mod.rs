@@ -1,6 +1,8 @@
 //! The data of a new development database.
 
+mod past;
 mod purchases;
+mod savings;
 mod transfers;
 
 use sterna_fakes::{CardBehavior, Fakes, TEST_PASSWORD, TestAccountOptions, create_test_account};
@@ -29,6 +31,7 @@ pub async fn seed_once(state: &AppState, fakes: &Fakes) -> anyhow::Result<()> {
         return Ok(());
     }
     purchases::fund_treasury(state, fakes).await?;
+    let product_ids = savings::seed_products(state).await?;
     for (email, role, kyc_status, _) in LOGINS {
         let card = (email == HOLDER_EMAIL).then_some(CardBehavior::Succeeds);
         let options =
@@ -36,6 +39,8 @@ pub async fn seed_once(state: &AppState, fakes: &Fakes) -> anyhow::Result<()> {
         let account = create_test_account(state, options).await?;
         if email == HOLDER_EMAIL {
             purchases::seed_purchases(state, fakes, &account).await?;
+            savings::seed_savings(state, fakes, &account, &product_ids).await?;
+            savings::seed_alerts(state, &account).await?;
             transfers::seed_transfers(state, fakes, &account).await?;
         }
     }

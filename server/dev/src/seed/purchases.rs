@@ -1,20 +1,19 @@
 //! The treasury's inventory, and past purchases of the login with holdings.
 
 use anyhow::Context;
-use chrono::TimeDelta;
 use rust_decimal::{Decimal, dec};
-use sterna_fakes::{FakeClock, Fakes, TestAccount, fund_account};
+use sterna_fakes::{Fakes, TestAccount, fund_account};
 use sterna_server::{
     ledger::HouseAccount,
     lite::{self, Terms},
-    markets,
-    money::{DecimalString, USD},
+    money::USD,
     orders::{OrderSource, Side},
     payments,
-    providers::Providers,
     state::AppState,
     transfers, users,
 };
+
+use super::past::PastState;
 
 const INVENTORY_USD_PER_COIN: Decimal = dec!(2_000_000);
 const TREASURY_CASH_USD: Decimal = dec!(100_000_000);
@@ -47,37 +46,27 @@ pub async fn fund_treasury(state: &AppState, fakes: &Fakes) -> anyhow::Result<()
     Ok(transaction.commit().await?)
 }
 
-/// Buys through the ordinary order path. A second application state supplies the past time and prices; it runs no
-/// jobs, so its prices never reach the database.
+/// Buys through the ordinary order path.
 pub async fn seed_purchases(state: &AppState, fakes: &Fakes, account: &TestAccount) -> anyhow::Result<()> {
-    let clock = std::sync::Arc::new(FakeClock::frozen(state.now()));
-    let providers = Providers { clock: clock.clone(), ..fakes.to_providers() };
-    let past_state = AppState::open(state.config.clone(), providers).await?;
+    let past = PastState::open(state, fakes).await?;
     for (days_ago, symbol, usd) in PURCHASES {
-        clock.advance(-TimeDelta::days(days_ago) - clock.get_offset());
-        buy_at_past_price(&past_state, account, symbol, usd).await?;
+        past.set_days_ago(days_ago);
+        buy_at_past_price(&past, account, symbol, usd).await?;
     }
-    past_state.database.close().await;
+    past.close().await;
 
     let mut transaction = state.begin_write().await?;
     fund_account(&mut transaction, account.user_id, [(USD.to_owned(), dec!(2500).into())]).await?;
     Ok(transaction.commit().await?)
 }
 
-async fn buy_at_past_price(state: &AppState, account: &TestAccount, symbol: &str, usd: Decimal) -> anyhow::Result<()> {
-    let price: DecimalString = sqlx::query_scalar(
-        "SELECT close FROM candles WHERE symbol = ? AND interval = '1d' AND open_time <= ? ORDER BY open_time DESC",
-    )
-    .bind(symbol)
-    .bind(state.now())
-    .fetch_one(state.readers())
-    .await?;
-    markets::publish_prices(state, vec![(symbol.to_owned(), price.0)]).await?;
-
+async fn buy_at_past_price(past: &PastState, account: &TestAccount, symbol: &str, usd: Decimal) -> anyhow::Result<()> {
+    let state = &past.state;
+    let price = past.publish_price(symbol).await?;
     let mut transaction = state.begin_write().await?;
     let card_rate = users::get_user(transaction.connection(), account.user_id).await?.fee_schedule.card_rate;
     let card = payments::find_usable_card(&mut transaction, account.user_id, account.payment_method_id).await?;
-    let terms = Terms::new(Side::Buy, price.0, card_rate.0, state.catalog.get_decimals(symbol)?)
+    let terms = Terms::new(Side::Buy, price, card_rate.0, state.catalog.get_decimals(symbol)?)
         .with_fiat_amount(lite::parse_cents("usd", usd.into())?)?;
     let order = lite::place_order(&mut transaction, account.user_id, symbol, terms, card, OrderSource::Lite).await?;
     transaction.commit().await?;

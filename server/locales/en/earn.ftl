@@ -1,0 +1,19 @@
+error-above_position_amount = You can redeem up to { $amount } { $symbol }.
+error-apr_changed = The rate has just changed. Check the new one, then confirm again.
+error-apr_invalid = Enter an APR above 0% and up to 100%, with at most four decimal places.
+error-apr_needs_confirmation = An APR of { $percent }% is unusually high. Confirm it to continue.
+error-below_minimum_amount = The minimum is { $minimum } { $symbol }.
+error-earn_not_funded = This product can’t take that much right now. Try a smaller amount.
+error-earn_product_closed = This product isn’t taking new subscriptions.
+error-partial_redemption_refused = A locked position can only be redeemed in full.
+error-position_locked = This position stays locked until the end of its term.
+error-position_redeemed = You have already redeemed this position.
+error-term_invalid = A locked product needs a term of 1 to { $maximum } days. A flexible one has no term.
+error-too_many_positions = You can have up to { $maximum } Earn positions. Redeem one first.
+
+notification-earn_matured-title = Your { $symbol } is unlocked
+notification-earn_matured-body = The term of your { $amount } { $symbol } has ended, and it no longer earns interest. You can redeem it now.
+notification-earn_released-title = Your { $symbol } is back in your wallet
+notification-earn_released-body = { $amount } { $symbol } from Earn is now available.
+notification-earn_shortfall-title = Earn interest in { $symbol } is not funded
+notification-earn_shortfall-body = Users are owed { $amount } { $symbol } of interest. Fund the Earn interest account, and it will be paid automatically.
