@@ -16,6 +16,7 @@ import { useStartup } from '@/core/sync/useStartup';
 import { linking } from '@/navigation/linking';
 import { navigationRef } from '@/navigation/navigationRef';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { AppLock } from '@/screens/AppLock/AppLock';
 import { usePreferences } from '@/stores';
 import { ThemeProvider, useNavigationTheme } from '@/theme';
 
@@ -39,9 +40,11 @@ export function App({ services, apiUrl }: AppProps) {
           <DeviceServicesProvider value={services}>
             <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
               <ThemeProvider preference={theme}>
-                <ToastProvider>
-                  <Navigation />
-                </ToastProvider>
+                <AppLock>
+                  <ToastProvider>
+                    <Navigation />
+                  </ToastProvider>
+                </AppLock>
                 <services.PrivacyCover />
               </ThemeProvider>
             </PersistQueryClientProvider>

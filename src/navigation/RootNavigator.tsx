@@ -1,8 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ActivityScreen } from '@/screens/Activity/ActivityScreen';
 import { AddCardScreen } from '@/screens/AddCard/AddCardScreen';
+import { AllowlistScreen } from '@/screens/Allowlist/AllowlistScreen';
+import { ApiKeysScreen } from '@/screens/ApiKeys/ApiKeysScreen';
 import { AssetDetailScreen } from '@/screens/AssetDetail/AssetDetailScreen';
 import { CashScreen } from '@/screens/Cash/CashScreen';
+import { ChangePasswordScreen } from '@/screens/ChangePassword/ChangePasswordScreen';
+import { ConfirmEmailScreen } from '@/screens/ConfirmEmail/ConfirmEmailScreen';
+import { DevicesScreen } from '@/screens/Devices/DevicesScreen';
+import { ForgotPasswordScreen } from '@/screens/ForgotPassword/ForgotPasswordScreen';
 import { LiteOrderScreen } from '@/screens/LiteOrder/LiteOrderScreen';
 import { PaymentMethodsScreen } from '@/screens/PaymentMethods/PaymentMethodsScreen';
 import { ProfileScreen } from '@/screens/Profile/ProfileScreen';
@@ -10,9 +16,11 @@ import { ProtectionFundScreen } from '@/screens/ProtectionFund/ProtectionFundScr
 import { ReceiptScreen } from '@/screens/Receipt/ReceiptScreen';
 import { RegionBlockedScreen } from '@/screens/RegionBlocked/RegionBlockedScreen';
 import { ReservesScreen } from '@/screens/Reserves/ReservesScreen';
+import { SecurityScreen } from '@/screens/Security/SecurityScreen';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { SignUpScreen } from '@/screens/SignUp/SignUpScreen';
 import { TransferScreen } from '@/screens/Transfer/TransferScreen';
+import { TwoFactorScreen } from '@/screens/TwoFactor/TwoFactorScreen';
 import { VerifyIdentityScreen } from '@/screens/VerifyIdentity/VerifyIdentityScreen';
 import { WelcomeScreen } from '@/screens/Welcome/WelcomeScreen';
 import { useIsSignedIn } from '@/stores';
@@ -40,6 +48,13 @@ export function RootNavigator() {
             <Stack.Screen name="Activity" component={ActivityScreen} />
             <Stack.Screen name="Transfer" component={TransferScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="Security" component={SecurityScreen} />
+            <Stack.Screen name="TwoFactor" component={TwoFactorScreen} />
+            <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+            <Stack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
+            <Stack.Screen name="Devices" component={DevicesScreen} />
+            <Stack.Screen name="Allowlist" component={AllowlistScreen} />
+            <Stack.Screen name="ApiKeys" component={ApiKeysScreen} />
             <Stack.Screen name="VerifyIdentity" component={VerifyIdentityScreen} />
             <Stack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />
             <Stack.Screen name="AddCard" component={AddCardScreen} />
@@ -49,6 +64,7 @@ export function RootNavigator() {
             <Stack.Screen name="Welcome" component={WelcomeScreen} />
             <Stack.Screen name="SignUp" component={SignUpScreen} />
             <Stack.Screen name="SignIn" component={SignInScreen} />
+            <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
             <Stack.Screen name="RegionBlocked" component={RegionBlockedScreen} />
           </Stack.Group>
         )}

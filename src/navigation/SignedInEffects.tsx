@@ -1,10 +1,12 @@
 import { useAccountSync } from '@/core/sync/useAccountSync';
+import { useLanguageSync } from '@/core/sync/useLanguageSync';
 import { usePriceSync } from '@/core/sync/usePriceSync';
 import { useStreamConnection } from '@/core/sync/useStreamConnection';
 
 /** Work that runs for the whole of a session, whichever screen is open. */
 export function SignedInEffects() {
   useAccountSync();
+  useLanguageSync();
   usePriceSync();
   useStreamConnection();
   return null;

@@ -20,6 +20,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       AssetDetail: 'asset/:symbol',
       Activity: 'activity',
       Profile: 'profile',
+      Security: 'security',
       VerifyIdentity: 'verify',
       PaymentMethods: 'payment-methods',
     },

@@ -17,6 +17,7 @@ export type RootStackParamList = {
   Welcome: undefined;
   SignUp: undefined;
   SignIn: undefined;
+  ForgotPassword: { email: string };
   RegionBlocked: { cause: 'signUp' | 'location' };
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
@@ -27,6 +28,13 @@ export type RootStackParamList = {
   Activity: { category?: Schemas['ActivityCategory']; symbol?: string } | undefined;
   Transfer: { id: string };
   Profile: undefined;
+  Security: undefined;
+  TwoFactor: undefined;
+  ChangePassword: undefined;
+  ConfirmEmail: undefined;
+  Devices: undefined;
+  Allowlist: undefined;
+  ApiKeys: undefined;
   VerifyIdentity: undefined;
   PaymentMethods: undefined;
   AddCard: undefined;

@@ -9,15 +9,25 @@ export interface Preferences {
   /** Null follows the system language. */
   language: Language | null;
   isBalanceHidden: boolean;
+  /** The time in the background after which the app locks. Null switches the lock off. */
+  appLockTimeoutMs: number | null;
 }
 
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ theme: 'system', language: null, isBalanceHidden: false }), {
-    name: 'preferences',
-    storage: createJSONStorage(() => AsyncStorage),
-    // App awaits `rehydrate()` before its first render.
-    skipHydration: true,
-  }),
+  persist(
+    (): Preferences => ({
+      theme: 'system',
+      language: null,
+      isBalanceHidden: false,
+      appLockTimeoutMs: null,
+    }),
+    {
+      name: 'preferences',
+      storage: createJSONStorage(() => AsyncStorage),
+      // App awaits `rehydrate()` before its first render.
+      skipHydration: true,
+    },
+  ),
 );
 
 export function setPreferences(changes: Partial<Preferences>): void {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 export interface UserOptions {
   country?: string;
   kycStatus?: 'none' | 'pending' | 'approved' | 'rejected';
+  emailConfirmed?: boolean;
   role?: 'user' | 'agent' | 'admin';
   balances?: Record<string, string>;
   card?: 'succeeds' | 'declines' | 'pending';

@@ -122,7 +122,7 @@ async fn list_sessions(state: AppState, user: CurrentUser) -> ApiResult<Json<Pag
 }
 
 /// Signs a device out. Its next sign-in counts as one from a new device.
-#[utoipa::path(responses((status = NO_CONTENT)))]
+#[utoipa::path(params(("id" = String, Path)), responses((status = NO_CONTENT)))]
 #[delete("/auth/sessions/{id}")]
 async fn revoke_session(state: AppState, user: CurrentUser, id: Path<Id>) -> ApiResult<HttpResponse> {
     let mut transaction = state.begin_write().await?;

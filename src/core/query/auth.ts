@@ -1,6 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { api, type Schemas } from '@/core/api';
 import { useDeviceServices } from '@/core/device';
+import { describeDevice } from '@/core/deviceDescription';
+import { unlockApp } from '@/stores/appLock';
 import { endSession, startSession } from '@/stores/session';
 import { userKeys } from './user';
 
@@ -11,23 +13,27 @@ function useStartSession({ isNewAccount }: { isNewAccount: boolean }) {
   const queryClient = useQueryClient();
   return ({ user, ...tokens }: Schemas['SessionTokens']) => {
     queryClient.setQueryData(userKeys.all, user);
+    unlockApp();
     return startSession(tokens, { isNewAccount });
   };
 }
 
 export function useSignUp() {
+  const services = useDeviceServices();
   return useMutation({
-    mutationFn: (body: Schemas['SignUpRequest']) => api.post('/auth/signup', { body }),
+    mutationFn: async (account: Schemas['SignUpRequest']) =>
+      api.post('/auth/signup', { body: { ...account, ...(await describeDevice(services)) } }),
     onSuccess: useStartSession({ isNewAccount: true }),
   });
 }
 
 export function useSignIn() {
-  const { location } = useDeviceServices();
+  const services = useDeviceServices();
   return useMutation({
     mutationFn: async (credentials: Omit<Schemas['SignInRequest'], 'deviceCountry'>) => {
-      const deviceCountry = await location.getCountryCode();
-      return api.post('/auth/login', { body: { ...credentials, deviceCountry } });
+      const deviceCountry = await services.location.getCountryCode();
+      const device = await describeDevice(services);
+      return api.post('/auth/login', { body: { ...credentials, ...device, deviceCountry } });
     },
     onSuccess: useStartSession({ isNewAccount: false }),
   });

@@ -1,4 +1,6 @@
 import activity from './activity.json';
+import apiKeys from './apiKeys.json';
+import appLock from './appLock.json';
 import asset from './asset.json';
 import auth from './auth.json';
 import cash from './cash.json';
@@ -12,11 +14,15 @@ import profile from './profile.json';
 import receipt from './receipt.json';
 import reserves from './reserves.json';
 import transfer from './transfer.json';
+import security from './security.json';
+import twoFactor from './twoFactor.json';
 import verification from './verification.json';
 
 /** One file per feature. The property name is the first segment of each of its keys. */
 export const en = {
   activity,
+  apiKeys,
+  appLock,
   asset,
   auth,
   cash,
@@ -30,5 +36,7 @@ export const en = {
   receipt,
   reserves,
   transfer,
+  security,
+  twoFactor,
   verification,
 };

@@ -3,6 +3,8 @@ import { QueryState, Screen } from '@/components';
 import { useUser } from '@/core/query/user';
 import { AccountSection } from './components/AccountSection';
 import { AccountSummary, AccountSummarySkeleton } from './components/AccountSummary';
+import { PreferencesSection } from './components/PreferencesSection';
+import { SecuritySection } from './components/SecuritySection';
 import { SignOutButton } from './components/SignOutButton';
 
 export function ProfileScreen() {
@@ -15,6 +17,8 @@ export function ProfileScreen() {
         {(user) => <AccountSummary user={user} />}
       </QueryState>
       <AccountSection />
+      <SecuritySection />
+      {userQuery.data && <PreferencesSection user={userQuery.data} />}
       <SignOutButton />
     </Screen>
   );

@@ -3,6 +3,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Umbrella from 'lucide-react-native/icons/umbrella';
 import { useTranslation } from 'react-i18next';
+import { FeesRow } from './FeesRow';
 import { ProfileRow, ProfileSection } from './ProfileSection';
 
 export function AccountSection() {
@@ -26,6 +27,7 @@ export function AccountSection() {
         title={t('reserves.fund.title')}
         onPress={() => navigation.navigate('ProtectionFund')}
       />
+      <FeesRow />
     </ProfileSection>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Skeleton, SkeletonGroup, Tag, Text } from '@/components';
@@ -8,6 +9,7 @@ const KYC_TONES = { none: 'muted', pending: 'warning', approved: 'up', rejected:
 
 export function AccountSummary({ user }: { user: Schemas['User'] }) {
   const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
 
   return (
     <View className="items-center gap-2">
@@ -23,6 +25,17 @@ export function AccountSummary({ user }: { user: Schemas['User'] }) {
         <Tag label={t(`profile.kycStatus.${user.kycStatus}`)} tone={KYC_TONES[user.kycStatus]} />
         <Tag label={getCountryName(user.country, i18n.language)} />
       </View>
+      {!user.emailConfirmed && (
+        <Banner
+          tone="brand"
+          message={t('security.email.prompt')}
+          action={{
+            label: t('security.email.confirm'),
+            onPress: () => navigation.navigate('ConfirmEmail'),
+          }}
+          className="mt-2 self-stretch"
+        />
+      )}
       {user.status === 'frozen' && (
         <Banner message={t('profile.frozen')} className="mt-2 self-stretch" />
       )}

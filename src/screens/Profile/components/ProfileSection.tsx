@@ -18,7 +18,8 @@ interface ProfileRowProps {
   title: string;
   /** The current state of the setting. */
   value?: string;
-  onPress: () => void;
+  /** Without it the row only displays `value`. */
+  onPress?: () => void;
 }
 
 export function ProfileRow({ icon, title, value, onPress }: ProfileRowProps) {
@@ -27,7 +28,7 @@ export function ProfileRow({ icon, title, value, onPress }: ProfileRowProps) {
       leading={<Icon icon={icon} tone="muted" />}
       title={title}
       subvalue={value}
-      chevron
+      chevron={onPress !== undefined}
       onPress={onPress}
     />
   );

@@ -1,42 +1,49 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
-import type { TFunction } from 'i18next';
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { getErrorMessage, hasErrorCode } from '@/core/api';
-import { createEmailSchema } from '@/core/credentialSchemas';
+import { hasErrorCode } from '@/core/api';
+import { createEmailSchema, createPasswordSchema } from '@/core/credentialSchemas';
 import { useSignIn } from '@/core/query/auth';
+import { useServerForm } from '@/core/useServerForm';
 
-function createSignInSchema(t: TFunction) {
-  return z.object({
-    email: createEmailSchema(t),
-    password: z.string().min(1, t('auth.password.required')),
-  });
+interface Credentials {
+  email: string;
+  password: string;
 }
 
 export function useSignInForm() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const signIn = useSignIn();
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
-    resolver: zodResolver(createSignInSchema(t)),
-    defaultValues: { email: '', password: '' },
-  });
+  const [acceptedCredentials, setAcceptedCredentials] = useState<Credentials | null>(null);
 
-  function showError(error: unknown) {
-    if (hasErrorCode(error, 'us_not_allowed')) {
-      navigation.navigate('RegionBlocked', { cause: 'location' });
-    } else {
-      setError('root', { message: getErrorMessage(error) });
+  async function submitCredentials(credentials: Credentials & { totpCode?: string }) {
+    try {
+      await signIn.mutateAsync(credentials);
+    } catch (error) {
+      if (hasErrorCode(error, 'totp_required')) {
+        setAcceptedCredentials(credentials);
+      } else if (hasErrorCode(error, 'us_not_allowed')) {
+        navigation.navigate('RegionBlocked', { cause: 'location' });
+      } else {
+        throw error;
+      }
     }
   }
 
+  const form = useServerForm({
+    schema: z.object({ email: createEmailSchema(t), password: createPasswordSchema(t) }),
+    defaultValues: { email: '', password: '' },
+    onSubmit: submitCredentials,
+  });
+
   return {
-    control,
-    setFocus,
-    submit: handleSubmit((values) => signIn.mutateAsync(values).catch(showError)),
-    isSubmitting: formState.isSubmitting,
-    errorMessage: formState.errors.root?.message,
+    form,
+    /** Null until the server has accepted the password and asked for a code. */
+    secondFactorStep: acceptedCredentials && {
+      onSubmit: (totpCode: string) => submitCredentials({ ...acceptedCredentials, totpCode }),
+      onBack: () => setAcceptedCredentials(null),
+    },
   };
 }

@@ -1,0 +1,77 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Mail from 'lucide-react-native/icons/mail';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import RectangleEllipsis from 'lucide-react-native/icons/rectangle-ellipsis';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTranslation } from 'react-i18next';
+import { Banner, QueryState, Screen } from '@/components';
+import { useSecurityStatus } from '@/core/query/security';
+import { useUser } from '@/core/query/user';
+import type { RootScreenProps } from '@/navigation/types';
+import { ProfileRow, ProfileSection } from '@/screens/Profile/components/ProfileSection';
+import { useFormatter } from '@/utils';
+import { AppLockRow } from './components/AppLockRow';
+
+export function SecurityScreen({ navigation }: RootScreenProps<'Security'>) {
+  const { t } = useTranslation();
+  const format = useFormatter();
+  const userQuery = useUser();
+  const statusQuery = useSecurityStatus();
+  const status = statusQuery.data;
+  const formatState = (isOn: boolean) => t(isOn ? 'profile.on' : 'profile.off');
+
+  return (
+    <Screen title={t('security.title')} className="gap-6" onRefresh={statusQuery.refetch}>
+      {status?.withdrawalsPausedUntil ? (
+        <Banner
+          message={t('security.paused', {
+            time: format.shortDateTime(status.withdrawalsPausedUntil),
+          })}
+        />
+      ) : null}
+      <QueryState query={userQuery}>
+        {(user) => (
+          <ProfileSection title={t('security.sections.signIn')}>
+            <ProfileRow
+              icon={ShieldCheck}
+              title={t('twoFactor.title')}
+              value={formatState(user.twoFactorEnabled)}
+              onPress={() => navigation.navigate('TwoFactor')}
+            />
+            <ProfileRow
+              icon={RectangleEllipsis}
+              title={t('security.password.title')}
+              onPress={() => navigation.navigate('ChangePassword')}
+            />
+            <ProfileRow
+              icon={Mail}
+              title={t('auth.email.label')}
+              value={t(`security.email.${user.emailConfirmed ? 'confirmed' : 'unconfirmed'}`)}
+              onPress={user.emailConfirmed ? undefined : () => navigation.navigate('ConfirmEmail')}
+            />
+          </ProfileSection>
+        )}
+      </QueryState>
+      <ProfileSection title={t('security.sections.devices')}>
+        <AppLockRow />
+        <ProfileRow
+          icon={MonitorSmartphone}
+          title={t('security.devices.title')}
+          onPress={() => navigation.navigate('Devices')}
+        />
+      </ProfileSection>
+      <ProfileSection title={t('security.sections.sending')}>
+        <ProfileRow
+          icon={ListChecks}
+          title={t('security.allowlist.title')}
+          value={
+            status?.allowlistEndsAt
+              ? t('security.allowlist.ending')
+              : status && formatState(status.allowlistEnabled)
+          }
+          onPress={() => navigation.navigate('Allowlist')}
+        />
+      </ProfileSection>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormEmailCodeField, FormFooter, FormPasswordField, PageIntro, Screen } from '@/components';
+import type { Schemas } from '@/core/api';
+import {
+  createNumericCodeSchema,
+  createPasswordSchema,
+  mapEmailCodeErrors,
+} from '@/core/credentialSchemas';
+import { useSetUpTwoFactor } from '@/core/query/security';
+import { useServerForm } from '@/core/useServerForm';
+
+interface IdentityStepProps {
+  email: string;
+  onBack: () => void;
+  onDone: (setup: Schemas['TotpSetup']) => void;
+}
+
+export function IdentityStep({ email, onBack, onDone }: IdentityStepProps) {
+  const { t } = useTranslation();
+  const setUpTwoFactor = useSetUpTwoFactor();
+  const form = useServerForm({
+    schema: z.object({ password: createPasswordSchema(t), emailCode: createNumericCodeSchema(t) }),
+    defaultValues: { password: '', emailCode: '' },
+    fieldsByErrorCode: { wrong_password: 'password', ...mapEmailCodeErrors('emailCode') },
+    onSubmit: async (values) => onDone(await setUpTwoFactor.mutateAsync(values)),
+  });
+
+  return (
+    <Screen
+      title={t('twoFactor.step', { current: 1, total: 2 })}
+      className="gap-4"
+      onBack={onBack}
+      footer={<FormFooter label={t('twoFactor.identity.submit')} form={form} />}
+    >
+      <PageIntro title={t('twoFactor.identity.title')} message={t('auth.code.sent', { email })} />
+      <FormPasswordField control={form.control} name="password" />
+      <FormEmailCodeField
+        control={form.control}
+        name="emailCode"
+        purpose="setUpTwoFactor"
+        email={email}
+      />
+    </Screen>
+  );
+}

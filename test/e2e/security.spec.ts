@@ -1,0 +1,245 @@
+import type { Page } from '@playwright/test';
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+import { type AppPage, type DevServer, expect, test } from '../harness';
+import { submitSignIn } from '../harness/authFlows';
+import {
+  createTotpCode,
+  enableTwoFactor,
+  readSetupKey,
+  submitIdentityStep,
+  waitForMailedCode,
+} from '../harness/securityFlows';
+
+const NEW_PASSWORD = 'a new long password';
+const RECOVERY_CODE = /^[A-Z\d]{5}-[A-Z\d]{5}$/;
+
+function getSheetButton(page: Page, name: string) {
+  return page.getByRole('dialog').getByRole('button', { name });
+}
+
+async function openScanStep(app: AppPage, server: DevServer) {
+  const user = await app.openAsNewUser();
+  await app.navigate('TwoFactor');
+  await app.getButton('Set up').click();
+  await submitIdentityStep(app, server, user);
+}
+
+/** Ends on the step that asks for the code. */
+async function startTwoFactorSignIn(app: AppPage, server: DevServer) {
+  const user = await server.createUser();
+  const secondFactor = await enableTwoFactor(server, user);
+  await app.open();
+  await submitSignIn(app, user);
+  return { user, ...secondFactor };
+}
+
+async function openTwoFactorSettings(app: AppPage, server: DevServer) {
+  const account = await startTwoFactorSignIn(app, server);
+  await app.getField('Authenticator code').fill(await createTotpCode(server, account.secret));
+  await expect(app.getText('Total balance')).toBeVisible();
+  await app.navigate('TwoFactor');
+  return account;
+}
+
+test.describe('2-factor', () => {
+  test('the QR code holds the displayed key', async ({ app, page, server }) => {
+    await openScanStep(app, server);
+
+    const { data, width, height } = PNG.sync.read(
+      await page.getByRole('img', { name: 'QR code' }).screenshot(),
+    );
+
+    const uri = new URL(jsQR(new Uint8ClampedArray(data), width, height)?.data ?? '');
+    expect(uri.searchParams.get('secret')).toBe(await readSetupKey(app));
+  });
+
+  test('set-up ends with ten recovery codes', async ({ app, server }) => {
+    await openScanStep(app, server);
+
+    const code = await createTotpCode(server, await readSetupKey(app));
+    await app.getField('Authenticator code').fill(code);
+
+    await expect(app.getText(RECOVERY_CODE)).toHaveCount(10);
+  });
+
+  test('sign-in completes with an authenticator code', async ({ app, server }) => {
+    const { secret } = await startTwoFactorSignIn(app, server);
+
+    await app.getField('Authenticator code').fill(await createTotpCode(server, secret));
+
+    await expect(app.getText('Total balance')).toBeVisible();
+  });
+
+  test('sign-in completes with a recovery code', async ({ app, server }) => {
+    const { recoveryCodes } = await startTwoFactorSignIn(app, server);
+
+    await app.getButton('Use a recovery code').click();
+    await app.getField('Recovery code').fill(recoveryCodes[0] ?? '');
+    await app.getButton('Sign in').click();
+
+    await expect(app.getText('Total balance')).toBeVisible();
+  });
+
+  test('sign-in names a wrong code', async ({ app, server }) => {
+    await startTwoFactorSignIn(app, server);
+
+    await app.getField('Authenticator code').fill('000000');
+
+    await expect(app.getText('That code isn’t right')).toBeVisible();
+  });
+
+  test('recovery codes can be replaced', async ({ app, page, server }) => {
+    const { user, secret } = await openTwoFactorSettings(app, server);
+
+    await app.getButton(/^New recovery codes/).click();
+    await app.getField('Password').fill(user.password);
+    await app.getField('Authenticator code').fill(await createTotpCode(server, secret));
+    await getSheetButton(page, 'Create codes').click();
+
+    await expect(app.getText(RECOVERY_CODE)).toHaveCount(10);
+  });
+
+  test('it can be turned off', async ({ app, page, server }) => {
+    const { user, secret } = await openTwoFactorSettings(app, server);
+
+    await app.getButton('Turn off').click();
+    await app.getField('Password').fill(user.password);
+    await app.getField('Authenticator code').fill(await createTotpCode(server, secret));
+    await getSheetButton(page, 'Turn off').click();
+
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(app.getButton('Set up')).toBeVisible();
+  });
+});
+
+test.describe('password', () => {
+  async function submitChange(app: AppPage, currentPassword: string) {
+    await app.navigate('Security');
+    await app.getButton('Change password').click();
+    await app.getField('Current password').fill(currentPassword);
+    await app.getField('New password').fill(NEW_PASSWORD);
+    await app.getButton('Change password').click();
+  }
+
+  test('a change shows the withdrawal pause', async ({ app }) => {
+    const user = await app.openAsNewUser();
+
+    await submitChange(app, user.password);
+
+    await expect(app.getText('sending and cashing out are paused until')).toBeVisible();
+  });
+
+  test('a change names a wrong current password', async ({ app }) => {
+    await app.openAsNewUser();
+
+    await submitChange(app, 'wrong password');
+
+    await expect(app.getText('That password isn’t right.')).toBeVisible();
+  });
+
+  test('a forgotten one is replaced with a mailed code', async ({ app, server }) => {
+    const { email } = await server.createUser();
+    await app.open();
+    await app.getButton('Sign in').click();
+    await app.getField('E-mail').fill(email);
+
+    await app.getButton('Forgot password?').click();
+    await app.getButton('Send code').click();
+    await app.getField('Code from the e-mail').fill(await waitForMailedCode(server, email));
+    await app.getField('New password').fill(NEW_PASSWORD);
+    await app.getButton('Save password').click();
+    await app.getField('Password').fill(NEW_PASSWORD);
+    await app.getButton('Sign in').click();
+
+    await expect(app.getText('Total balance')).toBeVisible();
+  });
+});
+
+test('the e-mail address is confirmed with a mailed code', async ({ app, server }) => {
+  const { email } = await app.openAsNewUser({ emailConfirmed: false });
+  await app.navigate('Security');
+
+  await app.getButton(/Not confirmed/).click();
+  await app.getField('Code from the e-mail').fill(await waitForMailedCode(server, email));
+
+  await expect(app.getText(/^Confirmed$/)).toBeVisible();
+});
+
+test.describe('devices', () => {
+  test('another device can be signed out', async ({ app, page, server }) => {
+    const { email, password } = await app.openAsNewUser();
+    const tablet = await server.request<{ accessToken: string }>('POST', '/auth/login', {
+      body: { email, password, deviceName: 'Tablet' },
+    });
+    await app.navigate('Devices');
+
+    await app.getButton(/^Tablet/).click();
+    await getSheetButton(page, 'Sign this device out').click();
+
+    await expect(app.getText('Tablet')).toHaveCount(0);
+    await expect(server.request('GET', '/me', { user: tablet })).rejects.toThrow('401');
+  });
+
+  test('only the first sign-in on a device is mailed', async ({ app, page, server }) => {
+    const user = await server.createUser();
+    await app.open();
+
+    for (let signInCount = 0; signInCount < 2; signInCount += 1) {
+      await submitSignIn(app, user);
+      await expect(app.getText('Total balance')).toBeVisible();
+      await app.navigate('Profile');
+      await app.getButton('Sign out').click();
+      await getSheetButton(page, 'Sign out').click();
+    }
+
+    expect(await server.getMail(user.email)).toHaveLength(1);
+  });
+});
+
+test('the allowlist still applies after it is turned off', async ({ app, page }) => {
+  await app.openAsNewUser();
+  await app.navigate('Allowlist');
+
+  await page.getByRole('switch').click();
+  await getSheetButton(page, 'Turn on').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.getByRole('switch').click();
+  await getSheetButton(page, 'Turn off').click();
+
+  await expect(app.getText('The allowlist still applies until')).toBeVisible();
+});
+
+test.describe('app lock', () => {
+  async function selectTimeout(app: AppPage) {
+    await app.navigate('Security');
+    await app.getButton(/^App lock/).click();
+    await app.getRadio('After 1 minute').click();
+  }
+
+  test('a relaunch stays locked until authentication succeeds', async ({ app, page }) => {
+    await app.openAsNewUser();
+    await selectTimeout(app);
+    await expect(app.getButton('App lock After 1 minute')).toBeVisible();
+    await page.addInitScript(() => {
+      window.sternaDeviceOverrides = { isAuthenticationSuccessful: false };
+    });
+
+    await app.open();
+    await expect(app.getText('We couldn’t confirm it’s you')).toBeVisible();
+    await app.setDevice({ isAuthenticationSuccessful: true });
+    await app.getButton('Unlock').click();
+
+    await expect(app.getButton('Hide balance')).toBeVisible();
+  });
+
+  test('the setting does not change without authentication', async ({ app }) => {
+    await app.openAsNewUser();
+    await app.setDevice({ isAuthenticationSuccessful: false });
+
+    await selectTimeout(app);
+
+    await expect(app.getText('so nothing changed')).toBeVisible();
+    await expect(app.getButton('App lock Off')).toBeVisible();
+  });
+});
