@@ -29,6 +29,10 @@ pub struct Config {
     #[arg(long, env = "STERNA_LISTEN_ADDRESS", default_value = "127.0.0.1:8080")]
     pub listen_address: SocketAddr,
 
+    /// Address and port of the Prometheus metrics. Keep it private. Without it no metrics are served.
+    #[arg(long, env = "STERNA_METRICS_ADDRESS")]
+    pub metrics_address: Option<SocketAddr>,
+
     /// HTTP worker threads. The default is one per core.
     #[arg(long, env = "STERNA_WORKER_COUNT")]
     pub worker_count: Option<NonZeroUsize>,

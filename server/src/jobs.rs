@@ -42,6 +42,7 @@ pub static JOBS: &[Job] = &[
     job!(EVERY_10_SECONDS, portfolio::sum_holding_changes),
     job!(EVERY_HOUR, portfolio::prune_holding_changes),
     job!(EVERY_MINUTE, auth::prune_expired_credentials),
+    job!(EVERY_MINUTE, operations::prune_expired_rows),
     job!(EVERY_MINUTE, http::prune_rate_limits),
     job!(EVERY_5_SECONDS, payments::reconcile_card_payments),
     job!(EVERY_SECOND, alerts::deliver_fired_alerts),
@@ -81,7 +82,9 @@ impl Job {
 
     async fn run_unless_busy(&self, state: AppState) {
         let Ok(_guard) = state.job_locks.0[self.name].try_lock() else { return };
-        if let Err(error) = (self.run)(state.clone()).await {
+        let result = (self.run)(state.clone()).await;
+        state.metrics.record_job_run(self.name, result.is_ok());
+        if let Err(error) = result {
             tracing::error!(job = self.name, %error, "job failed");
         }
     }

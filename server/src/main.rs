@@ -1,7 +1,9 @@
 use std::path::{Path, PathBuf};
 
 use clap::Parser;
-use sterna_server::{audit, config::Config, database, openapi, providers::Providers, startup::build_server};
+use sterna_server::{
+    audit, config::Config, database, openapi, operations, providers::Providers, startup::build_server,
+};
 use tracing_subscriber::EnvFilter;
 
 #[global_allocator]
@@ -18,6 +20,13 @@ enum Command {
         #[arg(long, env = "STERNA_DATA_DIRECTORY")]
         data_directory: PathBuf,
     },
+    /// Copies the database and the uploads into a new directory, and audits the copy. It is safe while the server runs.
+    Backup {
+        #[arg(long, env = "STERNA_DATA_DIRECTORY")]
+        data_directory: PathBuf,
+        #[arg(long)]
+        output_directory: PathBuf,
+    },
     /// Prints the OpenAPI document.
     Openapi,
 }
@@ -27,6 +36,11 @@ async fn main() -> anyhow::Result<()> {
     match Command::parse() {
         Command::Serve(config) => serve(*config).await,
         Command::Audit { data_directory } => audit_ledger(&data_directory).await,
+        Command::Backup { data_directory, output_directory } => {
+            operations::create_backup(&data_directory, &output_directory).await?;
+            println!("The backup is in {}.", output_directory.display());
+            audit_ledger(&output_directory).await
+        }
         Command::Openapi => {
             println!("{:#}", openapi::build_document()?);
             Ok(())
@@ -38,6 +52,7 @@ async fn serve(config: Config) -> anyhow::Result<()> {
     let filter =
         EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,sterna_server=info,sterna_chains=info".into());
     tracing_subscriber::fmt().json().flatten_event(true).with_span_list(false).with_env_filter(filter).init();
+    let _lock = operations::lock_data_directory(&config.data_directory)?;
     let providers = Providers::from_config(&config).await?;
     build_server(config, providers).await?.run_until_signal().await
 }

@@ -17,7 +17,7 @@ use crate::{
     config::Config,
     error::{ApiError, ApiResult},
     http::{MAX_JSON_BYTES, ServiceConfig, middleware},
-    jobs,
+    jobs, operations,
     providers::Providers,
     routes::configure_routes,
     state::AppState,
@@ -58,6 +58,7 @@ pub fn bind_server(
             .app_data(worker_state.clone())
             .app_data(web::PayloadConfig::new(MAX_JSON_BYTES))
             .configure(configure.clone())
+            .wrap(from_fn(middleware::limit_request_rate))
             .wrap(from_fn(middleware::render_errors))
             .wrap(from_fn(middleware::log_request))
             .wrap(cors)
@@ -86,6 +87,9 @@ impl Application {
         let Self { state, address, server } = self;
         let mut interrupt = signal(SignalKind::interrupt())?;
         let mut terminate = signal(SignalKind::terminate())?;
+        if let Some(metrics_address) = state.config.metrics_address {
+            tokio::spawn(operations::bind_metrics_server(state.clone(), metrics_address)?.0);
+        }
         let mut scheduler = jobs::start_scheduler(&state).await?;
         let handle = server.handle();
         let mut server_task = tokio::spawn(server);

@@ -7,7 +7,6 @@ use std::{
 };
 
 use actix_web::{FromRequest, HttpRequest, dev::Payload};
-use anyhow::Context;
 use sqlx::SqlitePool;
 
 use crate::{
@@ -20,6 +19,7 @@ use crate::{
     http::RateLimits,
     jobs::JobLocks,
     markets::{self, Catalog, PriceBoard},
+    operations::{Metrics, create_private_directory},
     providers::{Providers, nodes},
     stream::Hub,
     time::Timestamp,
@@ -40,6 +40,7 @@ pub struct Services {
     pub engine: Engine,
     pub hub: Hub,
     pub job_locks: JobLocks,
+    pub metrics: Metrics,
     pub network_monitor: NetworkMonitor,
     pub prices: PriceBoard,
     pub providers: Providers,
@@ -51,7 +52,7 @@ impl AppState {
     /// Opens the database and loads what is held in memory.
     pub async fn open(config: Config, mut providers: Providers) -> anyhow::Result<Self> {
         let directory = &config.data_directory;
-        std::fs::create_dir_all(directory).with_context(|| format!("cannot create {}", directory.display()))?;
+        create_private_directory(directory)?;
         let database = Arc::new(Database::open(directory).await?);
         providers.chains.extend(nodes::connect_gateways(&config.nodes, database.clone()).await?);
         let state = Self(Arc::new(Services {
@@ -61,6 +62,7 @@ impl AppState {
             engine: Engine::start(config.order_queue_capacity, config.order_batch_size),
             hub: Hub::default(),
             job_locks: JobLocks::default(),
+            metrics: Metrics::new()?,
             network_monitor: NetworkMonitor::default(),
             prices: PriceBoard::default(),
             rate_limits: RateLimits::new(config.rate_limits),

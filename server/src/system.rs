@@ -1,10 +1,13 @@
 //! Public facts about this server.
 
+use std::time::Duration;
+
 use actix_web::get;
 use serde::Serialize;
 use utoipa::ToSchema;
 
 use crate::{
+    error::{ApiError, ApiResult},
     http::{Json, ServiceConfig},
     lite::{MIN_PURCHASE_USD, MIN_SALE_USD},
     money::DecimalString,
@@ -12,6 +15,8 @@ use crate::{
     time::Timestamp,
     users::DISPLAY_FIATS,
 };
+
+const READINESS_TIMEOUT: Duration = Duration::from_secs(2);
 
 #[derive(Serialize, ToSchema)]
 struct Health {
@@ -41,13 +46,27 @@ struct Features {
 }
 
 pub fn configure_routes(routes: &mut ServiceConfig) {
-    routes.service(get_health).service(get_config);
+    routes.service(get_health).service(get_readiness).service(get_config);
 }
 
 #[utoipa::path(security(()), responses((status = OK, body = Health)))]
 #[get("/health")]
 async fn get_health(state: AppState) -> Json<Health> {
     Json(Health { status: "ok", time: state.now() })
+}
+
+/// Succeeds when the database can be read and a write can begin within two seconds.
+#[utoipa::path(security(()), responses((status = OK, body = Health)))]
+#[get("/ready")]
+async fn get_readiness(state: AppState) -> ApiResult<Json<Health>> {
+    let probe = async {
+        sqlx::query!("SELECT tier FROM fee_schedules LIMIT 1").fetch_optional(state.readers()).await?;
+        state.begin_write().await.map(drop)
+    };
+    match tokio::time::timeout(READINESS_TIMEOUT, probe).await {
+        Ok(Ok(())) => Ok(Json(Health { status: "ok", time: state.now() })),
+        _ => Err(ApiError::unavailable("not_ready", "the database did not answer")),
+    }
 }
 
 #[utoipa::path(security(()), responses((status = OK, body = PublicConfig)))]

@@ -15,6 +15,7 @@ use clap::Parser;
 use sterna_fakes::Fakes;
 use sterna_server::{
     config::Config,
+    operations::lock_data_directory,
     startup::{bind_server, configure_api},
     state::AppState,
 };
@@ -45,6 +46,7 @@ async fn main() -> anyhow::Result<()> {
     let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn".into());
     tracing_subscriber::fmt().with_env_filter(filter).init();
 
+    let _lock = lock_data_directory(&options.data_directory)?;
     let mut config = Config::new(&options.data_directory, SECRET_KEY)?;
     config.listen_address = (options.host, options.port).into();
     config.rate_limits = !options.no_rate_limit;

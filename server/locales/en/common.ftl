@@ -14,6 +14,7 @@ error-internal_error = Something went wrong on our side. Please try again.
 error-invalid_date_range = The start date must be before the end date.
 error-invalid_request = Some of the details are missing or not valid.
 error-not_found = We couldn’t find that.
+error-not_ready = Sterna is busy right now. Please try again shortly.
 error-price_stale = We don’t have a current price right now. Please try again shortly.
 error-provider_not_configured = This feature isn’t available yet.
 error-rate_limited = Too many attempts. Wait a moment and try again.

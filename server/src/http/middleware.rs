@@ -14,9 +14,22 @@ use actix_web::{
 use tracing::Instrument;
 use uuid::Uuid;
 
-use crate::{error::ApiError, i18n::Language};
+use super::{RateLimit, get_client_address};
+use crate::{error::ApiError, i18n::Language, state::AppState};
 
 const REQUEST_ID_HEADER: HeaderName = HeaderName::from_static("x-request-id");
+
+/// The limit on all requests from one address. Routes add stricter ones of their own.
+pub async fn limit_request_rate(
+    state: AppState,
+    request: ServiceRequest,
+    next: Next<BoxBody>,
+) -> actix_web::Result<ServiceResponse> {
+    match state.rate_limits.check(RateLimit::RequestPerAddress, get_client_address(request.request())) {
+        Ok(()) => next.call(request).await,
+        Err(error) => Ok(request.error_response(error)),
+    }
+}
 
 /// Gives every error, Actix Web's own included, the API's error body in the request's language.
 pub async fn render_errors(request: ServiceRequest, next: Next<BoxBody>) -> actix_web::Result<ServiceResponse> {
@@ -42,12 +55,15 @@ pub async fn log_request(request: ServiceRequest, next: Next<BoxBody>) -> actix_
     let started_at = Instant::now();
     let span = tracing::error_span!("request", request_id);
     let mut response = next.call(request).instrument(span).await?;
+    let route = response.request().match_pattern().unwrap_or_else(|| "unmatched".to_owned());
+    let duration = started_at.elapsed();
+    AppState::from_http_request(response.request()).metrics.record_request(&route, response.status(), duration);
     tracing::info!(
         request_id,
         method = %response.request().method(),
-        route = response.request().match_pattern(),
+        route,
         status = response.status().as_u16(),
-        duration_us = started_at.elapsed().as_micros() as u64,
+        duration_us = duration.as_micros() as u64,
         "request answered"
     );
     response.headers_mut().insert(REQUEST_ID_HEADER, HeaderValue::from_str(&request_id)?);

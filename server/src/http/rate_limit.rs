@@ -17,6 +17,8 @@ pub enum RateLimit {
     StatementPerUser,
     SignInPerAccount,
     RefreshPerAddress,
+    RequestPerAddress,
+    StreamMessagePerAddress,
     PasswordPerUser,
     PasswordResetPerAddress,
     CodeMailPerAccount,
@@ -39,6 +41,9 @@ impl RateLimit {
             Self::SignInPerAccount | Self::PasswordPerUser => Quota::per_hour(count(60)).allow_burst(count(10)),
             Self::PasswordResetPerAddress => Quota::per_hour(count(60)),
             Self::CodeMailPerAccount => Quota::per_hour(count(10)),
+            Self::RequestPerAddress | Self::StreamMessagePerAddress => {
+                Quota::per_second(count(200)).allow_burst(count(1000))
+            }
             Self::RefreshPerAddress => Quota::per_minute(count(120)),
             Self::UploadPerUser => Quota::per_hour(count(60)),
             Self::CardFormPerUser => Quota::per_hour(count(20)),

@@ -1,4 +1,4 @@
-use std::{collections::HashSet, time::Duration};
+use std::{collections::HashSet, net::IpAddr, time::Duration};
 
 use actix_web::{HttpRequest, HttpResponse, get, web};
 use actix_ws::{AggregatedMessage, AggregatedMessageStream, Session};
@@ -13,7 +13,7 @@ use crate::{
     api_keys::{self, ApiKeyScope, Caller, Credential},
     auth::{self, CurrentUser},
     error::{ApiError, ApiResult, ErrorBody},
-    http::ServiceConfig,
+    http::{RateLimit, ServiceConfig, get_client_address},
     i18n::Language,
     state::AppState,
     support::{self, Draft},
@@ -40,7 +40,15 @@ async fn open_stream(state: AppState, request: HttpRequest, payload: web::Payloa
         frames.max_frame_size(MAX_MESSAGE_BYTES).aggregate_continuations().max_continuation_size(MAX_MESSAGE_BYTES);
     let (subscriber, queue) = state.hub.create_subscriber();
     let language = Language::from_request(&request);
-    let connection = Connection { state, subscriber, topics: HashSet::new(), credential: None, user: None, language };
+    let connection = Connection {
+        state,
+        subscriber,
+        topics: HashSet::new(),
+        credential: None,
+        user: None,
+        language,
+        client_address: get_client_address(&request),
+    };
     actix_web::rt::spawn(connection.run(session, messages, queue));
     Ok(response)
 }
@@ -53,12 +61,15 @@ struct Connection {
     /// `None` for an API key.
     user: Option<CurrentUser>,
     language: Language,
+    client_address: IpAddr,
 }
 
 impl Connection {
     async fn run(mut self, mut session: Session, messages: AggregatedMessageStream, queue: mpsc::Receiver<ByteString>) {
         let disconnect = self.subscriber.disconnect.clone();
+        self.state.metrics.stream_connections.inc();
         disconnect.run_until_cancelled(self.exchange_messages(&mut session, messages, queue)).await;
+        self.state.metrics.stream_connections.dec();
         for topic in &self.topics {
             self.state.hub.unsubscribe(topic, &self.subscriber);
         }
@@ -79,6 +90,9 @@ impl Connection {
                 Some(text) = queue.recv() => session.text(text).await?,
                 message = messages.recv() => {
                     last_received_at = Instant::now();
+                    if self.state.rate_limits.check(RateLimit::StreamMessagePerAddress, self.client_address).is_err() {
+                        return Ok(());
+                    }
                     match message {
                         Some(Ok(AggregatedMessage::Text(text))) => self.receive_text(&text).await,
                         Some(Ok(AggregatedMessage::Ping(bytes))) => session.pong(&bytes).await?,

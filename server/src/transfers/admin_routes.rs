@@ -1,5 +1,7 @@
 //! Staff routes: network health, withdrawal approval and deposits in suspense.
 
+use std::collections::BTreeMap;
+
 use actix_web::{
     get, post,
     web::{Path, Query},
@@ -21,6 +23,7 @@ use crate::{
     http::{Json, Page, PageQuery, ServiceConfig},
     id::Id,
     ledger::HouseAccount,
+    money::DecimalString,
     staff_log,
     state::AppState,
     time::Timestamp,
@@ -42,6 +45,14 @@ struct NetworkReport {
 }
 
 #[derive(Serialize, ToSchema)]
+struct HotWallet {
+    /// Where the operator adds funds. A payment to it is not a deposit.
+    address: String,
+    /// The amount of each asset that the operator's keys control on the network, when above zero.
+    holdings: BTreeMap<String, DecimalString>,
+}
+
+#[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct OpenWithdrawal {
     transfer: Transfer,
@@ -60,6 +71,7 @@ struct AssignDepositRequest {
 pub fn configure_admin_routes(routes: &mut ServiceConfig) {
     routes
         .service(list_network_reports)
+        .service(get_hot_wallet)
         .service(list_open_withdrawals)
         .service(approve_withdrawal)
         .service(reject_withdrawal)
@@ -83,6 +95,22 @@ async fn list_network_reports(state: AppState) -> Json<Page<NetworkReport>> {
         }
     });
     Json(Page::complete(reports.into()))
+}
+
+/// Asks the network's node.
+#[utoipa::path(responses((status = OK, body = HotWallet)))]
+#[get("/networks/{network}/hot-wallet")]
+async fn get_hot_wallet(state: AppState, network: Path<String>) -> ApiResult<Json<HotWallet>> {
+    let network = super::parse_network(&network)?;
+    let assets = super::list_chain_assets(&state.catalog, network);
+    let holdings = state.providers.require_chain(network)?.get_holdings(&assets).await.map_err(|error| {
+        ApiError::unavailable("network_paused", error.to_string()).with_argument("network", network.display_name())
+    })?;
+    let held_assets = holdings.assets.into_iter().filter(|holding| !holding.amount.is_zero());
+    Ok(Json(HotWallet {
+        address: holdings.hot_wallet_address,
+        holdings: held_assets.map(|holding| (holding.symbol, holding.amount.into())).collect(),
+    }))
 }
 
 /// Withdrawals that are pending or broadcast, newest first. Those to review have the `holdReason` `staff_approval`.

@@ -38,7 +38,7 @@ pub async fn seed_once(state: &AppState, fakes: &Fakes) -> anyhow::Result<()> {
             TestAccountOptions { email: Some(email.to_owned()), role, kyc_status, card, ..Default::default() };
         let account = create_test_account(state, options).await?;
         if email == HOLDER_EMAIL {
-            purchases::seed_purchases(state, fakes, &account).await?;
+            purchases::seed_past_activity(state, fakes, &account).await?;
             savings::seed_savings(state, fakes, &account, &product_ids).await?;
             savings::seed_alerts(state, &account).await?;
             transfers::seed_transfers(state, fakes, &account).await?;

@@ -46,18 +46,19 @@ pub async fn fund_treasury(state: &AppState, fakes: &Fakes) -> anyhow::Result<()
     Ok(transaction.commit().await?)
 }
 
-/// Buys through the ordinary order path.
-pub async fn seed_purchases(state: &AppState, fakes: &Fakes, account: &TestAccount) -> anyhow::Result<()> {
+/// Buys and deposits through the ordinary code.
+pub async fn seed_past_activity(state: &AppState, fakes: &Fakes, account: &TestAccount) -> anyhow::Result<()> {
     let past = PastState::open(state, fakes).await?;
     for (days_ago, symbol, usd) in PURCHASES {
         past.set_days_ago(days_ago);
         buy_at_past_price(&past, account, symbol, usd).await?;
     }
-    past.close().await;
-
-    let mut transaction = state.begin_write().await?;
+    let mut transaction = past.state.begin_write().await?;
     fund_account(&mut transaction, account.user_id, [(USD.to_owned(), dec!(2500).into())]).await?;
-    Ok(transaction.commit().await?)
+    transaction.commit().await?;
+    super::transfers::seed_completed_deposits(&past.state, fakes, account).await?;
+    past.close().await;
+    Ok(())
 }
 
 async fn buy_at_past_price(past: &PastState, account: &TestAccount, symbol: &str, usd: Decimal) -> anyhow::Result<()> {
