@@ -15,6 +15,7 @@ export * from './ConfirmationProgress';
 export * from './ConfirmSheet';
 export * from './CopyableText';
 export * from './CopyRow';
+export * from './CountBadge';
 export * from './DetailRow';
 export * from './EmptyState';
 export * from './ErrorState';

@@ -19,6 +19,9 @@ import { ReservesScreen } from '@/screens/Reserves/ReservesScreen';
 import { SecurityScreen } from '@/screens/Security/SecurityScreen';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { SignUpScreen } from '@/screens/SignUp/SignUpScreen';
+import { SupportScreen } from '@/screens/Support/SupportScreen';
+import { SupportHistoryScreen } from '@/screens/SupportHistory/SupportHistoryScreen';
+import { SupportThreadScreen } from '@/screens/SupportThread/SupportThreadScreen';
 import { TransferScreen } from '@/screens/Transfer/TransferScreen';
 import { TwoFactorScreen } from '@/screens/TwoFactor/TwoFactorScreen';
 import { VerifyIdentityScreen } from '@/screens/VerifyIdentity/VerifyIdentityScreen';
@@ -47,6 +50,9 @@ export function RootNavigator() {
             <Stack.Screen name="Reserves" component={ReservesScreen} />
             <Stack.Screen name="Activity" component={ActivityScreen} />
             <Stack.Screen name="Transfer" component={TransferScreen} />
+            <Stack.Screen name="Support" component={SupportScreen} />
+            <Stack.Screen name="SupportHistory" component={SupportHistoryScreen} />
+            <Stack.Screen name="SupportThread" component={SupportThreadScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
             <Stack.Screen name="Security" component={SecurityScreen} />
             <Stack.Screen name="TwoFactor" component={TwoFactorScreen} />

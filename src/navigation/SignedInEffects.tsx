@@ -1,4 +1,5 @@
 import { useAccountSync } from '@/core/sync/useAccountSync';
+import { useChatDelivery } from '@/core/sync/useChatDelivery';
 import { useLanguageSync } from '@/core/sync/useLanguageSync';
 import { usePriceSync } from '@/core/sync/usePriceSync';
 import { useStreamConnection } from '@/core/sync/useStreamConnection';
@@ -7,6 +8,7 @@ import { useStreamConnection } from '@/core/sync/useStreamConnection';
 export function SignedInEffects() {
   useAccountSync();
   useLanguageSync();
+  useChatDelivery();
   usePriceSync();
   useStreamConnection();
   return null;

@@ -19,6 +19,7 @@ export const linking: LinkingOptions<RootStackParamList> = {
       },
       AssetDetail: 'asset/:symbol',
       Activity: 'activity',
+      Support: 'support',
       Profile: 'profile',
       Security: 'security',
       VerifyIdentity: 'verify',

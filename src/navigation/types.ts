@@ -27,6 +27,9 @@ export type RootStackParamList = {
   Cash: { direction: CashDirection };
   Activity: { category?: Schemas['ActivityCategory']; symbol?: string } | undefined;
   Transfer: { id: string };
+  Support: undefined;
+  SupportHistory: undefined;
+  SupportThread: { threadId: string };
   Profile: undefined;
   Security: undefined;
   TwoFactor: undefined;

@@ -20,7 +20,15 @@ interface UntypedRequestOptions extends CommonRequestOptions {
 function buildConfig(
   method: HttpMethod,
   pathTemplate: string,
-  { path, query, body, idempotencyKey, signal, timeoutMs }: UntypedRequestOptions = {},
+  {
+    path,
+    query,
+    body,
+    idempotencyKey,
+    signal,
+    timeoutMs,
+    responseType,
+  }: UntypedRequestOptions = {},
 ): AxiosRequestConfig {
   return {
     method,
@@ -29,6 +37,7 @@ function buildConfig(
     data: body,
     signal,
     timeout: timeoutMs,
+    responseType,
     headers: {
       'Idempotency-Key': idempotencyKey,
       // On a phone axios would otherwise label a multipart body as URL-encoded.

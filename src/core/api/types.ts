@@ -30,6 +30,8 @@ export interface CommonRequestOptions {
   signal?: AbortSignal;
   /** Replaces the default timeout, for uploads. */
   timeoutMs?: number;
+  /** For a route that returns an image. */
+  responseType?: 'blob';
 }
 
 export type RequestOptions<

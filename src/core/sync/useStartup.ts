@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { setApiUrl } from '@/core/api/http';
 import type { DeviceServices } from '@/core/device';
 import { clearQueryCache } from '@/core/query/client';
+import { useChatQueueStore } from '@/stores/chatQueue';
 import { usePreferences } from '@/stores/preferences';
 import { restorePriceCache } from '@/stores/priceCache';
 import { getAccessToken, onSessionEnd, restoreSession } from '@/stores/session';
@@ -12,6 +13,7 @@ async function restoreState({ secureStorage }: DeviceServices): Promise<void> {
     restoreSession(secureStorage),
     usePreferences.persist.rehydrate(),
     restorePriceCache(),
+    useChatQueueStore.persist.rehydrate(),
   ]);
   if (!getAccessToken()) {
     await clearQueryCache();

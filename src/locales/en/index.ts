@@ -13,8 +13,9 @@ import paymentMethods from './paymentMethods.json';
 import profile from './profile.json';
 import receipt from './receipt.json';
 import reserves from './reserves.json';
-import transfer from './transfer.json';
 import security from './security.json';
+import support from './support.json';
+import transfer from './transfer.json';
 import twoFactor from './twoFactor.json';
 import verification from './verification.json';
 
@@ -38,5 +39,6 @@ export const en = {
   transfer,
   security,
   twoFactor,
+  support,
   verification,
 };

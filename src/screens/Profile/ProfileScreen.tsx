@@ -3,6 +3,7 @@ import { QueryState, Screen } from '@/components';
 import { useUser } from '@/core/query/user';
 import { AccountSection } from './components/AccountSection';
 import { AccountSummary, AccountSummarySkeleton } from './components/AccountSummary';
+import { HelpSection } from './components/HelpSection';
 import { PreferencesSection } from './components/PreferencesSection';
 import { SecuritySection } from './components/SecuritySection';
 import { SignOutButton } from './components/SignOutButton';
@@ -19,6 +20,7 @@ export function ProfileScreen() {
       <AccountSection />
       <SecuritySection />
       {userQuery.data && <PreferencesSection user={userQuery.data} />}
+      <HelpSection />
       <SignOutButton />
     </Screen>
   );

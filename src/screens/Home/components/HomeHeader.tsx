@@ -3,11 +3,13 @@ import History from 'lucide-react-native/icons/history';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, Wordmark } from '@/components';
+import { CountBadge, IconButton, Wordmark } from '@/components';
+import { useUnreadReplyCount } from '@/core/query/support';
 
 export function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const unreadCount = useUnreadReplyCount();
 
   return (
     <View className="min-h-14 flex-row items-center px-4">
@@ -18,6 +20,7 @@ export function HomeHeader() {
           label={t('home.profile')}
           onPress={() => navigation.navigate('Profile')}
         />
+        <CountBadge count={unreadCount} className="absolute left-7 top-0" />
       </View>
       <Wordmark />
       <View className="flex-1 flex-row justify-end">

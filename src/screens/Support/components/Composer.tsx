@@ -1,0 +1,99 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, TextInput, View } from 'react-native';
+import { IconButton, Text, useToast } from '@/components';
+import { type Photo, useDeviceServices } from '@/core/device';
+import { useTheme } from '@/theme';
+import { joinClasses } from '@/utils';
+
+const MAX_TEXT_LENGTH = 4000;
+
+interface ComposerProps {
+  onSend: (draft: { text: string; photo?: Photo }) => void;
+}
+
+export function Composer({ onSend }: ComposerProps) {
+  const { t } = useTranslation();
+  const { colors, scheme } = useTheme();
+  const { imagePicker } = useDeviceServices();
+  const toast = useToast();
+  const [text, setText] = useState('');
+  const [photo, setPhoto] = useState<Photo>();
+
+  const isTooLong = text.length > MAX_TEXT_LENGTH;
+  const canSend = !isTooLong && (text.trim() !== '' || photo !== undefined);
+
+  async function attachPhoto() {
+    try {
+      setPhoto((await imagePicker.pickPhoto()) ?? photo);
+    } catch {
+      toast.showError(t('support.composer.pickFailed'));
+    }
+  }
+
+  function sendMessage() {
+    onSend({ text: text.trim(), photo });
+    setText('');
+    setPhoto(undefined);
+  }
+
+  return (
+    <>
+      {photo && (
+        <View className="flex-row items-start">
+          <Image
+            source={photo}
+            accessibilityLabel={t('support.image')}
+            className="h-[72px] w-[72px] rounded-control"
+          />
+          <IconButton
+            variant="circle"
+            icon={X}
+            label={t('support.composer.removeImage')}
+            onPress={() => setPhoto(undefined)}
+          />
+        </View>
+      )}
+      {isTooLong && (
+        <Text role="alert" variant="label" tone="down">
+          {t('support.composer.tooLong', { limit: MAX_TEXT_LENGTH })}
+        </Text>
+      )}
+      <View className="flex-row items-end gap-2">
+        <IconButton
+          icon={Paperclip}
+          iconSize={20}
+          label={t('support.composer.attach')}
+          onPress={attachPhoto}
+          className="rounded-full bg-raised"
+        />
+        <TextInput
+          multiline
+          aria-label={t('support.composer.label')}
+          placeholder={t('support.composer.label')}
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.brand}
+          keyboardAppearance={scheme}
+          value={text}
+          onChangeText={setText}
+          className={joinClasses(
+            'min-w-0 flex-1 rounded-[22px] bg-raised px-4 py-3 font-regular text-body text-text outline-none',
+            text === '' ? 'h-touch' : 'max-h-32 min-h-touch',
+          )}
+        />
+        <IconButton
+          icon={ArrowUp}
+          iconSize={20}
+          tone="on-brand"
+          label={t('support.composer.send')}
+          disabled={!canSend}
+          onPress={sendMessage}
+          className="rounded-full bg-brand"
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { expect, test } from '../harness';
+import { getLatestThread, replyAsAgent, sendChatMessage } from '../harness/supportFlows';
+
+test('messages queued offline survive a restart and arrive once, in order', async ({
+  app,
+  page,
+  server,
+}) => {
+  const user = await app.openAsNewUser();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(user.email);
+  await page.route(`${server.url}/**`, (route) => route.abort());
+  await app.open('support');
+  await expect(app.getText('You’re offline')).toBeVisible();
+  await app.getButton('Chat language: English').click();
+  await app.getRadio('Türkçe').click();
+  await sendChatMessage(app, 'Merhaba');
+  await sendChatMessage(app, 'Yatırdığım ETH gelmedi');
+  await expect(app.getText('Will send when you’re back online')).toBeVisible();
+
+  await page.unrouteAll();
+  await app.open('support');
+
+  const thread = await getLatestThread(server, user);
+  expect(thread.language).toBe('tr');
+  await expect
+    .poll(() => server.request('GET', `/support/threads/${thread.id}/messages`, { user }))
+    .toMatchObject({ items: [{ text: 'Yatırdığım ETH gelmedi' }, { text: 'Merhaba' }] });
+  await expect(app.getText('Sending…')).toBeHidden();
+  await expect(app.getText('Merhaba')).toHaveCount(1);
+});
+
+test('a reply is counted as unread until the chat is opened', async ({ app, server }) => {
+  const user = await app.openAsNewUser();
+  await app.navigate('Profile');
+  await app.getButton('Chat with support').click();
+  await sendChatMessage(app, 'Hello');
+  await app.getButton('Back').click();
+
+  await replyAsAgent(server, user, 'How can I help?');
+  await app.getButton('Chat with support, 1 unread reply').click();
+  await expect(app.getText('How can I help?')).toBeVisible();
+  await app.getButton('Back').click();
+
+  await expect(app.getButton('Chat with support')).toBeVisible();
+});
+
+test('an ended chat can be read under earlier chats, with its image', async ({ app }) => {
+  await app.openAsNewUser();
+  await app.navigate('Support');
+  await app.getButton('Attach an image').click();
+  await sendChatMessage(app, 'My receipt');
+  await app.getButton('End chat').click();
+  await app.getField('End this chat?').getByRole('button', { name: 'End chat' }).click();
+  await expect(app.getText('This chat has ended')).toBeVisible();
+  await sendChatMessage(app, 'Another question');
+
+  await app.getButton('Earlier chats').click();
+  await app.getButton(/^My receipt/).click();
+
+  await expect(app.getButton('Image')).toBeVisible();
+});
