@@ -1,4 +1,11 @@
 import { en } from './en';
+import { es } from './es';
+import { ko } from './ko';
+import { pt } from './pt';
+import { ru } from './ru';
+import { tr } from './tr';
+import { vi } from './vi';
+import { zh } from './zh';
 
 export const LANGUAGES = ['en', 'zh', 'ru', 'es', 'pt', 'tr', 'ko', 'vi'] as const;
 
@@ -18,4 +25,11 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 
 export const resources = {
   en: { translation: en },
+  zh: { translation: zh },
+  ru: { translation: ru },
+  es: { translation: es },
+  pt: { translation: pt },
+  tr: { translation: tr },
+  ko: { translation: ko },
+  vi: { translation: vi },
 };

@@ -1,0 +1,11 @@
+error-account_frozen = Tu cuenta está congelada. Contacta con soporte.
+error-country_not_allowed = Sterna aún no está disponible en tu país.
+error-email_taken = Ese correo ya tiene una cuenta. Inicia sesión.
+error-invalid_credentials = El correo o la contraseña son incorrectos.
+error-invalid_email = Introduce un correo válido.
+error-invalid_password_length = Usa una contraseña de { $minimum } a { $maximum } caracteres.
+error-kyc_required = Primero verifica tu identidad.
+error-unauthorized = Vuelve a iniciar sesión.
+error-unknown_country = Elige un país de la lista.
+error-unknown_fiat = Elige una divisa de la lista.
+error-us_not_allowed = Sterna no está disponible para ciudadanos o residentes de Estados Unidos, ni desde ese país.

@@ -1,0 +1,1 @@
+notification-recurring_bought-title = Compraste { $name }

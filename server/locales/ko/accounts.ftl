@@ -1,0 +1,11 @@
+error-account_frozen = 계정이 동결되었습니다. 고객센터에 문의해 주세요.
+error-country_not_allowed = 거주 국가에서는 아직 Sterna를 이용할 수 없습니다.
+error-email_taken = 이미 가입된 이메일입니다. 로그인해 주세요.
+error-invalid_credentials = 이메일 또는 비밀번호가 올바르지 않습니다.
+error-invalid_email = 올바른 이메일 주소를 입력해 주세요.
+error-invalid_password_length = 비밀번호는 { $minimum }~{ $maximum }자로 입력해 주세요.
+error-kyc_required = 먼저 본인 인증을 완료해 주세요.
+error-unauthorized = 다시 로그인해 주세요.
+error-unknown_country = 목록에서 국가를 선택해 주세요.
+error-unknown_fiat = 목록에서 통화를 선택해 주세요.
+error-us_not_allowed = 미국 시민권자와 거주자, 그리고 미국 내에서는 Sterna를 이용할 수 없습니다.

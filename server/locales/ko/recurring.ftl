@@ -1,0 +1,1 @@
+notification-recurring_bought-title = { $name } 매수 완료

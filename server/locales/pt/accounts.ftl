@@ -1,0 +1,11 @@
+error-account_frozen = Sua conta está bloqueada. Fale com o suporte.
+error-country_not_allowed = A Sterna ainda não está disponível no seu país.
+error-email_taken = Esse e-mail já tem uma conta. Entre nela.
+error-invalid_credentials = E-mail ou senha incorretos.
+error-invalid_email = Digite um e-mail válido.
+error-invalid_password_length = Use uma senha de { $minimum } a { $maximum } caracteres.
+error-kyc_required = Verifique sua identidade primeiro.
+error-unauthorized = Entre de novo.
+error-unknown_country = Escolha um país da lista.
+error-unknown_fiat = Escolha uma moeda da lista.
+error-us_not_allowed = A Sterna não está disponível para cidadãos ou residentes dos Estados Unidos, nem dentro do país.

@@ -1,0 +1,11 @@
+error-account_frozen = Аккаунт заморожен. Обратитесь в поддержку.
+error-country_not_allowed = Sterna пока недоступна в вашей стране.
+error-email_taken = С этой почтой уже есть аккаунт. Войдите в него.
+error-invalid_credentials = Неверная почта или пароль.
+error-invalid_email = Введите корректный адрес эл. почты.
+error-invalid_password_length = Длина пароля — от { $minimum } до { $maximum } символов.
+error-kyc_required = Сначала подтвердите личность.
+error-unauthorized = Войдите снова.
+error-unknown_country = Выберите страну из списка.
+error-unknown_fiat = Выберите валюту из списка.
+error-us_not_allowed = Sterna недоступна гражданам и резидентам США, а также на территории США.

@@ -1,0 +1,1 @@
+error-price_invalid = Неверная цена или курс для { $symbol }.

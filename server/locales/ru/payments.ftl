@@ -1,0 +1,20 @@
+error-above_maximum_usd = За раз можно внести не более { $maximum } USD.
+error-amount_buys_nothing = Сумма слишком мала для покупки этой монеты.
+error-below_minimum_usd = Минимум — { $minimum } USD.
+error-card_not_saved = Карта не сохранена. Введите её ещё раз.
+error-daily_limit_exceeded = Превышен дневной лимит. Сегодня доступно ещё { $remainder } USD.
+error-payment_provider_unavailable = Нет связи с платёжным провайдером. Повторите попытку.
+error-quote_expired = Срок цены истёк. Обновите, чтобы получить новую.
+error-quote_used = Вы уже подтвердили этот ордер.
+error-too_many_cards = Достигнут лимит карт: { $maximum }. Сначала удалите одну.
+
+notification-charge_failed-title = Платёж не прошёл
+notification-charge_failed-body = Платёж на { $amount } USD картой { $card } не прошёл. Если деньги списались, мы их вернём.
+notification-charge_refunded-title = Платёж возвращён
+notification-charge_refunded-body = Мы вернули { $amount } USD на карту { $card }.
+notification-charge_succeeded-title = Платёж выполнен
+notification-charge_succeeded-body = Платёж на { $amount } USD картой { $card } прошёл.
+notification-payout_failed-title = Вывод не прошёл
+notification-payout_failed-body = Не удалось перевести { $amount } USD на карту { $card }. Сумма вернулась на денежный баланс.
+notification-payout_succeeded-title = Вывод выполнен
+notification-payout_succeeded-body = Мы перевели { $amount } USD на карту { $card }.

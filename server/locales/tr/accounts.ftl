@@ -1,0 +1,11 @@
+error-account_frozen = Hesabınız donduruldu. Yardım için desteğe başvurun.
+error-country_not_allowed = Sterna henüz ülkenizde kullanılamıyor.
+error-email_taken = Bu e-posta ile zaten bir hesap var. Giriş yapın.
+error-invalid_credentials = E-posta adresi veya şifre yanlış.
+error-invalid_email = Geçerli bir e-posta adresi girin.
+error-invalid_password_length = { $minimum } ile { $maximum } karakter arasında bir şifre kullanın.
+error-kyc_required = Önce kimliğinizi doğrulayın.
+error-unauthorized = Lütfen yeniden giriş yapın.
+error-unknown_country = Listeden bir ülke seçin.
+error-unknown_fiat = Listeden bir para birimi seçin.
+error-us_not_allowed = Sterna, ABD vatandaşları ve sakinleri tarafından veya ABD içinden kullanılamaz.

@@ -1,0 +1,1 @@
+error-price_invalid = { $symbol } için fiyat veya kur geçersiz.

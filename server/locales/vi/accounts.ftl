@@ -1,0 +1,11 @@
+error-account_frozen = Tài khoản đã bị đóng băng. Hãy liên hệ hỗ trợ.
+error-country_not_allowed = Sterna chưa hoạt động tại quốc gia của bạn.
+error-email_taken = Email này đã có tài khoản. Hãy đăng nhập.
+error-invalid_credentials = Email hoặc mật khẩu không đúng.
+error-invalid_email = Nhập địa chỉ email hợp lệ.
+error-invalid_password_length = Dùng mật khẩu từ { $minimum } đến { $maximum } ký tự.
+error-kyc_required = Hãy xác minh danh tính trước.
+error-unauthorized = Vui lòng đăng nhập lại.
+error-unknown_country = Chọn một quốc gia trong danh sách.
+error-unknown_fiat = Chọn một loại tiền trong danh sách.
+error-us_not_allowed = Sterna không phục vụ công dân, cư dân Hoa Kỳ hoặc người truy cập từ Hoa Kỳ.

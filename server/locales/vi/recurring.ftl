@@ -1,0 +1,1 @@
+notification-recurring_bought-title = Bạn đã mua { $name }

@@ -1,0 +1,11 @@
+error-account_frozen = 您的账户已冻结，请联系客服。
+error-country_not_allowed = Sterna 暂未在您所在的国家/地区提供服务。
+error-email_taken = 该邮箱已注册，请直接登录。
+error-invalid_credentials = 邮箱或密码错误。
+error-invalid_email = 请输入有效的邮箱地址。
+error-invalid_password_length = 密码长度须为 { $minimum } 至 { $maximum } 个字符。
+error-kyc_required = 请先完成身份认证。
+error-unauthorized = 请重新登录。
+error-unknown_country = 请从列表中选择国家/地区。
+error-unknown_fiat = 请从列表中选择货币。
+error-us_not_allowed = Sterna 不向美国公民或居民提供服务，也无法在美国境内使用。

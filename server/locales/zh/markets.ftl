@@ -1,0 +1,1 @@
+error-price_invalid = { $symbol } 的价格或汇率无效。

@@ -1,0 +1,1 @@
+notification-recurring_bought-title = 已买入 { $name }

@@ -1,0 +1,43 @@
+import activity from './activity.json';
+import apiKeys from './apiKeys.json';
+import appLock from './appLock.json';
+import asset from './asset.json';
+import auth from './auth.json';
+import cash from './cash.json';
+import common from './common.json';
+import components from './components.json';
+import home from './home.json';
+import liteOrder from './liteOrder.json';
+import markets from './markets.json';
+import paymentMethods from './paymentMethods.json';
+import profile from './profile.json';
+import receipt from './receipt.json';
+import reserves from './reserves.json';
+import security from './security.json';
+import support from './support.json';
+import transfer from './transfer.json';
+import twoFactor from './twoFactor.json';
+import verification from './verification.json';
+
+export const es = {
+  activity,
+  apiKeys,
+  appLock,
+  asset,
+  auth,
+  cash,
+  common,
+  components,
+  home,
+  liteOrder,
+  markets,
+  paymentMethods,
+  profile,
+  receipt,
+  reserves,
+  transfer,
+  security,
+  twoFactor,
+  support,
+  verification,
+};
