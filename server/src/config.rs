@@ -33,6 +33,10 @@ pub struct Config {
     #[arg(long, env = "STERNA_METRICS_ADDRESS")]
     pub metrics_address: Option<SocketAddr>,
 
+    /// Directory of the console's build, which is served at /console. Without it there is no console.
+    #[arg(long, env = "STERNA_CONSOLE_DIRECTORY")]
+    pub console_directory: Option<PathBuf>,
+
     /// HTTP worker threads. The default is one per core.
     #[arg(long, env = "STERNA_WORKER_COUNT")]
     pub worker_count: Option<NonZeroUsize>,

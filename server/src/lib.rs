@@ -43,6 +43,7 @@ pub mod portfolio;
 pub mod recurring;
 pub mod reserves;
 pub mod security;
+pub mod staff;
 pub mod staff_log;
 pub mod support;
 pub mod system;

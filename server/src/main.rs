@@ -2,7 +2,8 @@ use std::path::{Path, PathBuf};
 
 use clap::Parser;
 use sterna_server::{
-    audit, config::Config, database, openapi, operations, providers::Providers, startup::build_server,
+    audit, config::Config, database, openapi, operations, providers::Providers, staff, startup::build_server,
+    state::AppState,
 };
 use tracing_subscriber::EnvFilter;
 
@@ -15,6 +16,16 @@ static ALLOCATOR: mimalloc::MiMalloc = mimalloc::MiMalloc;
 enum Command {
     /// Serves the API and runs the background jobs.
     Serve(Box<Config>),
+    /// Creates an admin and prints their password. They set up TOTP at their first sign-in.
+    CreateAdmin {
+        #[arg(long)]
+        email: String,
+        /// Gives an existing admin a new password and removes their TOTP secret.
+        #[arg(long)]
+        reset: bool,
+        #[command(flatten)]
+        config: Box<Config>,
+    },
     /// Checks the ledger. It is safe while the server runs.
     Audit {
         #[arg(long, env = "STERNA_DATA_DIRECTORY")]
@@ -35,6 +46,7 @@ enum Command {
 async fn main() -> anyhow::Result<()> {
     match Command::parse() {
         Command::Serve(config) => serve(*config).await,
+        Command::CreateAdmin { email, reset, config } => create_admin(*config, &email, reset).await,
         Command::Audit { data_directory } => audit_ledger(&data_directory).await,
         Command::Backup { data_directory, output_directory } => {
             operations::create_backup(&data_directory, &output_directory).await?;
@@ -55,6 +67,13 @@ async fn serve(config: Config) -> anyhow::Result<()> {
     let _lock = operations::lock_data_directory(&config.data_directory)?;
     let providers = Providers::from_config(&config).await?;
     build_server(config, providers).await?.run_until_signal().await
+}
+
+async fn create_admin(config: Config, email: &str, is_reset: bool) -> anyhow::Result<()> {
+    let providers = Providers::from_config(&config).await?;
+    let password = staff::create_admin(&AppState::open(config, providers).await?, email, is_reset).await?;
+    println!("Sign in at /console with this password, which is not shown again: {password}");
+    Ok(())
 }
 
 async fn audit_ledger(data_directory: &Path) -> anyhow::Result<()> {

@@ -35,14 +35,19 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
 
 /// Paths are relative to `/admin`. Only admins reach them.
 fn configure_admin_routes(routes: &mut ServiceConfig) {
+    crate::countries::configure_admin_routes(routes);
     crate::earn::configure_admin_routes(routes);
+    crate::fees::configure_admin_routes(routes);
     crate::kyc::configure_admin_routes(routes);
     crate::markets::configure_admin_routes(routes);
+    crate::staff::configure_admin_routes(routes);
     crate::transfers::configure_admin_routes(routes);
+    crate::users::configure_admin_routes(routes);
     crate::api_keys::configure_admin_routes(routes);
 }
 
 /// Paths are relative to `/agent`. Agents and admins reach them.
 fn configure_agent_routes(routes: &mut ServiceConfig) {
     crate::support::configure_agent_routes(routes);
+    crate::users::configure_agent_routes(routes);
 }

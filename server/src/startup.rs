@@ -20,6 +20,7 @@ use crate::{
     jobs, operations,
     providers::Providers,
     routes::configure_routes,
+    staff,
     state::AppState,
 };
 
@@ -57,6 +58,7 @@ pub fn bind_server(
         App::new()
             .app_data(worker_state.clone())
             .app_data(web::PayloadConfig::new(MAX_JSON_BYTES))
+            .configure(|config| staff::configure_console_files(config, &worker_state.config))
             .configure(configure.clone())
             .wrap(from_fn(middleware::limit_request_rate))
             .wrap(from_fn(middleware::render_errors))

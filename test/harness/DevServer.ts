@@ -83,6 +83,12 @@ export class DevServer {
     return (await this.request<{ items: Mail[] }>('GET', path)).items;
   }
 
+  /** The current 2-factor code of a Base32 `secret`, or of the staff test accounts. */
+  async getTotpCode(secret?: string): Promise<string> {
+    const query = secret ? `?secret=${secret}` : '';
+    return (await this.request<{ code: string }>('GET', `/dev/totp${query}`)).code;
+  }
+
   async getAuditViolations(): Promise<unknown[]> {
     return (await this.request<{ violations: unknown[] }>('GET', '/dev/audit')).violations;
   }

@@ -1,9 +1,11 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { AppPage } from './AppPage';
+import { ConsolePage, DESKTOP_VIEWPORT } from './ConsolePage';
 import { DevServer } from './DevServer';
 import { startServerProcess } from './serverProcess';
 
 export type { AppPage } from './AppPage';
+export type { ConsolePage } from './ConsolePage';
 export type { DevServer, TestUser } from './DevServer';
 export { expect };
 
@@ -13,6 +15,7 @@ interface TestFixtures {
   /** Shared by the tests of one worker, so a test sets every price that it depends on. */
   server: DevServer;
   app: AppPage;
+  staffConsole: ConsolePage;
 }
 
 interface WorkerFixtures {
@@ -45,5 +48,17 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     await use(new AppPage(page, server));
     expect(uncaughtErrors).toEqual([]);
+  },
+
+  staffConsole: async ({ browser, server }, use) => {
+    const page = await browser.newPage({ viewport: DESKTOP_VIEWPORT });
+    const errors: string[] = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => {
+      if (message.text().includes('Content Security Policy')) errors.push(message.text());
+    });
+    await use(new ConsolePage(page, server));
+    await page.close();
+    expect(errors).toEqual([]);
   },
 });

@@ -7,6 +7,7 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 const EXECUTABLE_PATH = path.join(__dirname, '../../server/target/debug/sterna-dev');
+const CONSOLE_DIRECTORY = path.join(__dirname, '../../dist/console');
 const HEALTH_POLL_INTERVAL_MS = 100;
 
 export interface ServerProcess {
@@ -36,7 +37,15 @@ export async function startServerProcess(flags: string[]): Promise<ServerProcess
   const dataDirectory = await mkdtemp(path.join(tmpdir(), 'sterna-test-'));
   const child = spawn(
     EXECUTABLE_PATH,
-    ['--port', `${port}`, '--data-directory', dataDirectory, ...flags],
+    [
+      '--port',
+      `${port}`,
+      '--data-directory',
+      dataDirectory,
+      '--console-directory',
+      CONSOLE_DIRECTORY,
+      ...flags,
+    ],
     { stdio: ['ignore', 'ignore', 'pipe'] },
   );
   let errorOutput = '';

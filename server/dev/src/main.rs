@@ -33,6 +33,9 @@ struct Options {
     /// The address to listen on. Anyone who reaches it can use the /dev routes.
     #[arg(long, default_value = "127.0.0.1")]
     host: IpAddr,
+    /// Serves this build of the console at /console.
+    #[arg(long)]
+    console_directory: Option<PathBuf>,
     /// Keeps prices fresh but constant, and starts no market makers.
     #[arg(long)]
     no_simulator: bool,
@@ -49,6 +52,7 @@ async fn main() -> anyhow::Result<()> {
     let _lock = lock_data_directory(&options.data_directory)?;
     let mut config = Config::new(&options.data_directory, SECRET_KEY)?;
     config.listen_address = (options.host, options.port).into();
+    config.console_directory = options.console_directory;
     config.rate_limits = !options.no_rate_limit;
     let fakes = Fakes::new(clock::restore_clock(&options.data_directory)?);
     fakes.chains.persist_to(options.data_directory.join("fake-chains.json"))?;
@@ -69,5 +73,6 @@ async fn main() -> anyhow::Result<()> {
     })?;
     println!("API listening on http://{}", application.address);
     seed::print_logins();
+    println!("Staff sign in to the console with the 2-factor code at http://{}/dev/totp", application.address);
     application.run_until_signal().await
 }

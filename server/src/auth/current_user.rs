@@ -4,7 +4,7 @@ use actix_web::{
     FromRequest, HttpMessage, HttpRequest,
     body::BoxBody,
     dev::{Payload, ServiceRequest, ServiceResponse},
-    http::header::AUTHORIZATION,
+    http::{Method, header::AUTHORIZATION},
     middleware::Next,
 };
 use futures_util::future::LocalBoxFuture;
@@ -25,6 +25,7 @@ pub struct CurrentUser {
     pub role: Role,
     pub status: UserStatus,
     pub kyc_status: KycStatus,
+    pub two_factor_enabled: bool,
 }
 
 /// A caller who may move money: active, with an approved identity.
@@ -39,7 +40,7 @@ pub async fn authenticate_token(state: &AppState, access_token: &str) -> ApiResu
     sqlx::query_as!(
         CurrentUser,
         r#"SELECT users.id, sessions.id AS session_id, role AS "role: _", status AS "status: _",
-                  kyc_status AS "kyc_status: _"
+                  kyc_status AS "kyc_status: _", two_factor_enabled AS "two_factor_enabled: bool"
            FROM sessions JOIN users ON users.id = user_id
            WHERE sessions.id = ? AND status != 'deleted'"#,
         claims.sid
@@ -49,11 +50,25 @@ pub async fn authenticate_token(state: &AppState, access_token: &str) -> ApiResu
     .ok_or_else(|| ApiError::unauthorized("unauthorized", "the token's session has ended"))
 }
 
+async fn authenticate_session(request: &HttpRequest) -> ApiResult<CurrentUser> {
+    authenticate_token(AppState::from_http_request(request), get_bearer_token(request)?).await
+}
+
+/// Outside the staff scopes, whose middleware has already found the caller, staff reach only their own account.
 async fn authenticate_request(request: &HttpRequest) -> ApiResult<CurrentUser> {
     if let Some(user) = request.extensions().get::<CurrentUser>() {
         return Ok(user.clone());
     }
-    authenticate_token(AppState::from_http_request(request), get_bearer_token(request)?).await
+    let user = authenticate_session(request).await?;
+    if user.role != Role::User && !is_account_route(request) {
+        return Err(ApiError::forbidden("staff_account", "a staff session cannot call the routes of the app's users"));
+    }
+    Ok(user)
+}
+
+fn is_account_route(request: &HttpRequest) -> bool {
+    let path = request.path();
+    path.starts_with("/auth/") || (request.method() == Method::GET && ["/me", "/notifications"].contains(&path))
 }
 
 pub fn get_bearer_token(request: &HttpRequest) -> ApiResult<&str> {
@@ -117,15 +132,25 @@ async fn require_role(
     request: ServiceRequest,
     next: Next<BoxBody>,
 ) -> actix_web::Result<ServiceResponse> {
-    match authenticate_request(request.request()).await {
-        Ok(user) if roles.contains(&user.role) && user.status == UserStatus::Active => {
+    match authenticate_staff(roles, request.request()).await {
+        Ok(user) => {
             request.extensions_mut().insert(user);
             next.call(request).await
         }
-        Ok(_) => {
-            let detail = format!("the route needs an active account with a role of {roles:?}");
-            Ok(request.error_response(ApiError::forbidden("forbidden", detail)))
-        }
         Err(error) => Ok(request.error_response(error)),
     }
+}
+
+async fn authenticate_staff(roles: &[Role], request: &HttpRequest) -> ApiResult<CurrentUser> {
+    let user = authenticate_session(request).await?;
+    if !roles.contains(&user.role) || user.status != UserStatus::Active {
+        return Err(ApiError::forbidden(
+            "forbidden",
+            format!("the route needs an active account with a role of {roles:?}"),
+        ));
+    }
+    if !user.two_factor_enabled {
+        return Err(ApiError::forbidden("two_factor_setup_required", "a staff account must have TOTP switched on"));
+    }
+    Ok(user)
 }

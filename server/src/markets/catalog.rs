@@ -85,7 +85,7 @@ pub async fn install_catalog(transaction: &mut WriteTransaction) -> ApiResult<()
     sqlx::query!(
         "INSERT OR IGNORE INTO asset_networks (symbol, network, contract, chain_decimals, min_withdraw, withdraw_fee)
          SELECT value ->> 0, value ->> 1, nullif(value ->> 2, ''), value ->> 3, value ->> 4, value ->> 5
-         FROM jsonb_each(?)",
+         FROM jsonb_each(?) WHERE value ->> 0 NOT IN (SELECT symbol FROM assets WHERE is_edited)",
         convert_csv_to_json(include_str!("../../catalog/asset_networks.csv"))?
     )
     .execute(transaction.connection())

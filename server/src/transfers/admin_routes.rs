@@ -9,7 +9,7 @@ use actix_web::{
 use serde::{Deserialize, Serialize};
 use serde_json::json;
 use sterna_chains::Network;
-use utoipa::ToSchema;
+use utoipa::{IntoParams, ToSchema};
 
 use super::{
     networks::{NetworkStatus, get_network_status},
@@ -20,7 +20,7 @@ use super::{
 use crate::{
     auth::CurrentUser,
     error::{ApiError, ApiResult},
-    http::{Json, Page, PageQuery, ServiceConfig},
+    http::{Json, Page, PageQuery, SearchQuery, ServiceConfig},
     id::Id,
     ledger::HouseAccount,
     money::DecimalString,
@@ -60,6 +60,14 @@ struct OpenWithdrawal {
     user_email: String,
     /// A frozen user's unsigned withdrawals are held.
     user_status: UserStatus,
+}
+
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+struct WithdrawalFilter {
+    /// When true, only the withdrawals that wait for an admin.
+    needs_approval: Option<bool>,
 }
 
 #[derive(Deserialize, ToSchema)]
@@ -113,14 +121,26 @@ async fn get_hot_wallet(state: AppState, network: Path<String>) -> ApiResult<Jso
     }))
 }
 
-/// Withdrawals that are pending or broadcast, newest first. Those to review have the `holdReason` `staff_approval`.
-#[utoipa::path(params(PageQuery), responses((status = OK, body = Page<OpenWithdrawal>)))]
+/// Withdrawals that are pending or broadcast, newest first. `search` covers e-mail, symbol and address.
+#[utoipa::path(
+    params(WithdrawalFilter, SearchQuery, PageQuery),
+    responses((status = OK, body = Page<OpenWithdrawal>))
+)]
 #[get("/withdrawals")]
-async fn list_open_withdrawals(state: AppState, page: Query<PageQuery>) -> ApiResult<Json<Page<OpenWithdrawal>>> {
+async fn list_open_withdrawals(
+    state: AppState,
+    filter: Query<WithdrawalFilter>,
+    search: Query<SearchQuery>,
+    page: Query<PageQuery>,
+) -> ApiResult<Json<Page<OpenWithdrawal>>> {
     let ids = sqlx::query_scalar!(
-        r#"SELECT id AS "id!: Id" FROM transfers WHERE status IN ('pending', 'broadcast') AND kind = 'withdrawal' AND id < ?
-           ORDER BY id DESC LIMIT ?"#,
+        r#"SELECT transfers.id AS "id!: Id" FROM transfers JOIN users ON users.id = user_id
+           WHERE transfers.status IN ('pending', 'broadcast') AND kind = 'withdrawal' AND transfers.id < ?
+               AND (requires_approval OR NOT ?) AND instr(lower(concat_ws(' ', email, symbol, address)), ?)
+           ORDER BY transfers.id DESC LIMIT ?"#,
         page.get_before_id()?,
+        filter.needs_approval.unwrap_or(false),
+        search.get_term(),
         page.get_row_limit()?
     )
     .fetch_all(state.readers())
@@ -174,14 +194,20 @@ async fn reject_withdrawal(state: AppState, admin: CurrentUser, id: Path<Id>) ->
     commit_review(transaction, admin.id, "withdrawal.reject", before, record).await
 }
 
-/// Confirmed deposits without an owner, newest first.
-#[utoipa::path(params(PageQuery), responses((status = OK, body = Page<Transfer>)))]
+/// Confirmed deposits without an owner, newest first. `search` covers symbol, transaction hash and memo.
+#[utoipa::path(params(SearchQuery, PageQuery), responses((status = OK, body = Page<Transfer>)))]
 #[get("/suspense-deposits")]
-async fn list_suspense_deposits(state: AppState, page: Query<PageQuery>) -> ApiResult<Json<Page<Transfer>>> {
+async fn list_suspense_deposits(
+    state: AppState,
+    search: Query<SearchQuery>,
+    page: Query<PageQuery>,
+) -> ApiResult<Json<Page<Transfer>>> {
     let ids = sqlx::query_scalar!(
         r#"SELECT id AS "id!: Id" FROM transfers WHERE user_id IS NULL AND status = 'confirmed' AND id < ?
+               AND instr(lower(concat_ws(' ', symbol, tx_hash, memo)), ?)
            ORDER BY id DESC LIMIT ?"#,
         page.get_before_id()?,
+        search.get_term(),
         page.get_row_limit()?
     )
     .fetch_all(state.readers())

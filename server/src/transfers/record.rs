@@ -14,7 +14,7 @@ use crate::{
     markets::{Asset, Catalog},
     money::{Amount, CENT_DECIMALS, DecimalString, Rounding},
     state::AppState,
-    stream,
+    stream::{self, ServerMessage, Topic},
     time::Timestamp,
     transaction::WriteTransaction,
 };
@@ -165,6 +165,9 @@ impl TransferRecord {
         )
         .execute(transaction.connection())
         .await?;
+        if self.requires_approval || self.user_id.is_none() {
+            transaction.publish(Topic::Staff, ServerMessage::Changed { resource: "transfers" });
+        }
         let Some(user_id) = self.user_id else { return Ok(()) };
         let event = build_activity_event(self, user_id, &transaction.state.catalog)?;
         activity::record(transaction, &[event]).await?;

@@ -2,10 +2,13 @@
 
 mod email;
 mod routes;
+mod staff_routes;
 mod user;
 
 pub use email::Email;
 pub use routes::{DISPLAY_FIATS, configure_routes};
+pub use staff_routes::{configure_admin_routes, configure_agent_routes};
 pub use user::{
     KycStatus, NewUser, Role, UiMode, User, UserStatus, check_can_move_money, get_user, insert_user, publish_user,
+    publish_user_changes,
 };

@@ -138,6 +138,15 @@ pub async fn publish_user(transaction: &mut WriteTransaction, user_id: Id) -> Ap
     Ok(user)
 }
 
+/// Tells many users' devices to fetch `/me` again, after a change to their fee tier's rates or their country.
+pub fn publish_user_changes(transaction: &mut WriteTransaction, user_ids: Vec<Id>) {
+    transaction.after_commit(move |state| {
+        for user_id in user_ids {
+            state.hub.publish(&Topic::User(user_id), &ServerMessage::Changed { resource: "user" });
+        }
+    });
+}
+
 pub struct NewUser {
     pub email: Email,
     pub password_hash: String,

@@ -20,6 +20,7 @@ mod prices;
 mod recurring;
 mod reserves;
 mod security;
+mod staff;
 mod stream;
 mod support;
 mod trading;

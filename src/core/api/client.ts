@@ -52,7 +52,7 @@ function sendWithToken<Body>(config: AxiosRequestConfig, accessToken: string): P
 }
 
 /** On 401, refreshes the access token and repeats the request once. A second 401 signs out. */
-async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
+export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
   const { tokens, generation } = useSessionStore.getState();
   if (!tokens) {
     return sendHttpRequest(config);

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
-import { getAccessToken } from '@/stores/session';
+import { getAccessToken, useSessionStore } from '@/stores/session';
 import { resolveApiUrl } from './http';
+import { refreshAccessToken } from './refresh';
 import { StreamClient } from './StreamClient';
 import type { ServerMessage, ServerMessageOf } from './types';
 
@@ -22,4 +23,24 @@ export function useStreamMessage<Type extends ServerMessage['type']>(
 ): void {
   const handleMessage = useEffectEvent(listener);
   useEffect(() => stream.onMessage(type, (message) => handleMessage(message)), [type]);
+}
+
+/** Authenticates the connection again after a token refresh, and refreshes a rejected token. */
+export function useStreamAuthentication(): void {
+  useEffect(
+    () =>
+      useSessionStore.subscribe((state, previousState) => {
+        if (state.tokens !== previousState.tokens) {
+          stream.authenticate();
+        }
+      }),
+    [],
+  );
+
+  useStreamMessage('error', ({ code }) => {
+    const accessToken = getAccessToken();
+    if (code === 'unauthorized' && accessToken) {
+      refreshAccessToken(accessToken).catch(() => stream.scheduleReconnect());
+    }
+  });
 }

@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
-import { stream, useStreamMessage } from '@/core/api';
-import { refreshAccessToken } from '@/core/api/refresh';
+import { stream, useStreamAuthentication } from '@/core/api/stream';
 import { useIsOffline } from '@/stores/connectivity';
-import { getAccessToken, useSessionStore } from '@/stores/session';
 import { useIsForeground } from './useIsForeground';
 
 /** Keeps the WebSocket connected while the app is online and in the foreground. */
@@ -17,20 +15,5 @@ export function useStreamConnection(): void {
     }
   }, [isForeground, isOffline]);
 
-  useEffect(
-    () =>
-      useSessionStore.subscribe((state, previousState) => {
-        if (state.tokens !== previousState.tokens) {
-          stream.authenticate();
-        }
-      }),
-    [],
-  );
-
-  useStreamMessage('error', ({ code }) => {
-    const accessToken = getAccessToken();
-    if (code === 'unauthorized' && accessToken) {
-      refreshAccessToken(accessToken).catch(() => stream.scheduleReconnect());
-    }
-  });
+  useStreamAuthentication();
 }

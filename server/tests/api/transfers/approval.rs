@@ -1,9 +1,9 @@
 use super::*;
 
 /// The threshold is 5,000 USD, which is 0.1 BTC.
-async fn start_with_send(role: &str, amount: &str) -> (TestApp, TestUser, String) {
+async fn start_with_send(amount: &str) -> (TestApp, TestUser, String) {
     let app = TestApp::start_with(|config, _| config.withdrawal_approval_threshold_usd = "5000".parse().unwrap()).await;
-    let user = app.create_user(json!({ "role": role, "balances": { "BTC": "1" } })).await;
+    let user = app.create_user(json!({ "balances": { "BTC": "1" } })).await;
     let id = create_confirmed_send(&app, &user, build_bitcoin_send(amount)).await;
     app.run_jobs().await;
     (app, user, id)
@@ -15,13 +15,13 @@ async fn review(admin: &TestUser, id: &str, decision: &str) -> Response {
 
 #[tokio::test]
 async fn withdrawal_at_the_threshold_needs_no_approval() {
-    let (_app, user, id) = start_with_send("user", "0.1").await;
+    let (_app, user, id) = start_with_send("0.1").await;
     assert_eq!(get_transfer(&user, &id).await["status"], "broadcast");
 }
 
 #[tokio::test]
 async fn withdrawal_above_the_threshold_waits_in_the_staff_list() {
-    let (app, user, _id) = start_with_send("user", "0.1001").await;
+    let (app, user, _id) = start_with_send("0.1001").await;
     let entry = &app.create_admin().await.list("/admin/withdrawals").await[0];
     assert_eq!([&entry["userEmail"], &entry["transfer"]["holdReason"]], [&user.account.email, "staff_approval"]);
     assert!(app.fakes.chains.list_withdrawals(Network::Bitcoin).is_empty());
@@ -37,7 +37,7 @@ async fn withdrawal_of_an_asset_without_a_price_needs_approval() {
 
 #[tokio::test]
 async fn approved_withdrawal_is_broadcast() {
-    let (app, user, id) = start_with_send("user", "0.5").await;
+    let (app, user, id) = start_with_send("0.5").await;
     review(&app.create_admin().await, &id, "approve").await.expect_success();
     app.run_jobs().await;
     assert_eq!(get_transfer(&user, &id).await["status"], "broadcast");
@@ -45,7 +45,7 @@ async fn approved_withdrawal_is_broadcast() {
 
 #[tokio::test]
 async fn rejection_releases_the_funds_and_notifies_the_user() {
-    let (app, user, id) = start_with_send("user", "0.5").await;
+    let (app, user, id) = start_with_send("0.5").await;
     review(&app.create_admin().await, &id, "reject").await.expect_success();
     assert_eq!(user.get_balance("BTC").await, ["1", "0", "0"]);
     assert_eq!(list_notification_kinds(&user).await, ["withdrawal_failed"]);
@@ -53,19 +53,20 @@ async fn rejection_releases_the_funds_and_notifies_the_user() {
 
 #[tokio::test]
 async fn broadcast_withdrawal_cannot_be_rejected() {
-    let (app, _user, id) = start_with_send("user", "0.1").await;
+    let (app, _user, id) = start_with_send("0.1").await;
     review(&app.create_admin().await, &id, "reject").await.assert_error(409, "transfer_not_cancellable");
 }
 
 #[tokio::test]
 async fn cancelled_withdrawal_cannot_be_approved() {
-    let (app, user, id) = start_with_send("user", "0.5").await;
+    let (app, user, id) = start_with_send("0.5").await;
     cancel_transfer(&user, &id).await.expect_success();
     review(&app.create_admin().await, &id, "approve").await.assert_error(409, "withdrawal_not_awaiting_approval");
 }
 
 #[tokio::test]
 async fn admin_cannot_approve_their_own_withdrawal() {
-    let (_app, admin, id) = start_with_send("admin", "0.5").await;
+    let (app, admin, id) = start_with_send("0.5").await;
+    app.execute_sql("UPDATE users SET role = 'admin', two_factor_enabled = TRUE").await;
     review(&admin, &id, "approve").await.assert_error(403, "approval_of_own_withdrawal");
 }

@@ -91,6 +91,9 @@ pub async fn create_test_account(state: &AppState, options: TestAccountOptions) 
         Some(behavior) => Some(payments::insert_card(&mut transaction, user_id, &behavior.build_card()).await?),
         None => None,
     };
+    if options.role != Role::User {
+        auth::enable_totp(&mut transaction, user_id, crate::totp::STAFF_TOTP_SECRET).await?;
+    }
     let session = auth::start_session(&mut transaction, user_id).await?;
     // The session must not be pruned while its long-lived access token is in use.
     sqlx::query("UPDATE sessions SET refreshed_at = ? WHERE id = ?")

@@ -1,6 +1,9 @@
 //! Where Sterna and its card are offered.
 
+mod admin_routes;
+
 use actix_web::get;
+pub use admin_routes::configure_admin_routes;
 use serde::Serialize;
 use sqlx::SqliteExecutor;
 use utoipa::ToSchema;
@@ -66,7 +69,7 @@ pub async fn install_countries(transaction: &mut WriteTransaction) -> ApiResult<
     sqlx::query!(
         "INSERT OR IGNORE INTO countries (iso2, allowed, card_enabled)
          SELECT value ->> 0, value ->> 1 = 'true', value ->> 2 = 'true' FROM jsonb_each(?)",
-        convert_csv_to_json(include_str!("../catalog/countries.csv"))?
+        convert_csv_to_json(include_str!("../../catalog/countries.csv"))?
     )
     .execute(transaction.connection())
     .await?;

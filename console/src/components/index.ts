@@ -1,0 +1,17 @@
+export { CoinLabel } from './CoinLabel';
+export { CopyableText } from './CopyableText';
+export { DetailList, DetailRow } from './DetailList';
+export { EmptyState } from './EmptyState';
+export { ErrorCallout } from './ErrorCallout';
+export { FilterTabs } from './FilterTabs';
+export { Page, Panel, Section } from './Page';
+export { PagedTable, type PageRequest } from './PagedTable';
+export { PrivateImage } from './PrivateImage';
+export { QueryState } from './QueryState';
+export { SearchField } from './SearchField';
+export { SecondaryButton } from './SecondaryButton';
+export { SecretDialog } from './SecretDialog';
+export { getStatusColor, StatusBadge } from './StatusBadge';
+export { type Column, RowLink, Table, TwoLines } from './Table';
+export { WarningCallout } from './WarningCallout';
+export { Wordmark } from './Wordmark';

@@ -1,0 +1,27 @@
+// Transfers that wait for an admin.
+
+import type { DevServer } from './DevServer';
+
+const BITCOIN_ADDRESS = 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4';
+
+/** Worth more than the approval threshold at any BTC price from 25,001 USD. */
+export async function createLargeWithdrawal(server: DevServer) {
+  const user = await server.createUser({ balances: { BTC: '3' } });
+  const body = { symbol: 'BTC', network: 'bitcoin', address: BITCOIN_ADDRESS, amount: '2' };
+  const { id } = await server.request<{ id: string }>('POST', '/transfers', { user, body });
+  const [mail] = await server.getMail(user.email);
+  const code = mail?.text.match(/\d{6}/)?.[0];
+  await server.request('POST', `/transfers/${id}/confirm`, { user, body: { code } });
+  return { user, transferId: id };
+}
+
+/** Deposits 250 XRP without a destination tag, and returns the transaction hash. */
+export async function createUnassignedDeposit(server: DevServer): Promise<string> {
+  const asset = { symbol: 'XRP', network: 'xrp' };
+  const { address } = await server.request<{ address: string }>('POST', '/deposit-addresses', {
+    user: await server.createUser(),
+    body: asset,
+  });
+  const body = { ...asset, address, amount: '250', confirmations: 100 };
+  return (await server.request<{ txHash: string }>('POST', '/dev/deposits', { body })).txHash;
+}
