@@ -1,11 +1,17 @@
 //! SQLite connections: one for writes and a pool for reads.
 
-use std::{path::Path, sync::Arc};
+use std::{
+    path::Path,
+    sync::{
+        Arc,
+        atomic::{AtomicBool, AtomicU64, Ordering},
+    },
+};
 
 use anyhow::Context;
 use sqlx::{
-    Sqlite, SqlitePool, Transaction,
-    sqlite::{SqliteConnectOptions, SqliteJournalMode, SqlitePoolOptions, SqliteSynchronous},
+    Sqlite, SqliteConnection, SqlitePool, Transaction,
+    sqlite::{SqliteConnectOptions, SqliteJournalMode, SqliteOperation, SqlitePoolOptions, SqliteSynchronous},
 };
 use tokio::sync::{Mutex, OwnedMutexGuard};
 
@@ -18,6 +24,8 @@ pub struct Database {
     checkpointer: SqlitePool,
     /// Held until a commit's events are published, so that they go out in commit order.
     write_lock: Arc<Mutex<()>>,
+    has_access_change: Arc<AtomicBool>,
+    access_version: AtomicU64,
 }
 
 impl Database {
@@ -32,7 +40,10 @@ impl Database {
             .pragma("cache_size", "-65536")
             .pragma("temp_store", "MEMORY")
             .pragma("wal_autocheckpoint", "10000");
+        let has_access_change = Arc::new(AtomicBool::new(false));
+        let hook_flag = has_access_change.clone();
         let writer = SqlitePoolOptions::new()
+            .after_connect(move |connection, _| Box::pin(watch_access_changes(connection, hook_flag.clone())))
             .max_connections(1)
             .idle_timeout(None)
             .max_lifetime(None)
@@ -43,7 +54,8 @@ impl Database {
         sqlx::migrate!().run(&writer).await.context("cannot migrate the database")?;
         let readers = open_read_pool(data_directory).await?;
         let checkpointer = SqlitePoolOptions::new().max_connections(1).connect_lazy_with(options);
-        Ok(Self { readers, writer, checkpointer, write_lock: Arc::default() })
+        let access_version = AtomicU64::new(0);
+        Ok(Self { readers, writer, checkpointer, write_lock: Arc::default(), has_access_change, access_version })
     }
 
     pub(crate) async fn begin_immediate(&self) -> sqlx::Result<(Transaction<'static, Sqlite>, OwnedMutexGuard<()>)> {
@@ -58,12 +70,43 @@ impl Database {
         Ok(())
     }
 
+    /// Grows with each commit that changes a user, or ends a session or an API key.
+    pub fn get_access_version(&self) -> u64 {
+        self.access_version.load(Ordering::SeqCst)
+    }
+
+    /// Must follow every commit, before the write lock is released.
+    pub(crate) fn update_access_version(&self) {
+        if self.has_access_change.swap(false, Ordering::SeqCst) {
+            self.access_version.fetch_add(1, Ordering::SeqCst);
+        }
+    }
+
     /// Waits for the running write, then closes every connection.
     pub async fn close(&self) {
         self.readers.close().await;
         self.checkpointer.close().await;
         self.writer.close().await;
     }
+}
+
+/// Sets `has_access_change` on every write that can change what a token or an API key may do.
+async fn watch_access_changes(
+    connection: &mut SqliteConnection,
+    has_access_change: Arc<AtomicBool>,
+) -> sqlx::Result<()> {
+    connection.lock_handle().await?.set_update_hook(move |change| {
+        let is_access_change = match change.operation {
+            SqliteOperation::Insert => false,
+            // Every token refresh updates its session, and changes no right.
+            SqliteOperation::Update => matches!(change.table, "users" | "api_keys"),
+            _ => matches!(change.table, "users" | "api_keys" | "sessions"),
+        };
+        if is_access_change {
+            has_access_change.store(true, Ordering::SeqCst);
+        }
+    });
+    Ok(())
 }
 
 /// Opens read-only connections to an existing database, which a server may be using.

@@ -11,12 +11,14 @@ use sqlx::SqlitePool;
 
 use crate::{
     alerts::{self, AlertThresholds},
-    auth::TokenKeys,
+    api_keys::StoredKey,
+    auth::{AccessCache, CurrentUser, TokenKeys},
     config::Config,
     countries,
     database::Database,
     error::{ApiError, ApiResult},
     http::RateLimits,
+    id::Id,
     jobs::JobLocks,
     markets::{self, Catalog, PriceBoard},
     operations::{Metrics, create_private_directory},
@@ -34,6 +36,8 @@ pub struct AppState(Arc<Services>);
 
 pub struct Services {
     pub alert_thresholds: AlertThresholds,
+    /// By the hash of the secret.
+    pub api_key_cache: AccessCache<[u8; 32], StoredKey>,
     pub catalog: Catalog,
     pub config: Config,
     pub database: Arc<Database>,
@@ -45,6 +49,7 @@ pub struct Services {
     pub prices: PriceBoard,
     pub providers: Providers,
     pub rate_limits: RateLimits,
+    pub session_cache: AccessCache<Id, CurrentUser>,
     pub token_keys: TokenKeys,
 }
 
@@ -57,6 +62,7 @@ impl AppState {
         providers.chains.extend(nodes::connect_gateways(&config.nodes, database.clone()).await?);
         let state = Self(Arc::new(Services {
             alert_thresholds: AlertThresholds::default(),
+            api_key_cache: AccessCache::default(),
             catalog: Catalog::default(),
             database,
             engine: Engine::start(config.order_queue_capacity, config.order_batch_size),
@@ -66,6 +72,7 @@ impl AppState {
             network_monitor: NetworkMonitor::default(),
             prices: PriceBoard::default(),
             rate_limits: RateLimits::new(config.rate_limits),
+            session_cache: AccessCache::default(),
             token_keys: TokenKeys::new(&config)?,
             config,
             providers,

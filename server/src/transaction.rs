@@ -46,7 +46,9 @@ impl WriteTransaction {
     pub async fn commit(self) -> ApiResult<()> {
         let Self { state, inner, effects, write_guard, .. } = self;
         let task = tokio::spawn(async move {
-            inner.commit().await?;
+            let result = inner.commit().await;
+            state.database.update_access_version();
+            result?;
             for effect in effects {
                 effect(&state);
             }

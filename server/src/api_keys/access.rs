@@ -33,7 +33,8 @@ pub struct ReadAccess(Caller);
 /// A handler parameter that accepts a session, or a key with the scope `trade`.
 pub struct TradeAccess(Caller);
 
-struct StoredKey {
+#[derive(Clone)]
+pub struct StoredKey {
     id: Id,
     user_id: Id,
     kind: KeyKind,
@@ -86,6 +87,10 @@ pub async fn authorize_price_feed(request: &HttpRequest, secret: &str) -> ApiRes
 
 async fn get_key(state: &AppState, secret: &str) -> ApiResult<StoredKey> {
     let secret_hash = hash_secret(secret);
+    state.api_key_cache.get_or_load(&state.database, secret_hash, load_key(state, secret_hash)).await
+}
+
+async fn load_key(state: &AppState, secret_hash: [u8; 32]) -> ApiResult<StoredKey> {
     sqlx::query_as!(
         StoredKey,
         r#"SELECT api_keys.id AS "id!: Id", user_id, kind AS "kind: _", scopes_json AS "scopes: _"

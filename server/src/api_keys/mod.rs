@@ -7,6 +7,8 @@ mod access;
 mod routes;
 mod storage;
 
-pub use access::{Caller, Credential, ReadAccess, TradeAccess, authenticate_key, authorize_price_feed, is_api_key};
+pub use access::{
+    Caller, Credential, ReadAccess, StoredKey, TradeAccess, authenticate_key, authorize_price_feed, is_api_key,
+};
 pub use routes::{configure_admin_routes, configure_routes};
 pub use storage::{ApiKeyScope, revoke_user_keys};

@@ -31,19 +31,23 @@ pub struct CurrentUser {
 /// A caller who may move money: active, with an approved identity.
 pub struct VerifiedUser(pub CurrentUser);
 
-/// Reads the session on every request, so that a sign-out or a freeze takes effect at once.
+/// Checks the session on every request, so that a sign-out or a freeze takes effect at once.
 pub async fn authenticate_token(state: &AppState, access_token: &str) -> ApiResult<CurrentUser> {
     if api_keys::is_api_key(access_token) {
         return Err(ApiError::forbidden("forbidden", "this route needs a session, not an API key"));
     }
     let claims = state.token_keys.access.verify(access_token, state.now())?;
+    state.session_cache.get_or_load(&state.database, claims.sid, load_session_user(state, claims.sid)).await
+}
+
+async fn load_session_user(state: &AppState, session_id: Id) -> ApiResult<CurrentUser> {
     sqlx::query_as!(
         CurrentUser,
         r#"SELECT users.id, sessions.id AS session_id, role AS "role: _", status AS "status: _",
                   kyc_status AS "kyc_status: _", two_factor_enabled AS "two_factor_enabled: bool"
            FROM sessions JOIN users ON users.id = user_id
            WHERE sessions.id = ? AND status != 'deleted'"#,
-        claims.sid
+        session_id
     )
     .fetch_optional(state.readers())
     .await?

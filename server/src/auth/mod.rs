@@ -1,5 +1,6 @@
 //! Sign-up, sign-in, sessions, passwords, the second factor, and who is calling.
 
+mod access_cache;
 mod attempts;
 mod codes;
 mod credentials;
@@ -17,6 +18,7 @@ mod totp;
 mod two_factor;
 mod two_factor_routes;
 
+pub use access_cache::AccessCache;
 pub use codes::{generate_numeric_code, is_numeric_code, normalize_code};
 pub use credentials::VerifiedPassword;
 pub use current_user::{CurrentUser, VerifiedUser, authenticate_token, get_bearer_token, require_admin, require_staff};

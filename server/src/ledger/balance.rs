@@ -118,24 +118,19 @@ pub async fn list_balances(
     owner: impl Into<Id>,
 ) -> ApiResult<Vec<Balance>> {
     let owner_id = owner.into();
-    let rows =
-        sqlx::query_as!(BalanceRow, "SELECT * FROM balances WHERE owner_id = ?", owner_id).fetch_all(executor).await?;
-    rows.into_iter().map(|row| row.to_holding().to_balance(row.symbol, catalog)).collect()
-}
-
-pub(super) struct BalanceRow {
-    pub owner_id: Id,
-    pub symbol: String,
-    pub available: Amount,
-    pub locked: Amount,
-    pub earning: Amount,
-    pub cost_quantity: Amount,
-    pub cost_value: Amount,
-}
-
-impl BalanceRow {
-    pub fn to_holding(&self) -> Holding {
-        let &Self { available, locked, earning, cost_quantity, cost_value, .. } = self;
-        Holding { available, locked, earning, cost_quantity, cost_value }
-    }
+    let rows = sqlx::query!(
+        r#"SELECT symbol, available AS "available: Amount", locked AS "locked: Amount", earning AS "earning: Amount",
+                  cost_quantity AS "cost_quantity: Amount", cost_value AS "cost_value: Amount"
+           FROM balances WHERE owner_id = ?"#,
+        owner_id
+    )
+    .fetch_all(executor)
+    .await?;
+    let balances = rows.into_iter().map(|row| {
+        let (available, locked, earning) = (row.available, row.locked, row.earning);
+        let holding =
+            Holding { available, locked, earning, cost_quantity: row.cost_quantity, cost_value: row.cost_value };
+        holding.to_balance(row.symbol, catalog)
+    });
+    balances.collect()
 }

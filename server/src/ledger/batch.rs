@@ -2,15 +2,12 @@ use std::collections::BTreeMap;
 
 use rustc_hash::{FxHashMap, FxHashSet};
 
-use super::{
-    Balance, Entry, Holding, HouseAccount,
-    account::is_user,
-    balance::{BalanceRow, build_shortfall_error},
-};
+use super::{Balance, Entry, Holding, HouseAccount, account::is_user, balance::build_shortfall_error};
 use crate::{
     error::{ApiError, ApiResult},
     id::Id,
     money::Amount,
+    state::AppState,
     stream::{ServerMessage, Topic},
     transaction::WriteTransaction,
 };
@@ -39,18 +36,21 @@ impl Batch {
             return Ok(());
         }
         let key_rows: Vec<_> = missing_keys.iter().map(|(id, symbol)| (id.0, symbol)).collect();
-        let rows = sqlx::query_as!(
-            BalanceRow,
-            r#"SELECT owner_id AS "owner_id!", symbol, available, locked, earning, cost_quantity, cost_value
+        // One JSON value, because SQLx wakes this task once for every row.
+        let rows_json = sqlx::query_scalar!(
+            r#"SELECT json_group_array(
+                   json_array(owner_id, symbol, available, locked, earning, cost_quantity, cost_value)
+               ) AS "rows!: String"
                FROM jsonb_each(?) CROSS JOIN balances ON owner_id = value ->> 0 AND symbol = value ->> 1"#,
             serde_json::to_string(&key_rows)?
         )
-        .fetch_all(transaction.connection())
+        .fetch_one(transaction.connection())
         .await?;
         self.holdings.extend(missing_keys.into_iter().map(|key| (key, Holding::default())));
-        for row in rows {
-            let holding = row.to_holding();
-            self.holdings.insert((row.owner_id, row.symbol), holding);
+        let rows: Vec<(i64, String, _, _, _, _, _)> = serde_json::from_str(&rows_json)?;
+        for (owner_id, symbol, available, locked, earning, cost_quantity, cost_value) in rows {
+            let holding = Holding { available, locked, earning, cost_quantity, cost_value };
+            self.holdings.insert((Id(owner_id), symbol), holding);
         }
         Ok(())
     }
@@ -88,7 +88,12 @@ impl Batch {
         let changes = self.holdings.into_iter().filter(|(key, _)| changed_keys.contains(key)).collect();
         insert_entries(transaction, &self.entries).await?;
         store_holdings(transaction, &changes).await?;
-        publish_balances(transaction, changes)
+        transaction.after_commit(|state| {
+            if let Err(error) = publish_balances(state, changes) {
+                tracing::error!(%error, "balances were not published");
+            }
+        });
+        Ok(())
     }
 
     fn stage_entry(&self, changes: &mut BTreeMap<HoldingKey, Holding>, entry: &Entry) -> ApiResult<()> {
@@ -164,9 +169,11 @@ async fn store_holdings(transaction: &mut WriteTransaction, holdings: &BTreeMap<
         })
         .collect();
     sqlx::query!(
-        "REPLACE INTO balances (owner_id, symbol, available, locked, earning, cost_quantity, cost_value)
+        "INSERT INTO balances (owner_id, symbol, available, locked, earning, cost_quantity, cost_value)
          SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
-         FROM jsonb_each(?)",
+         FROM jsonb_each(?) WHERE TRUE
+         ON CONFLICT DO UPDATE SET available = excluded.available, locked = excluded.locked,
+             earning = excluded.earning, cost_quantity = excluded.cost_quantity, cost_value = excluded.cost_value",
         serde_json::to_string(&rows)?
     )
     .execute(transaction.connection())
@@ -174,14 +181,16 @@ async fn store_holdings(transaction: &mut WriteTransaction, holdings: &BTreeMap<
     Ok(())
 }
 
-fn publish_balances(transaction: &mut WriteTransaction, holdings: BTreeMap<HoldingKey, Holding>) -> ApiResult<()> {
+/// Builds a message only for a user who is connected.
+fn publish_balances(state: &AppState, holdings: BTreeMap<HoldingKey, Holding>) -> ApiResult<()> {
     let mut balances_by_user: BTreeMap<Id, Vec<Balance>> = BTreeMap::new();
-    for ((owner_id, symbol), holding) in holdings.into_iter().filter(|(key, _)| is_user(key.0)) {
-        let balance = holding.to_balance(symbol, &transaction.state.catalog)?;
-        balances_by_user.entry(owner_id).or_default().push(balance);
+    for ((owner_id, symbol), holding) in holdings {
+        if state.hub.has_subscribers(&Topic::Trading(owner_id)) {
+            balances_by_user.entry(owner_id).or_default().push(holding.to_balance(symbol, &state.catalog)?);
+        }
     }
     for (user_id, items) in balances_by_user {
-        transaction.publish(Topic::Trading(user_id), ServerMessage::Balances { items });
+        state.hub.publish(&Topic::Trading(user_id), &ServerMessage::Balances { items });
     }
     Ok(())
 }

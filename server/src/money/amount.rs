@@ -1,11 +1,11 @@
 use rust_decimal::{Decimal, RoundingStrategy, prelude::ToPrimitive};
-use serde::Serialize;
+use serde::{Deserialize, Serialize};
 
 use super::{DecimalString, USD_DECIMALS, build_overflow_error, multiply};
 use crate::error::{ApiError, ApiResult};
 
 /// A count of an asset's minor units. It serialises as an integer, for bulk SQL; the API uses [`DecimalString`].
-#[derive(Clone, Copy, Debug, Default, PartialEq, Eq, PartialOrd, Ord, Serialize, sqlx::Type)]
+#[derive(Clone, Copy, Debug, Default, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, sqlx::Type)]
 #[sqlx(transparent)]
 pub struct Amount(pub i64);
 

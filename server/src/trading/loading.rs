@@ -4,6 +4,7 @@ use std::collections::BTreeSet;
 
 use futures_util::TryStreamExt;
 use rustc_hash::FxHashMap;
+use serde::Deserialize;
 use sqlx::SqliteConnection;
 
 use super::{live_order::LiveOrder, market::Market, scale::Scale};
@@ -18,8 +19,9 @@ use crate::{
 };
 
 /// What placing an order needs to know about its user.
+#[derive(Deserialize)]
 pub struct Trader {
-    id: Id,
+    id: i64,
     pub status: UserStatus,
     pub kyc_status: KycStatus,
     pub maker_rate: DecimalString,
@@ -30,16 +32,16 @@ pub async fn load_traders(
     connection: &mut SqliteConnection,
     user_ids: &BTreeSet<i64>,
 ) -> ApiResult<FxHashMap<Id, Trader>> {
-    let traders = sqlx::query_as!(
-        Trader,
-        r#"SELECT users.id, status AS "status: _", kyc_status AS "kyc_status: _", maker_rate AS "maker_rate: _",
-                  taker_rate AS "taker_rate: _"
+    // One JSON value, because SQLx wakes this task once for every row.
+    let rows_json = sqlx::query_scalar!(
+        r#"SELECT json_group_array(json_array(users.id, status, kyc_status, maker_rate, taker_rate)) AS "rows!: String"
            FROM jsonb_each(?) CROSS JOIN users ON users.id = value CROSS JOIN fee_schedules ON tier = fee_tier"#,
         serde_json::to_string(user_ids)?
     )
-    .fetch_all(connection)
+    .fetch_one(connection)
     .await?;
-    Ok(traders.into_iter().map(|trader| (trader.id, trader)).collect())
+    let traders: Vec<Trader> = serde_json::from_str(&rows_json)?;
+    Ok(traders.into_iter().map(|trader| (Id(trader.id), trader)).collect())
 }
 
 pub async fn get_last_order_id(connection: &mut SqliteConnection) -> ApiResult<Id> {

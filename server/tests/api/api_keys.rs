@@ -140,3 +140,12 @@ async fn revoked_operator_key_is_refused() {
     admin.delete(&format!("/admin/api-keys/{}", key["id"].as_str().unwrap())).await.expect_success();
     feed.put("/admin/prices", build_feed_update()).await.assert_error(401, "unauthorized");
 }
+
+#[actix_web::test]
+async fn key_in_use_stops_working_when_its_user_is_deleted() {
+    let exchange = Exchange::start().await;
+    let (_, bot) = create_key(&exchange.buyer, "/api-keys", &["read"]).await;
+    bot.get("/balances").await.expect_success();
+    exchange.app.execute_sql("UPDATE users SET status = 'deleted'").await;
+    bot.get("/balances").await.assert_error(401, "unauthorized");
+}
