@@ -1,7 +1,7 @@
 import { type ConsolePage, type DevServer, expect, type TestUser, test } from '../harness';
+import { createImageFile } from '../harness/consoleFlows';
 import { reviewOrder, typeOnKeypad } from '../harness/liteOrder';
 import { createLargeWithdrawal, createUnassignedDeposit } from '../harness/staffWork';
-import { createImageFile } from '../harness/supportFlows';
 
 test.beforeEach(({ server }) => server.setPrice('BTC', '50000'));
 

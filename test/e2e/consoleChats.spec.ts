@@ -1,11 +1,48 @@
 import { type DevServer, expect, type TestUser, test } from '../harness';
-import { claimChat, createImageFile, openChat, sendChatMessage } from '../harness/supportFlows';
+import {
+  claimChat,
+  createImageFile,
+  openChat,
+  postChatMessage,
+  sendReply,
+} from '../harness/consoleFlows';
+import { sendChatMessage } from '../harness/supportFlows';
 
 async function createWaitingUser(server: DevServer, text = 'Hello'): Promise<TestUser> {
   const user = await server.createUser();
-  await sendChatMessage(server, user, { language: 'en', text });
+  await postChatMessage(server, user, { language: 'en', text });
   return user;
 }
+
+test('a Turkish chat with a message queued offline is answered and closed', async ({
+  app,
+  page,
+  staffConsole,
+  server,
+}) => {
+  await staffConsole.openAsNewStaff('agent');
+  const user = await app.openAsNewUser();
+  await app.navigate('Support');
+  await app.getButton('Chat language: English').click();
+  await app.getRadio('Türkçe').click();
+  await sendChatMessage(app, 'Merhaba');
+  await claimChat(staffConsole, user);
+  await expect(staffConsole.getField('Reply in Turkish')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await expect(app.getText('You’re offline')).toBeVisible();
+  await sendChatMessage(app, 'Kartım neden reddedildi?');
+  await expect(app.getText('Will send when you’re back online')).toBeVisible();
+  await page.context().setOffline(false);
+
+  const messages = staffConsole.page.getByRole('log').getByRole('paragraph');
+  await expect(messages).toHaveText(['Merhaba', 'Kartım neden reddedildi?']);
+  await sendReply(staffConsole, 'Bankanız işlemi onaylamadı.');
+  await expect(app.getText('Bankanız işlemi onaylamadı.')).toBeVisible();
+  await staffConsole.getButton('Close chat').click();
+  await staffConsole.submitDialog('Close chat');
+  await expect(app.getText('This chat has ended')).toBeVisible();
+});
 
 test('markup in a message is shown as text', async ({ staffConsole, server }) => {
   const text = '<b>Help</b> & <i>thanks</i>';

@@ -1,6 +1,6 @@
 import { type DevServer, expect, type TestUser, test } from '../harness';
+import { claimChat, postChatMessage, sendReply } from '../harness/consoleFlows';
 import { createLargeWithdrawal, createUnassignedDeposit } from '../harness/staffWork';
-import { claimChat, sendChatMessage, sendReply } from '../harness/supportFlows';
 
 async function createCustomer(server: DevServer): Promise<TestUser> {
   const user = await server.createUser({
@@ -31,15 +31,15 @@ test('console sign-in', async ({ staffConsole, server }) => {
 
 test('console chats', async ({ staffConsole, server }) => {
   const customer = await createCustomer(server);
-  await sendChatMessage(server, customer, {
+  await postChatMessage(server, customer, {
     language: 'en',
     text: 'My ETH deposit hasn’t shown up yet.',
   });
-  await sendChatMessage(server, await server.createUser(), {
+  await postChatMessage(server, await server.createUser(), {
     language: 'tr',
     text: 'Kartım neden reddedildi?',
   });
-  await sendChatMessage(server, await server.createUser(), {
+  await postChatMessage(server, await server.createUser(), {
     language: 'ru',
     text: 'Как включить 2FA?',
   });
