@@ -13,21 +13,31 @@ export interface TileAction {
 
 interface ActionTilesProps {
   actions: readonly TileAction[];
+  /** For a sheet, whose background equals a tile's. */
+  raised?: boolean;
   className?: string;
 }
 
-export function ActionTiles({ actions, className }: ActionTilesProps) {
+export function ActionTiles({ actions, raised = false, className }: ActionTilesProps) {
   return (
     <View className={joinClasses('flex-row gap-2', className)}>
       {actions.map((action) => (
-        <ActionTile key={action.label} {...action} />
+        <ActionTile key={action.label} {...action} raised={raised} />
       ))}
     </View>
   );
 }
 
-function ActionTile({ label, icon, onPress, primary, disabled }: TileAction) {
+function ActionTile({
+  label,
+  icon,
+  onPress,
+  primary,
+  disabled,
+  raised,
+}: TileAction & { raised: boolean }) {
   const isHighlighted = primary && !disabled;
+  const surfaceClasses = raised ? 'border-raised bg-raised' : 'border-outline bg-surface';
   const tone = isHighlighted ? 'on-brand' : 'text';
 
   return (
@@ -37,7 +47,7 @@ function ActionTile({ label, icon, onPress, primary, disabled }: TileAction) {
       onPress={() => onPress()}
       className={joinClasses(
         'min-h-[72px] flex-1 items-center justify-center gap-1.5 rounded-control border px-0.5 py-2 active:opacity-70',
-        isHighlighted ? 'border-brand bg-brand' : 'border-outline bg-surface',
+        isHighlighted ? 'border-brand bg-brand' : surfaceClasses,
         disabled && 'opacity-50',
       )}
     >

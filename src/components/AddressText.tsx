@@ -22,11 +22,11 @@ export function AddressText({ address, emphasizeEnds = false, ...props }: Addres
   const tail = groups.slice(-EMPHASIZED_GROUP_COUNT).join(' ');
 
   return (
-    <Text weight="semibold" style={styles.literal} {...props}>
+    <Text weight="semibold" style={addressStyles.literal} {...props}>
       {emphasizeEnds && middle ? (
         <>
           {`${head} `}
-          <Text variant={props.variant} weight="medium" tone="muted" style={styles.literal}>
+          <Text variant={props.variant} weight="medium" tone="muted" style={addressStyles.literal}>
             {middle}
           </Text>
           {` ${tail}`}
@@ -39,4 +39,6 @@ export function AddressText({ address, emphasizeEnds = false, ...props }: Addres
 }
 
 // Inter's contextual alternates would draw the `x` of `0x1` as a multiplication sign.
-const styles = StyleSheet.create({ literal: { fontVariant: ['tabular-nums', 'no-contextual'] } });
+export const addressStyles = StyleSheet.create({
+  literal: { fontVariant: ['tabular-nums', 'no-contextual'] },
+});

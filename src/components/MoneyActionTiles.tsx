@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '@/stores';
 import { ActionTiles, type TileAction } from './ActionTiles';
@@ -24,6 +26,17 @@ export function MoneyActionTiles({ className }: { className?: string }) {
       icon: Minus,
       disabled: isOffline,
       onPress: () => navigation.navigate('LiteOrder', { side: 'sell' }),
+    },
+    {
+      label: t('components.actions.send'),
+      icon: ArrowUpRight,
+      disabled: isOffline,
+      onPress: () => navigation.navigate('Send'),
+    },
+    {
+      label: t('components.actions.receive'),
+      icon: QrCode,
+      onPress: () => navigation.navigate('Receive'),
     },
   ];
 

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ActivityScreen } from '@/screens/Activity/ActivityScreen';
 import { AddCardScreen } from '@/screens/AddCard/AddCardScreen';
+import { AddressBookScreen } from '@/screens/AddressBook/AddressBookScreen';
 import { AllowlistScreen } from '@/screens/Allowlist/AllowlistScreen';
 import { ApiKeysScreen } from '@/screens/ApiKeys/ApiKeysScreen';
 import { AssetDetailScreen } from '@/screens/AssetDetail/AssetDetailScreen';
@@ -14,9 +15,13 @@ import { PaymentMethodsScreen } from '@/screens/PaymentMethods/PaymentMethodsScr
 import { ProfileScreen } from '@/screens/Profile/ProfileScreen';
 import { ProtectionFundScreen } from '@/screens/ProtectionFund/ProtectionFundScreen';
 import { ReceiptScreen } from '@/screens/Receipt/ReceiptScreen';
+import { ReceiveScreen } from '@/screens/Receive/ReceiveScreen';
 import { RegionBlockedScreen } from '@/screens/RegionBlocked/RegionBlockedScreen';
 import { ReservesScreen } from '@/screens/Reserves/ReservesScreen';
+import { SaveAddressScreen } from '@/screens/SaveAddress/SaveAddressScreen';
+import { ScanAddressScreen } from '@/screens/ScanAddress/ScanAddressScreen';
 import { SecurityScreen } from '@/screens/Security/SecurityScreen';
+import { SendScreen } from '@/screens/Send/SendScreen';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { SignUpScreen } from '@/screens/SignUp/SignUpScreen';
 import { SupportScreen } from '@/screens/Support/SupportScreen';
@@ -53,6 +58,11 @@ export function RootNavigator() {
             <Stack.Screen name="Support" component={SupportScreen} />
             <Stack.Screen name="SupportHistory" component={SupportHistoryScreen} />
             <Stack.Screen name="SupportThread" component={SupportThreadScreen} />
+            <Stack.Screen name="Receive" component={ReceiveScreen} />
+            <Stack.Screen name="Send" component={SendScreen} />
+            <Stack.Screen name="ScanAddress" component={ScanAddressScreen} />
+            <Stack.Screen name="AddressBook" component={AddressBookScreen} />
+            <Stack.Screen name="SaveAddress" component={SaveAddressScreen} />
             <Stack.Screen name="Profile" component={ProfileScreen} />
             <Stack.Screen name="Security" component={SecurityScreen} />
             <Stack.Screen name="TwoFactor" component={TwoFactorScreen} />

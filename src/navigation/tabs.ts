@@ -1,10 +1,12 @@
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentType } from 'react';
 import type { IconComponent } from '@/components';
 import type { Schemas } from '@/core/api';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { MarketsScreen } from '@/screens/Markets/MarketsScreen';
+import { WalletScreen } from '@/screens/Wallet/WalletScreen';
 import type { TabParamList } from './types';
 
 interface Tab {
@@ -19,4 +21,5 @@ export const TAB_ORDER = ['Home', 'Markets', 'Nfts', 'Trade', 'Earn', 'Wallet'] 
 export const tabs: Partial<Record<keyof TabParamList, Tab>> = {
   Home: { component: HomeScreen, icon: House },
   Markets: { component: MarketsScreen, icon: ChartNoAxesColumn },
+  Wallet: { component: WalletScreen, icon: Wallet },
 };

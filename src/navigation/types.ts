@@ -30,6 +30,19 @@ export type RootStackParamList = {
   Support: undefined;
   SupportHistory: undefined;
   SupportThread: { threadId: string };
+  Receive: { symbol?: string } | undefined;
+  Send: { symbol?: string; scannedText?: string } | undefined;
+  ScanAddress: { returnTo: 'Send' | 'SaveAddress' };
+  AddressBook: undefined;
+  SaveAddress:
+    | {
+        symbol?: string;
+        network?: string;
+        address?: string;
+        memo?: string | null;
+        scannedText?: string;
+      }
+    | undefined;
   Profile: undefined;
   Security: undefined;
   TwoFactor: undefined;

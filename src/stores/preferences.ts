@@ -9,6 +9,7 @@ export interface Preferences {
   /** Null follows the system language. */
   language: Language | null;
   isBalanceHidden: boolean;
+  hidesSmallBalances: boolean;
   /** The time in the background after which the app locks. Null switches the lock off. */
   appLockTimeoutMs: number | null;
 }
@@ -19,6 +20,7 @@ export const usePreferences = create<Preferences>()(
       theme: 'system',
       language: null,
       isBalanceHidden: false,
+      hidesSmallBalances: false,
       appLockTimeoutMs: null,
     }),
     {

@@ -37,11 +37,14 @@ export class AppPage {
   }
 
   /** Launches the app with a saved session, without the sign-in form. */
-  async openAs({ email, password }: Pick<TestUser, 'email' | 'password'>): Promise<void> {
+  async openAs(
+    { email, password }: Pick<TestUser, 'email' | 'password'>,
+    totpCode?: string,
+  ): Promise<void> {
     const { accessToken, refreshToken } = await this.server.request<Record<string, string>>(
       'POST',
       '/auth/login',
-      { body: { email, password } },
+      { body: { email, password, totpCode } },
     );
     await this.page.addInitScript(
       ({ key, tokens }) => {

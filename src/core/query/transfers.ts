@@ -33,10 +33,10 @@ export function useTransferNetworks(symbol: string) {
   });
 }
 
-export function useDepositAddress(body: Schemas['DepositAddressRequest']) {
+export function useDepositAddress(body: Schemas['DepositAddressRequest'] | undefined) {
   return useQuery({
     queryKey: ['depositAddress', body],
-    queryFn: ({ signal }) => api.post('/deposit-addresses', { body, signal }),
+    queryFn: body ? ({ signal }) => api.post('/deposit-addresses', { body, signal }) : skipToken,
   });
 }
 

@@ -14,7 +14,10 @@ import { toTimeRange } from './period';
 
 export function ActivityScreen({ route, navigation }: RootScreenProps<'Activity'>) {
   const { t } = useTranslation();
-  const [filters, setFilters] = useState<Filters>(route.params ?? {});
+  const [filters, setFilters] = useState<Filters>({
+    category: route.params?.category,
+    symbol: route.params?.symbol,
+  });
   const [selectedId, setSelectedId] = useState<string>();
   const [isDetailOpen, setIsDetailOpen] = useState(false);
   const { category, symbol, period } = filters;

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
+  Button,
   Card,
   ConfirmSheet,
   FeatureList,
@@ -16,9 +17,10 @@ import {
 } from '@/components';
 import { getErrorMessage } from '@/core/api';
 import { useSecurityStatus, useUpdateAllowlist } from '@/core/query/security';
+import type { RootScreenProps } from '@/navigation/types';
 import { useFormatter } from '@/utils';
 
-export function AllowlistScreen() {
+export function AllowlistScreen({ navigation }: RootScreenProps<'Allowlist'>) {
   const { t } = useTranslation();
   const format = useFormatter();
   const statusQuery = useSecurityStatus();
@@ -34,7 +36,18 @@ export function AllowlistScreen() {
   }
 
   return (
-    <Screen title={t('security.allowlist.title')} className="gap-4">
+    <Screen
+      title={t('security.allowlist.title')}
+      className="gap-4"
+      footer={
+        <Button
+          variant="secondary"
+          icon={BookUser}
+          label={t('security.allowlist.addressBook')}
+          onPress={() => navigation.navigate('AddressBook')}
+        />
+      }
+    >
       <QueryState query={statusQuery} skeleton={<SkeletonRows count={1} />}>
         {({ allowlistEnabled, allowlistEndsAt }) => (
           <>

@@ -9,6 +9,7 @@ import { AssetHeaderActions } from './components/AssetHeaderActions';
 import { HoldingCard } from './components/HoldingCard';
 import { MarketFacts } from './components/MarketFacts';
 import { PriceChart } from './components/PriceChart';
+import { TransferActions } from './components/TransferActions';
 
 export function AssetDetailScreen({ route, navigation }: RootScreenProps<'AssetDetail'>) {
   const { t } = useTranslation();
@@ -50,6 +51,7 @@ export function AssetDetailScreen({ route, navigation }: RootScreenProps<'AssetD
     >
       <PriceChart asset={asset} />
       <HoldingCard symbol={asset.symbol} />
+      <TransferActions asset={asset} />
       <MarketFacts asset={asset} />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconBadge, ListRow } from '@/components';
+import { View } from 'react-native';
+import { IconBadge, ListRow, Text } from '@/components';
 import type { ActivityItem } from '@/core/query/activity';
 import { useIsOffline } from '@/stores';
 import { useFormatter } from '@/utils';
@@ -19,16 +20,39 @@ export const ActivityRow = memo(function ActivityRow({ item, onPress }: Activity
   const isOffline = useIsOffline();
   const { title, amount, value } = useActivityHeadline(item);
 
+  // Each line shares its width by itself, so that a long amount does not also wrap the subtitle.
   return (
     <ListRow
       testID="activity-row"
       leading={<IconBadge {...getActivityMark(item)} />}
-      title={title}
-      titleTone={isOffline ? 'muted' : 'text'}
-      subtitle={getActivitySubtitle(t, item, format.time(item.createdAt))}
-      value={amount}
-      valueTone={isOffline || isUnsuccessful(item) ? 'muted' : 'text'}
-      subvalue={value}
+      title={
+        <View className="flex-row gap-2">
+          <Text weight="semibold" tone={isOffline ? 'muted' : 'text'} className="flex-1">
+            {title}
+          </Text>
+          {amount && (
+            <Text
+              weight="semibold"
+              tone={isOffline || isUnsuccessful(item) ? 'muted' : 'text'}
+              className="max-w-[60%] text-right"
+            >
+              {amount}
+            </Text>
+          )}
+        </View>
+      }
+      subtitle={
+        <View className="flex-row gap-2">
+          <Text variant="label" tone="muted" className="flex-1">
+            {getActivitySubtitle(t, item, format.time(item.createdAt))}
+          </Text>
+          {value && (
+            <Text variant="label" tone="muted">
+              {value}
+            </Text>
+          )}
+        </View>
+      }
       onPress={() => onPress(item)}
       className="px-gutter"
     />

@@ -13,7 +13,14 @@ export function Holdings({ balances }: { balances: Balance[] }) {
 
   return (
     <View className="mt-1.5">
-      <SectionHeader title={t('home.yourCoins')} className="-mb-1" />
+      <SectionHeader
+        title={t('home.yourCoins')}
+        action={{
+          label: t('common.tabs.Wallet'),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Wallet' }),
+        }}
+        className="-mb-1"
+      />
       {coins.map((balance) => (
         <HoldingRow
           key={balance.symbol}

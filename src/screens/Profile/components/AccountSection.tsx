@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import BookUser from 'lucide-react-native/icons/book-user';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Umbrella from 'lucide-react-native/icons/umbrella';
@@ -21,6 +22,11 @@ export function AccountSection() {
         icon={CreditCard}
         title={t('paymentMethods.title')}
         onPress={() => navigation.navigate('PaymentMethods')}
+      />
+      <ProfileRow
+        icon={BookUser}
+        title={t('addressBook.title')}
+        onPress={() => navigation.navigate('AddressBook')}
       />
       <ProfileRow
         icon={Umbrella}

@@ -19,6 +19,7 @@ import { isTransferOpen, type Transfer } from '@/core/query/transfers';
 import { useFormatter } from '@/utils';
 import { getOutcomeStatus, getTransferStage } from '../transferStage';
 import { CancelSendButton } from './CancelSendButton';
+import { SaveRecipientButton } from './SaveRecipientButton';
 
 export function TransferStatus({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
@@ -32,6 +33,7 @@ export function TransferStatus({ transfer }: { transfer: Transfer }) {
 
   return (
     <Screen
+      headerRight={transfer.kind === 'withdrawal' && <SaveRecipientButton transfer={transfer} />}
       className="gap-3"
       footer={
         <>

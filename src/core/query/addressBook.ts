@@ -1,0 +1,45 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { api, type Schemas } from '@/core/api';
+
+export type SavedAddress = Schemas['SavedAddress'];
+
+export const MAX_ADDRESS_LABEL_LENGTH = 40;
+
+const queryKey = ['addressBook'];
+
+export function useAddressBook() {
+  return useQuery({
+    queryKey,
+    queryFn: async ({ signal }) => (await api.get('/address-book', { signal })).items,
+  });
+}
+
+function useAddressBookMutation<Variables, Result>(
+  mutationFn: (variables: Variables) => Promise<Result>,
+) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess() {
+      // The allowlist and the poisoning warning depend on the address book.
+      queryClient.invalidateQueries({ queryKey: ['transfers', 'preview'] });
+      return queryClient.invalidateQueries({ queryKey });
+    },
+  });
+}
+
+export function useSaveAddress() {
+  return useAddressBookMutation((body: Schemas['SaveAddressRequest']) =>
+    api.post('/address-book', { body }),
+  );
+}
+
+export function useRenameAddress(id: string) {
+  return useAddressBookMutation((label: string) =>
+    api.patch('/address-book/{id}', { path: { id }, body: { label } }),
+  );
+}
+
+export function useDeleteAddress() {
+  return useAddressBookMutation((id: string) => api.delete('/address-book/{id}', { path: { id } }));
+}

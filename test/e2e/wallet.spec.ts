@@ -1,0 +1,25 @@
+import { expect, test } from '../harness';
+import { BITCOIN_ADDRESS } from '../harness/transferFlows';
+
+test('a locked amount is shown in total and per coin', async ({ app, page, server }) => {
+  await server.setPrice('BTC', '60000');
+  const user = await app.openAsNewUser({ balances: { BTC: '0.1' } });
+  const body = { symbol: 'BTC', network: 'bitcoin', address: BITCOIN_ADDRESS, amount: '0.02' };
+  await server.request('POST', '/transfers', { body, user });
+  await app.navigate('Tabs', { screen: 'Wallet' });
+  await expect(page.getByTestId('total-locked')).toContainText('$1,203.00');
+
+  await app.getButton(/^Bitcoin 0.1 BTC/).click();
+  await expect(page.getByTestId('holding-available')).toContainText('0.07995 BTC');
+  await expect(page.getByTestId('holding-locked')).toContainText('0.02005 BTC');
+});
+
+test('small balances can be hidden', async ({ app }) => {
+  await app.openAsNewUser({ balances: { BTC: '0.1', USDT: '0.4' } });
+  await app.navigate('Tabs', { screen: 'Wallet' });
+  await expect(app.getButton(/^Tether/)).toBeVisible();
+
+  await app.getField('Hide small balances').click();
+  await expect(app.getButton(/^Tether/)).toHaveCount(0);
+  await expect(app.getButton(/^Bitcoin 0.1 BTC/)).toBeVisible();
+});
