@@ -14,6 +14,7 @@ error-internal_error = Algo falló de nuestro lado. Reinténtalo.
 error-invalid_date_range = La fecha inicial debe ser anterior a la final.
 error-invalid_request = Faltan algunos datos o no son válidos.
 error-not_found = No pudimos encontrarlo.
+error-not_ready = Sterna está saturada ahora. Reinténtalo en breve.
 error-price_stale = Ahora no tenemos un precio actual. Reinténtalo en breve.
 error-provider_not_configured = Esta función aún no está disponible.
 error-rate_limited = Demasiados intentos. Espera un momento y reinténtalo.

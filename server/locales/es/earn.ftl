@@ -1,1 +1,19 @@
+error-above_position_amount = Puedes rescatar hasta { $amount } { $symbol }.
+error-apr_changed = La tasa acaba de cambiar. Revisa la nueva y confirma otra vez.
+error-apr_invalid = Introduce un APR mayor que 0 % y de hasta 100 %, con cuatro decimales como máximo.
+error-apr_needs_confirmation = Un APR del { $percent } % es inusualmente alto. Confírmalo para continuar.
+error-below_minimum_amount = El mínimo es { $minimum } { $symbol }.
+error-earn_not_funded = Este producto no admite tanto ahora. Prueba una cantidad menor.
+error-earn_product_closed = Este producto no acepta nuevas suscripciones.
+error-partial_redemption_refused = Una posición a plazo solo se puede rescatar completa.
+error-position_locked = Esta posición sigue bloqueada hasta el fin del plazo.
+error-position_redeemed = Ya rescataste esta posición.
+error-term_invalid = Un producto a plazo necesita de 1 a { $maximum } días. Uno flexible no tiene plazo.
+error-too_many_positions = Puedes tener hasta { $maximum } posiciones en Earn. Rescata una primero.
 
+notification-earn_matured-title = Tu posición en { $symbol } se desbloqueó
+notification-earn_matured-body = Terminó el plazo de tu posición de { $amount } { $symbol } y ya no genera intereses. Puedes rescatarla ahora.
+notification-earn_released-title = Tus { $symbol } volvieron a tu billetera
+notification-earn_released-body = Ya puedes usar { $amount } { $symbol } de Earn.
+notification-earn_shortfall-title = Faltan fondos para los intereses de Earn en { $symbol }
+notification-earn_shortfall-body = Se deben { $amount } { $symbol } de intereses a los usuarios. Fondea la cuenta de intereses de Earn y se pagarán automáticamente.

@@ -13,6 +13,7 @@ error-internal_error = 서비스에 문제가 발생했습니다. 다시 시도�
 error-invalid_date_range = 시작일은 종료일보다 앞서야 합니다.
 error-invalid_request = 일부 정보가 누락되었거나 올바르지 않습니다.
 error-not_found = 요청한 항목을 찾을 수 없습니다.
+error-not_ready = 현재 접속이 많습니다. 잠시 후 다시 시도해 주세요.
 error-price_stale = 현재 시세를 확인할 수 없습니다. 잠시 후 다시 시도해 주세요.
 error-provider_not_configured = 아직 이용할 수 없는 기능입니다.
 error-rate_limited = 시도 횟수가 너무 많습니다. 잠시 후 다시 시도해 주세요.

@@ -1,1 +1,19 @@
+error-above_position_amount = 최대 { $amount } { $symbol }까지 상환할 수 있습니다.
+error-apr_changed = 방금 이율이 변경되었습니다. 새 이율을 확인한 뒤 다시 진행해 주세요.
+error-apr_invalid = 연이율은 0% 초과 100% 이하, 소수점 네 자리까지 입력해 주세요.
+error-apr_needs_confirmation = 연이율 { $percent }%는 이례적으로 높습니다. 계속하려면 확인해 주세요.
+error-below_minimum_amount = 최소 수량은 { $minimum } { $symbol }입니다.
+error-earn_not_funded = 현재 이 상품의 한도를 초과합니다. 더 적은 수량으로 시도해 주세요.
+error-earn_product_closed = 신규 가입을 받지 않는 상품입니다.
+error-partial_redemption_refused = 고정형 예치는 전액만 상환할 수 있습니다.
+error-position_locked = 이 예치는 만기까지 상환할 수 없습니다.
+error-position_redeemed = 이미 상환한 예치입니다.
+error-term_invalid = 고정형 상품의 기간은 1~{ $maximum }일이어야 합니다. 자유형에는 기간이 없습니다.
+error-too_many_positions = Earn 예치는 최대 { $maximum }건까지 가능합니다. 먼저 하나를 상환해 주세요.
 
+notification-earn_matured-title = { $symbol } 예치가 만기되었습니다
+notification-earn_matured-body = { $amount } { $symbol } 예치 기간이 끝나 더 이상 이자가 붙지 않습니다. 지금 상환할 수 있습니다.
+notification-earn_released-title = { $symbol } 상환이 완료되었습니다
+notification-earn_released-body = Earn에서 상환한 { $amount } { $symbol } 전액을 사용할 수 있습니다.
+notification-earn_shortfall-title = Earn { $symbol } 이자 재원이 부족합니다
+notification-earn_shortfall-body = 미지급 이자가 { $amount } { $symbol }입니다. Earn 이자 계정을 충전하면 자동으로 지급됩니다.

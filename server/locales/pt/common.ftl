@@ -14,6 +14,7 @@ error-internal_error = Algo deu errado do nosso lado. Tente de novo.
 error-invalid_date_range = A data inicial deve ser anterior à final.
 error-invalid_request = Alguns dados estão faltando ou são inválidos.
 error-not_found = Não encontramos isso.
+error-not_ready = A Sterna está sobrecarregada. Tente de novo em instantes.
 error-price_stale = Estamos sem um preço atual. Tente de novo em instantes.
 error-provider_not_configured = Este recurso ainda não está disponível.
 error-rate_limited = Muitas tentativas. Aguarde um pouco e tente de novo.

@@ -1,1 +1,19 @@
+error-above_position_amount = Você pode resgatar até { $amount } { $symbol }.
+error-apr_changed = A taxa acabou de mudar. Confira a nova e confirme de novo.
+error-apr_invalid = Digite um APR acima de 0% e até 100%, com no máximo quatro casas decimais.
+error-apr_needs_confirmation = Um APR de { $percent }% é muito alto. Confirme para continuar.
+error-below_minimum_amount = O mínimo é { $minimum } { $symbol }.
+error-earn_not_funded = Este produto não aceita esse valor agora. Tente um valor menor.
+error-earn_product_closed = Este produto não aceita novas aplicações.
+error-partial_redemption_refused = Uma posição de prazo fixo só pode ser resgatada por inteiro.
+error-position_locked = Esta posição fica bloqueada até o fim do prazo.
+error-position_redeemed = Você já resgatou esta posição.
+error-term_invalid = Um produto de prazo fixo precisa de 1 a { $maximum } dias. Um flexível não tem prazo.
+error-too_many_positions = Você pode ter até { $maximum } posições no Earn. Resgate uma primeiro.
 
+notification-earn_matured-title = Sua posição em { $symbol } foi liberada
+notification-earn_matured-body = O prazo da sua posição de { $amount } { $symbol } terminou e ela não rende mais. Você já pode resgatá-la.
+notification-earn_released-title = Seus { $symbol } voltaram à carteira
+notification-earn_released-body = Você já pode usar { $amount } { $symbol } do Earn.
+notification-earn_shortfall-title = Faltam fundos para o rendimento do Earn em { $symbol }
+notification-earn_shortfall-body = Devemos { $amount } { $symbol } de rendimento aos usuários. Abasteça a conta de rendimentos do Earn e o pagamento será automático.

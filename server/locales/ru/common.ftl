@@ -16,6 +16,7 @@ error-internal_error = У нас произошёл сбой. Повторите
 error-invalid_date_range = Дата начала должна быть раньше даты окончания.
 error-invalid_request = Часть данных не указана или неверна.
 error-not_found = Ничего не найдено.
+error-not_ready = Sterna сейчас перегружена. Повторите чуть позже.
 error-price_stale = Сейчас нет актуальной цены. Повторите чуть позже.
 error-provider_not_configured = Эта функция пока недоступна.
 error-rate_limited = Слишком много попыток. Подождите немного и повторите.

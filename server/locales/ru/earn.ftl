@@ -1,1 +1,19 @@
+error-above_position_amount = Можно вернуть до { $amount } { $symbol }.
+error-apr_changed = Ставка только что изменилась. Проверьте новую и подтвердите ещё раз.
+error-apr_invalid = Введите APR выше 0% и до 100%, не более четырёх знаков после запятой.
+error-apr_needs_confirmation = APR { $percent }% необычно высок. Подтвердите, чтобы продолжить.
+error-below_minimum_amount = Минимум — { $minimum } { $symbol }.
+error-earn_not_funded = Сейчас продукт не может принять такую сумму. Попробуйте поменьше.
+error-earn_product_closed = Этот продукт закрыт для новых вложений.
+error-partial_redemption_refused = Срочную позицию можно вернуть только целиком.
+error-position_locked = Позиция заблокирована до конца срока.
+error-position_redeemed = Вы уже вернули эту позицию.
+error-term_invalid = Срок срочного продукта — от 1 до { $maximum } дн. У гибкого срока нет.
+error-too_many_positions = Достигнут лимит позиций Earn: { $maximum }. Сначала верните одну.
 
+notification-earn_matured-title = Ваши { $symbol } разблокированы
+notification-earn_matured-body = Срок позиции на { $amount } { $symbol } закончился, проценты больше не начисляются. Её можно вернуть.
+notification-earn_released-title = Ваши { $symbol } снова в кошельке
+notification-earn_released-body = Из Earn возвращено { $amount } { $symbol }.
+notification-earn_shortfall-title = Не хватает средств на проценты Earn в { $symbol }
+notification-earn_shortfall-body = Долг перед пользователями по процентам — { $amount } { $symbol }. Пополните счёт процентов Earn, и выплата пройдёт автоматически.

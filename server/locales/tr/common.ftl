@@ -13,6 +13,7 @@ error-internal_error = Bizden kaynaklı bir sorun oluştu. Lütfen tekrar deneyi
 error-invalid_date_range = Başlangıç tarihi bitiş tarihinden önce olmalı.
 error-invalid_request = Bazı bilgiler eksik veya geçersiz.
 error-not_found = Aradığınızı bulamadık.
+error-not_ready = Sterna şu anda yoğun. Lütfen birazdan tekrar deneyin.
 error-price_stale = Şu anda güncel fiyat yok. Lütfen birazdan tekrar deneyin.
 error-provider_not_configured = Bu özellik henüz kullanılamıyor.
 error-rate_limited = Çok fazla deneme yapıldı. Biraz bekleyip tekrar deneyin.

@@ -1,1 +1,19 @@
+error-above_position_amount = En fazla { $amount } { $symbol } geri alabilirsiniz.
+error-apr_changed = Oran az önce değişti. Yeni oranı kontrol edip tekrar onaylayın.
+error-apr_invalid = %0’dan büyük, en çok %100 ve en fazla dört ondalıklı bir APR girin.
+error-apr_needs_confirmation = %{ $percent } APR alışılmadık derecede yüksek. Devam etmek için onaylayın.
+error-below_minimum_amount = En düşük miktar { $minimum } { $symbol }.
+error-earn_not_funded = Bu ürün şu anda bu kadarını kabul edemiyor. Daha düşük bir miktar deneyin.
+error-earn_product_closed = Bu ürün yeni katılım kabul etmiyor.
+error-partial_redemption_refused = Kilitli pozisyon yalnızca tamamen geri alınabilir.
+error-position_locked = Bu pozisyon vade sonuna kadar kilitli kalır.
+error-position_redeemed = Bu pozisyonu zaten geri aldınız.
+error-term_invalid = Kilitli ürünün vadesi 1 ile { $maximum } gün arasında olmalı. Esnek ürünün vadesi yoktur.
+error-too_many_positions = En fazla { $maximum } Earn pozisyonunuz olabilir. Önce birini geri alın.
 
+notification-earn_matured-title = { $symbol } pozisyonunuzun kilidi açıldı
+notification-earn_matured-body = { $amount } { $symbol } pozisyonunuzun vadesi doldu ve artık faiz kazanmıyor. Şimdi geri alabilirsiniz.
+notification-earn_released-title = { $symbol } cüzdanınıza döndü
+notification-earn_released-body = Earn’den gelen { $amount } { $symbol } artık kullanılabilir.
+notification-earn_shortfall-title = { $symbol } Earn faizi için fon yok
+notification-earn_shortfall-body = Kullanıcılara { $amount } { $symbol } faiz borcu var. Earn faiz hesabını fonlayın, ödeme otomatik yapılır.

@@ -13,6 +13,7 @@ error-internal_error = Hệ thống gặp sự cố. Vui lòng thử lại.
 error-invalid_date_range = Ngày bắt đầu phải trước ngày kết thúc.
 error-invalid_request = Một số thông tin bị thiếu hoặc không hợp lệ.
 error-not_found = Không tìm thấy nội dung này.
+error-not_ready = Sterna đang bận. Vui lòng thử lại sau giây lát.
 error-price_stale = Hiện chưa có giá mới nhất. Vui lòng thử lại sau giây lát.
 error-provider_not_configured = Tính năng này chưa khả dụng.
 error-rate_limited = Bạn đã thử quá nhiều lần. Hãy đợi một lát rồi thử lại.

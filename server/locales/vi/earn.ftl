@@ -1,1 +1,19 @@
+error-above_position_amount = Bạn có thể rút tối đa { $amount } { $symbol }.
+error-apr_changed = Lãi suất vừa thay đổi. Hãy xem mức mới rồi xác nhận lại.
+error-apr_invalid = Nhập APR trên 0% và tối đa 100%, không quá bốn chữ số thập phân.
+error-apr_needs_confirmation = APR { $percent }% cao bất thường. Hãy xác nhận để tiếp tục.
+error-below_minimum_amount = Tối thiểu là { $minimum } { $symbol }.
+error-earn_not_funded = Sản phẩm hiện không nhận được số lượng này. Hãy thử số nhỏ hơn.
+error-earn_product_closed = Sản phẩm này không nhận đăng ký mới.
+error-partial_redemption_refused = Vị thế cố định chỉ có thể rút toàn bộ.
+error-position_locked = Vị thế này bị khóa đến hết kỳ hạn.
+error-position_redeemed = Bạn đã rút vị thế này rồi.
+error-term_invalid = Sản phẩm cố định cần kỳ hạn từ 1 đến { $maximum } ngày. Sản phẩm linh hoạt không có kỳ hạn.
+error-too_many_positions = Bạn có thể có tối đa { $maximum } vị thế Earn. Hãy rút bớt một vị thế.
 
+notification-earn_matured-title = { $symbol } của bạn đã mở khóa
+notification-earn_matured-body = Kỳ hạn của { $amount } { $symbol } đã kết thúc và không còn sinh lãi. Bạn có thể rút ngay.
+notification-earn_released-title = { $symbol } đã về lại ví của bạn
+notification-earn_released-body = { $amount } { $symbol } từ Earn hiện đã khả dụng.
+notification-earn_shortfall-title = Thiếu vốn trả lãi Earn bằng { $symbol }
+notification-earn_shortfall-body = Còn nợ người dùng { $amount } { $symbol } tiền lãi. Hãy nạp vào tài khoản lãi Earn, tiền sẽ tự động được trả.

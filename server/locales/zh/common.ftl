@@ -13,6 +13,7 @@ error-internal_error = 系统出错，请重试。
 error-invalid_date_range = 开始日期必须早于结束日期。
 error-invalid_request = 部分信息缺失或无效。
 error-not_found = 未找到相关内容。
+error-not_ready = Sterna 当前繁忙，请稍后重试。
 error-price_stale = 暂时没有最新价格，请稍后重试。
 error-provider_not_configured = 该功能暂未开放。
 error-rate_limited = 操作过于频繁，请稍后重试。

@@ -1,1 +1,19 @@
+error-above_position_amount = 最多可赎回 { $amount } { $symbol }。
+error-apr_changed = 利率刚刚发生变化，请查看新利率后再次确认。
+error-apr_invalid = 年化收益率须大于 0% 且不超过 100%，最多四位小数。
+error-apr_needs_confirmation = { $percent }% 的年化收益率异常偏高，请确认后继续。
+error-below_minimum_amount = 最低数量为 { $minimum } { $symbol }。
+error-earn_not_funded = 该产品当前额度不足，请尝试更小的金额。
+error-earn_product_closed = 该产品已停止申购。
+error-partial_redemption_refused = 定期持仓只能全额赎回。
+error-position_locked = 该持仓到期前无法赎回。
+error-position_redeemed = 该持仓已赎回。
+error-term_invalid = 定期产品的期限须为 1 至 { $maximum } 天，活期产品没有期限。
+error-too_many_positions = 最多可持有 { $maximum } 笔理财，请先赎回一笔。
 
+notification-earn_matured-title = 您的 { $symbol } 已到期
+notification-earn_matured-body = 您的 { $amount } { $symbol } 已到期，不再产生利息，现在可以赎回。
+notification-earn_released-title = 您的 { $symbol } 已退回钱包
+notification-earn_released-body = 从理财赎回的 { $amount } { $symbol } 现已可用。
+notification-earn_shortfall-title = { $symbol } 理财利息资金不足
+notification-earn_shortfall-body = 尚欠用户 { $amount } { $symbol } 利息。为理财利息账户注资后将自动发放。

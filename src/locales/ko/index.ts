@@ -1,4 +1,5 @@
 import activity from './activity.json';
+import addressBook from './addressBook.json';
 import apiKeys from './apiKeys.json';
 import appLock from './appLock.json';
 import asset from './asset.json';
@@ -12,15 +13,19 @@ import markets from './markets.json';
 import paymentMethods from './paymentMethods.json';
 import profile from './profile.json';
 import receipt from './receipt.json';
+import receive from './receive.json';
 import reserves from './reserves.json';
 import security from './security.json';
+import send from './send.json';
 import support from './support.json';
 import transfer from './transfer.json';
 import twoFactor from './twoFactor.json';
 import verification from './verification.json';
+import wallet from './wallet.json';
 
 export const ko = {
   activity,
+  addressBook,
   apiKeys,
   appLock,
   asset,
@@ -34,10 +39,13 @@ export const ko = {
   paymentMethods,
   profile,
   receipt,
+  receive,
   reserves,
-  transfer,
   security,
+  send,
+  transfer,
   twoFactor,
   support,
   verification,
+  wallet,
 };
