@@ -3,6 +3,7 @@ import { BrowserPhotoCamera, BrowserQrScanner } from './BrowserCamera';
 import { BrowserSecureWebForm } from './BrowserSecureWebForm';
 import type { DeviceControls } from './controls';
 import { drawPhoto } from './drawPhoto';
+import { fakePushService } from './fakePushService';
 
 const STORAGE_PREFIX = 'secure-storage:';
 
@@ -20,6 +21,7 @@ const controls: DeviceControls = {
   sharedFiles: [],
   shownNotifications: [],
   openSettingsCount: 0,
+  emitPush: fakePushService.emit,
   tapNotification(id) {
     const notification = controls.shownNotifications.find((shown) => shown.id === id);
     if (notification === undefined) {
@@ -80,6 +82,7 @@ export const browserServices: DeviceServices = {
     },
   },
   location: { getCountryCode: async () => controls.countryCode },
+  push: fakePushService,
   notifications: {
     ...createPermission('notificationPermission'),
     async show(message) {

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ActivityScreen } from '@/screens/Activity/ActivityScreen';
 import { AddCardScreen } from '@/screens/AddCard/AddCardScreen';
 import { AddressBookScreen } from '@/screens/AddressBook/AddressBookScreen';
+import { AlertsScreen } from '@/screens/Alerts/AlertsScreen';
 import { AllowlistScreen } from '@/screens/Allowlist/AllowlistScreen';
 import { ApiKeysScreen } from '@/screens/ApiKeys/ApiKeysScreen';
 import { AssetDetailScreen } from '@/screens/AssetDetail/AssetDetailScreen';
@@ -9,6 +10,7 @@ import { CashScreen } from '@/screens/Cash/CashScreen';
 import { ChangePasswordScreen } from '@/screens/ChangePassword/ChangePasswordScreen';
 import { ConfirmEmailScreen } from '@/screens/ConfirmEmail/ConfirmEmailScreen';
 import { DevicesScreen } from '@/screens/Devices/DevicesScreen';
+import { EarnSubscribeScreen } from '@/screens/EarnSubscribe/EarnSubscribeScreen';
 import { ForgotPasswordScreen } from '@/screens/ForgotPassword/ForgotPasswordScreen';
 import { LiteOrderScreen } from '@/screens/LiteOrder/LiteOrderScreen';
 import { PaymentMethodsScreen } from '@/screens/PaymentMethods/PaymentMethodsScreen';
@@ -16,6 +18,9 @@ import { ProfileScreen } from '@/screens/Profile/ProfileScreen';
 import { ProtectionFundScreen } from '@/screens/ProtectionFund/ProtectionFundScreen';
 import { ReceiptScreen } from '@/screens/Receipt/ReceiptScreen';
 import { ReceiveScreen } from '@/screens/Receive/ReceiveScreen';
+import { RecurringScreen } from '@/screens/Recurring/RecurringScreen';
+import { RecurringEditScreen } from '@/screens/RecurringEdit/RecurringEditScreen';
+import { RecurringPlanScreen } from '@/screens/RecurringPlan/RecurringPlanScreen';
 import { RegionBlockedScreen } from '@/screens/RegionBlocked/RegionBlockedScreen';
 import { ReservesScreen } from '@/screens/Reserves/ReservesScreen';
 import { SaveAddressScreen } from '@/screens/SaveAddress/SaveAddressScreen';
@@ -50,6 +55,11 @@ export function RootNavigator() {
             <Stack.Screen name="AssetDetail" component={AssetDetailScreen} />
             <Stack.Screen name="LiteOrder" component={LiteOrderScreen} />
             <Stack.Screen name="Receipt" component={ReceiptScreen} />
+            <Stack.Screen name="Alerts" component={AlertsScreen} />
+            <Stack.Screen name="Recurring" component={RecurringScreen} />
+            <Stack.Screen name="RecurringPlan" component={RecurringPlanScreen} />
+            <Stack.Screen name="RecurringEdit" component={RecurringEditScreen} />
+            <Stack.Screen name="EarnSubscribe" component={EarnSubscribeScreen} />
             <Stack.Screen name="Cash" component={CashScreen} />
             <Stack.Screen name="ProtectionFund" component={ProtectionFundScreen} />
             <Stack.Screen name="Reserves" component={ReservesScreen} />

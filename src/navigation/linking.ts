@@ -18,6 +18,8 @@ export const linking: LinkingOptions<RootStackParamList> = {
         },
       },
       AssetDetail: 'asset/:symbol',
+      Alerts: 'alerts',
+      Recurring: 'recurring',
       Activity: 'activity',
       Support: 'support',
       Profile: 'profile',

@@ -1,9 +1,11 @@
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
+import Sprout from 'lucide-react-native/icons/sprout';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentType } from 'react';
 import type { IconComponent } from '@/components';
 import type { Schemas } from '@/core/api';
+import { EarnScreen } from '@/screens/Earn/EarnScreen';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { MarketsScreen } from '@/screens/Markets/MarketsScreen';
 import { WalletScreen } from '@/screens/Wallet/WalletScreen';
@@ -22,4 +24,5 @@ export const tabs: Partial<Record<keyof TabParamList, Tab>> = {
   Home: { component: HomeScreen, icon: House },
   Markets: { component: MarketsScreen, icon: ChartNoAxesColumn },
   Wallet: { component: WalletScreen, icon: Wallet },
+  Earn: { component: EarnScreen, icon: Sprout },
 };

@@ -24,6 +24,11 @@ export type RootStackParamList = {
   AssetDetail: { symbol: string };
   LiteOrder: { side: Schemas['Side']; symbol?: string };
   Receipt: { orderId: string };
+  Alerts: undefined;
+  Recurring: undefined;
+  RecurringPlan: { planId: string };
+  RecurringEdit: { planId?: string; symbol?: string; fiatAmount?: string; buyNow?: boolean };
+  EarnSubscribe: { productId: string };
   Cash: { direction: CashDirection };
   Activity: { category?: Schemas['ActivityCategory']; symbol?: string } | undefined;
   Transfer: { id: string };

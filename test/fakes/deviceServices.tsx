@@ -49,6 +49,7 @@ export function createFakeDeviceServices(): DeviceServices {
     imagePicker: { pickPhoto: jest.fn().mockResolvedValue(FAKE_PHOTO) },
     uploads: { appendPhoto: jest.fn() },
     location: { getCountryCode: jest.fn().mockResolvedValue(null) },
+    push: { register: jest.fn().mockResolvedValue(undefined), onMessage: jest.fn(() => jest.fn()) },
     notifications: {
       ...createGrantedPermission(),
       show: jest.fn().mockResolvedValue(undefined),

@@ -77,7 +77,9 @@ export class AppPage {
   }
 
   /** Changes the simulated device of the open app. */
-  async setDevice(changes: Partial<Omit<DeviceControls, 'tapNotification'>>): Promise<void> {
+  async setDevice(
+    changes: Partial<Omit<DeviceControls, 'emitPush' | 'tapNotification'>>,
+  ): Promise<void> {
     await this.page.evaluate((fields) => void Object.assign(window.sternaDevice, fields), changes);
   }
 

@@ -1,12 +1,8 @@
-import { type AppPage, expect, test } from '../harness';
+import { expect, test } from '../harness';
+import { captureWhenShown } from '../harness/captureWhenShown';
 import { placeOrder, reviewOrder, typeOnKeypad } from '../harness/liteOrder';
 
 const SEEDED_HOLDER = { email: 'holder@sterna.test', password: 'sterna-test-password' };
-
-async function captureWhenShown(app: AppPage, text: string | RegExp, name: string) {
-  await expect(app.getText(text).first()).toBeVisible();
-  await app.captureScreenshots(name);
-}
 
 test('home, markets and asset detail', async ({ app, page, context }) => {
   await app.openAs(SEEDED_HOLDER);

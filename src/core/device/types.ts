@@ -159,6 +159,7 @@ export interface DeviceServices {
   imagePicker: ImagePicker;
   uploads: Uploads;
   location: DeviceLocation;
+  push: PushService;
   notifications: LocalNotifications;
   clipboard: Clipboard;
   share: Share;

@@ -1,3 +1,4 @@
+export * from './describeMoneyError';
 export * from './useBalanceMask';
 export * from './useDisplayFiat';
 export * from './useFundingSource';

@@ -1,5 +1,6 @@
 import activity from './activity.json';
 import addressBook from './addressBook.json';
+import alerts from './alerts.json';
 import apiKeys from './apiKeys.json';
 import appLock from './appLock.json';
 import asset from './asset.json';
@@ -7,6 +8,7 @@ import auth from './auth.json';
 import cash from './cash.json';
 import common from './common.json';
 import components from './components.json';
+import earn from './earn.json';
 import home from './home.json';
 import liteOrder from './liteOrder.json';
 import markets from './markets.json';
@@ -14,6 +16,7 @@ import paymentMethods from './paymentMethods.json';
 import profile from './profile.json';
 import receipt from './receipt.json';
 import receive from './receive.json';
+import recurring from './recurring.json';
 import reserves from './reserves.json';
 import security from './security.json';
 import send from './send.json';
@@ -29,11 +32,13 @@ export const en = {
   addressBook,
   apiKeys,
   appLock,
+  alerts,
   asset,
   auth,
   cash,
   common,
   components,
+  earn,
   home,
   liteOrder,
   markets,
@@ -41,6 +46,7 @@ export const en = {
   profile,
   receipt,
   receive,
+  recurring,
   reserves,
   security,
   send,

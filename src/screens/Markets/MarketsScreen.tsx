@@ -1,9 +1,10 @@
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { QueryState, Screen, SearchField, SkeletonRows, Tabs } from '@/components';
+import { IconButton, QueryState, Screen, SearchField, SkeletonRows, Tabs } from '@/components';
 import { useAssets } from '@/core/query/assets';
 import type { TabParamList } from '@/navigation/types';
 import { MarketList } from './components/MarketList';
@@ -12,6 +13,7 @@ import { MARKET_LISTS, type MarketListName } from './marketLists';
 export function MarketsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList, 'Markets'>>();
+  const rootNavigation = useNavigation();
   const list = useRoute<RouteProp<TabParamList, 'Markets'>>().params?.list ?? 'all';
   const assetsQuery = useAssets();
   const [searchText, setSearchText] = useState('');
@@ -19,7 +21,18 @@ export function MarketsScreen() {
   const selectList = (name: MarketListName) => navigation.setParams({ list: name });
 
   return (
-    <Screen title={t('markets.title')} scroll={false} padded={false}>
+    <Screen
+      title={t('markets.title')}
+      headerRight={
+        <IconButton
+          icon={Bell}
+          label={t('alerts.title')}
+          onPress={() => rootNavigation.navigate('Alerts')}
+        />
+      }
+      scroll={false}
+      padded={false}
+    >
       <View className="gap-1 px-gutter pt-1">
         <SearchField
           value={searchText}

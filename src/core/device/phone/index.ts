@@ -1,5 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import HapticFeedback from 'react-native-haptic-feedback';
+import { createPushService } from '@/core/push/createPushService';
 import type { DeviceServices } from '../types';
 import { biometrics } from './biometrics';
 import { camera } from './camera';
@@ -31,6 +32,7 @@ export const phoneServices: DeviceServices = {
     },
   },
   location,
+  push: createPushService(),
   notifications: createNotifications(),
   clipboard: {
     getText: () => Clipboard.getString(),

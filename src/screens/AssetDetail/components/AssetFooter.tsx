@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button } from '@/components';
+import { Banner, Button, IconButton } from '@/components';
 import type { Asset } from '@/core/query/assets';
 import { useAvailableAmount } from '@/core/query/balances';
 import { useIsOffline } from '@/stores';
@@ -17,6 +18,13 @@ export function AssetFooter({ asset }: { asset: Asset }) {
 
   return (
     <View className="flex-row gap-2">
+      <IconButton
+        variant="square"
+        icon={Repeat}
+        label={t('recurring.addForAsset', { name: asset.name })}
+        disabled={isOffline}
+        onPress={() => navigation.navigate('RecurringEdit', { symbol })}
+      />
       <Button
         variant="secondary"
         label={t('components.actions.sell')}

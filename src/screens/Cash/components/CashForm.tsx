@@ -2,8 +2,7 @@ import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountEntry, ConfirmSheet, FundingRow } from '@/components';
-import { getErrorMessage, isRefusal } from '@/core/api';
-import { useFundingSource, useMoneyActions } from '@/core/money';
+import { describeMoneyError, useFundingSource, useMoneyActions } from '@/core/money';
 import { CASH_SYMBOL, useAvailableAmount } from '@/core/query/balances';
 import { type CashDirection, useMoveCash } from '@/core/query/cash';
 import { useConfig } from '@/core/query/config';
@@ -43,10 +42,6 @@ export function CashForm({ direction, onSent }: CashFormProps) {
     if (isWithdrawal && amount.gt(cash)) return t('cash.notEnough', { amount: format.fiat(cash) });
     if (amount.eq(0) || amount.gte(minimum)) return undefined;
     return t('liteOrder.minimum', { amount: format.fiat(minimum, 'USD', { trim: true }) });
-  }
-
-  function describeFailure(failure: Error): string {
-    return isRefusal(failure) ? getErrorMessage(failure) : t('liteOrder.outcomeUnknown');
   }
 
   const presets = PRESET_AMOUNTS.map((preset) => ({
@@ -89,7 +84,7 @@ export function CashForm({ direction, onSent }: CashFormProps) {
           confirmLabel={t('liteOrder.confirm')}
           loading={moveCash.isPending}
           disabled={!isEnabled}
-          error={moveCash.error ? describeFailure(moveCash.error) : undefined}
+          error={moveCash.error ? describeMoneyError(moveCash.error) : undefined}
           onConfirm={() =>
             moveCash.mutate(
               { amount: amount.toFixed(CENT_DECIMALS), paymentMethodId: card.id },

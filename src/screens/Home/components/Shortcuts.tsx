@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import BanknoteArrowDown from 'lucide-react-native/icons/banknote-arrow-down';
 import BanknoteArrowUp from 'lucide-react-native/icons/banknote-arrow-up';
+import Bell from 'lucide-react-native/icons/bell';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components';
 import { useIsOffline } from '@/stores';
@@ -12,6 +14,16 @@ export function Shortcuts() {
 
   return (
     <ChipRow className="mt-2.5">
+      <Chip
+        icon={Repeat}
+        label={t('recurring.shortcut')}
+        onPress={() => navigation.navigate('Recurring')}
+      />
+      <Chip
+        icon={Bell}
+        label={t('alerts.shortcut')}
+        onPress={() => navigation.navigate('Alerts')}
+      />
       <Chip
         icon={BanknoteArrowDown}
         label={t('cash.deposit.title')}

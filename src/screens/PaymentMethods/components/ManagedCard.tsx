@@ -11,6 +11,7 @@ import {
 } from '@/core/query/paymentMethods';
 import { useIsOffline } from '@/stores';
 import { CardRow } from './CardRow';
+import { PausedPlansWarning } from './PausedPlansWarning';
 
 /** A card's row, and the sheets that make it the default or remove it. */
 export function ManagedCard({ card }: { card: PaymentMethod }) {
@@ -64,7 +65,9 @@ export function ManagedCard({ card }: { card: PaymentMethod }) {
         error={removeCard.isError ? getErrorMessage(removeCard.error) : undefined}
         onConfirm={() => removeCard.mutate(card.id)}
         onClose={closeSheet}
-      />
+      >
+        <PausedPlansWarning cardId={card.id} />
+      </ConfirmSheet>
     </>
   );
 }

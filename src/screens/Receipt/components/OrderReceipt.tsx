@@ -3,6 +3,7 @@ import { Card, DetailRow, OrderBreakdown, Outcome } from '@/components';
 import type { Schemas } from '@/core/api';
 import { useAsset } from '@/core/query/assets';
 import { useFormatter } from '@/utils';
+import { HabitCard } from './HabitCard';
 
 export function OrderReceipt({ order }: { order: Schemas['Order'] }) {
   const { t } = useTranslation();
@@ -25,6 +26,7 @@ export function OrderReceipt({ order }: { order: Schemas['Order'] }) {
         <Card padding="details">
           <OrderBreakdown {...order} price={order.avgPrice} />
         </Card>
+        <HabitCard order={order} />
       </>
     );
   }

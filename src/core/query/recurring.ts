@@ -1,0 +1,72 @@
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { api, type Schemas, useIdempotentMutation } from '@/core/api';
+
+export type Plan = Schemas['RecurringBuy'];
+export type PlanRun = Schemas['RecurringRun'];
+export type Frequency = Schemas['Frequency'];
+
+const RUN_PAGE_SIZE = 20;
+
+const plansQuery = queryOptions({
+  queryKey: ['recurring', 'plans'],
+  queryFn: async ({ signal }) => (await api.get('/recurring', { signal })).items,
+});
+
+/** The user's recurring buys, newest first. */
+export function usePlans() {
+  return useQuery(plansQuery);
+}
+
+export function usePlanRuns(id: string) {
+  return useInfiniteQuery({
+    queryKey: ['recurring', 'runs', id],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.get('/recurring/{id}/runs', {
+        path: { id },
+        query: { cursor, limit: RUN_PAGE_SIZE },
+        signal,
+      }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor ?? undefined,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}
+
+/** As `onSuccess`, it keeps a mutation pending until the list shows the result. */
+function useRefreshPlans() {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries(plansQuery);
+}
+
+export function useCreatePlan() {
+  return useIdempotentMutation({
+    mutationFn: (body: Schemas['NewPlan'], idempotencyKey) =>
+      api.post('/recurring', { body, idempotencyKey }),
+    onSuccess: useRefreshPlans(),
+  });
+}
+
+export function useUpdatePlan() {
+  return useMutation({
+    mutationFn: ({ id, ...body }: Schemas['PlanUpdate'] & { id: string }) =>
+      api.patch('/recurring/{id}', { path: { id }, body }),
+    onSuccess: useRefreshPlans(),
+  });
+}
+
+export function useDeletePlan(onDeleted: () => void) {
+  const refreshPlans = useRefreshPlans();
+  return useMutation({
+    mutationFn: (id: string) => api.delete('/recurring/{id}', { path: { id } }),
+    onSuccess: () => {
+      onDeleted();
+      return refreshPlans();
+    },
+  });
+}
