@@ -34,13 +34,10 @@ export function VerificationLock({ compact = false, className }: VerificationLoc
 
   const title = t(`components.lock.${reason}.title`);
   const message = t(`components.lock.${reason}.message`);
-  const action =
-    reason === 'frozen'
-      ? undefined
-      : {
-          label: t(`components.lock.${reason}.action`),
-          onPress: () => navigation.navigate('VerifyIdentity'),
-        };
+  const action = {
+    label: t(`components.lock.${reason}.action`),
+    onPress: () => navigation.navigate(reason === 'frozen' ? 'Support' : 'VerifyIdentity'),
+  };
 
   if (compact) {
     return (
@@ -49,8 +46,8 @@ export function VerificationLock({ compact = false, className }: VerificationLoc
           leading={<IconBadge {...marks[reason]} />}
           title={title}
           subtitle={message}
-          chevron={action !== undefined}
-          onPress={action?.onPress}
+          chevron
+          onPress={action.onPress}
         />
       </Card>
     );

@@ -38,6 +38,7 @@ export * from './Keypad';
 export * from './LineChart';
 export * from './ListRow';
 export * from './Logo';
+export * from './ModeToggle';
 export * from './MoneyActionTiles';
 export * from './OfflineBanner';
 export * from './OptionSheet';

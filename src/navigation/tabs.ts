@@ -1,3 +1,4 @@
+import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
 import Sprout from 'lucide-react-native/icons/sprout';
@@ -9,6 +10,7 @@ import { EarnScreen } from '@/screens/Earn/EarnScreen';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { MarketsScreen } from '@/screens/Markets/MarketsScreen';
 import { WalletScreen } from '@/screens/Wallet/WalletScreen';
+import { TradeScreen } from '@/screens/Trade/TradeScreen';
 import type { TabParamList } from './types';
 
 interface Tab {
@@ -25,4 +27,5 @@ export const tabs: Partial<Record<keyof TabParamList, Tab>> = {
   Markets: { component: MarketsScreen, icon: ChartNoAxesColumn },
   Wallet: { component: WalletScreen, icon: Wallet },
   Earn: { component: EarnScreen, icon: Sprout },
+  Trade: { component: TradeScreen, icon: ChartCandlestick, uiMode: 'pro' },
 };

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Photo } from '@/core/device';
 import type { Language } from '@/locales';
+import { onSessionEnd, useSessionStore } from './session';
 
 export interface ChatDraft {
   /** The language of the thread, when the message opens one. */
@@ -37,6 +38,21 @@ export const useChatQueueStore = create<ChatQueue>()(
     skipHydration: true,
   }),
 );
+
+/** What the composer holds. It is kept in memory, so leaving the screen loses nothing. */
+export const useChatComposerStore = create<Omit<ChatDraft, 'language'>>(() => ({ text: '' }));
+
+export function clearChatComposer(): void {
+  useChatComposerStore.setState({ text: '', photo: undefined });
+}
+
+onSessionEnd(() => {
+  clearChatComposer();
+  // After an expired session the same user is likely to sign in again and expect delivery.
+  if (useSessionStore.getState().endReason === 'signedOut') {
+    useChatQueueStore.setState({ ownerId: null, messages: [] });
+  }
+});
 
 /** Returns the undelivered messages of `userId`, and never those of another account. */
 export function useQueuedMessages(userId: string | undefined): QueuedMessage[] {

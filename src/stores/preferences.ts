@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import type { CandleInterval } from '@/core/query/trading';
 import type { Language } from '@/locales';
 
 /** Settings of this device. They outlive a session; the account's settings are on `User`. */
@@ -10,6 +11,9 @@ export interface Preferences {
   language: Language | null;
   isBalanceHidden: boolean;
   hidesSmallBalances: boolean;
+  /** The market and the chart interval of the Trade screen. */
+  tradeSymbol: string;
+  candleInterval: CandleInterval;
   /** The time in the background after which the app locks. Null switches the lock off. */
   appLockTimeoutMs: number | null;
 }
@@ -21,6 +25,8 @@ export const usePreferences = create<Preferences>()(
       language: null,
       isBalanceHidden: false,
       hidesSmallBalances: false,
+      tradeSymbol: 'BTC',
+      candleInterval: '1h',
       appLockTimeoutMs: null,
     }),
     {

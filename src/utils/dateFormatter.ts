@@ -17,6 +17,8 @@ export function createDateFormatter(locale: string) {
   return {
     /** `9:41 AM` */
     time: createFormat(time),
+    /** `9:41:07 AM` */
+    preciseTime: createFormat({ ...time, second: '2-digit' }),
     /** `Jan 28` */
     shortDate: createFormat(day),
     /** `Jan 28, 2027` */

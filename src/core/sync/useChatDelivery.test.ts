@@ -6,7 +6,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { type ServerMessage, stream } from '@/core/api';
 import { useUser } from '@/core/query/user';
 import { enqueueMessage, useChatQueueStore } from '@/stores/chatQueue';
-import { startSession } from '@/stores/session';
+import { endSession, startSession } from '@/stores/session';
 import { useChatDelivery } from './useChatDelivery';
 
 const USER_ID = '1';
@@ -97,6 +97,18 @@ it('never sends the messages of another account', async () => {
   await act(async () => enqueueTexts(USER_ID, 'own'));
 
   expect(getSentTexts()).toEqual(['own']);
+});
+
+it.each([
+  ['signedOut', 0],
+  ['expired', 1],
+] as const)('after a session ends as %s, keeps %i of 1 queued messages', async (reason, count) => {
+  await startSession({ accessToken: 'access', refreshToken: 'refresh' });
+  enqueueTexts(USER_ID, 'first');
+
+  await endSession(reason);
+
+  expect(getQueue()).toHaveLength(count);
 });
 
 it('keeps a refused message with its error, and continues with the next', async () => {

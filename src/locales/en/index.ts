@@ -21,6 +21,7 @@ import reserves from './reserves.json';
 import security from './security.json';
 import send from './send.json';
 import support from './support.json';
+import trade from './trade.json';
 import transfer from './transfer.json';
 import twoFactor from './twoFactor.json';
 import verification from './verification.json';
@@ -53,6 +54,7 @@ export const en = {
   transfer,
   twoFactor,
   support,
+  trade,
   verification,
   wallet,
 };

@@ -10,6 +10,7 @@ import { HoldingCard } from './components/HoldingCard';
 import { MarketFacts } from './components/MarketFacts';
 import { PriceChart } from './components/PriceChart';
 import { TransferActions } from './components/TransferActions';
+import { TradeLink } from './components/TradeLink';
 
 export function AssetDetailScreen({ route, navigation }: RootScreenProps<'AssetDetail'>) {
   const { t } = useTranslation();
@@ -52,6 +53,7 @@ export function AssetDetailScreen({ route, navigation }: RootScreenProps<'AssetD
       <PriceChart asset={asset} />
       <HoldingCard symbol={asset.symbol} />
       <TransferActions asset={asset} />
+      <TradeLink asset={asset} />
       <MarketFacts asset={asset} />
     </Screen>
   );

@@ -2,13 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import History from 'lucide-react-native/icons/history';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Chip, EmptyState, IconButton, OptionSheet, QueryState, Screen } from '@/components';
+import {
+  Banner,
+  Chip,
+  EmptyState,
+  IconButton,
+  OptionSheet,
+  QueryState,
+  Screen,
+} from '@/components';
 import { useChatThreads } from '@/core/query/support';
 import { useUser } from '@/core/query/user';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/locales';
+import { useIsOffline } from '@/stores';
 import { enqueueMessage, useQueuedMessages } from '@/stores/chatQueue';
 import { Composer } from './components/Composer';
 import { EndChatSheet } from './components/EndChatSheet';
@@ -21,6 +31,7 @@ export function SupportScreen() {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const userId = useUser().data?.id;
+  const isOffline = useIsOffline();
   const threads = useChatThreads();
   const queuedMessages = useQueuedMessages(userId);
   const [chosenLanguage, setChosenLanguage] = useState<Language>();
@@ -42,6 +53,7 @@ export function SupportScreen() {
       title={t('support.title')}
       scroll={false}
       padded={false}
+      offlineBanner={false}
       headerRight={
         <>
           {(threads.data?.length ?? 0) > 1 && (
@@ -65,7 +77,12 @@ export function SupportScreen() {
         userId && <Composer onSend={(draft) => enqueueMessage(userId, { ...draft, language })} />
       }
     >
-      {openThread && <ThreadStatus thread={openThread} onEnd={() => setSheet('end')} />}
+      {isOffline && (
+        <Banner icon={WifiOff} message={t('support.offline')} className="mx-gutter my-1" />
+      )}
+      {openThread && !isOffline && (
+        <ThreadStatus thread={openThread} onEnd={() => setSheet('end')} />
+      )}
       {thread || queuedMessages.length > 0 ? (
         <MessageList
           thread={thread}

@@ -3,7 +3,7 @@ import History from 'lucide-react-native/icons/history';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CountBadge, IconButton, Wordmark } from '@/components';
+import { CountBadge, IconButton, ModeToggle } from '@/components';
 import { useUnreadReplyCount } from '@/core/query/support';
 
 export function HomeHeader() {
@@ -22,7 +22,7 @@ export function HomeHeader() {
         />
         <CountBadge count={unreadCount} className="absolute left-7 top-0" />
       </View>
-      <Wordmark />
+      <ModeToggle />
       <View className="flex-1 flex-row justify-end">
         <IconButton
           variant="circle"

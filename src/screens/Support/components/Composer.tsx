@@ -1,11 +1,11 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, TextInput, View } from 'react-native';
 import { IconButton, Text, useToast } from '@/components';
 import { type Photo, useDeviceServices } from '@/core/device';
+import { clearChatComposer, useChatComposerStore } from '@/stores/chatQueue';
 import { useTheme } from '@/theme';
 import { joinClasses } from '@/utils';
 
@@ -20,15 +20,14 @@ export function Composer({ onSend }: ComposerProps) {
   const { colors, scheme } = useTheme();
   const { imagePicker } = useDeviceServices();
   const toast = useToast();
-  const [text, setText] = useState('');
-  const [photo, setPhoto] = useState<Photo>();
+  const { text, photo } = useChatComposerStore();
 
   const isTooLong = text.length > MAX_TEXT_LENGTH;
   const canSend = !isTooLong && (text.trim() !== '' || photo !== undefined);
 
   async function attachPhoto() {
     try {
-      setPhoto((await imagePicker.pickPhoto()) ?? photo);
+      useChatComposerStore.setState({ photo: (await imagePicker.pickPhoto()) ?? photo });
     } catch {
       toast.showError(t('support.composer.pickFailed'));
     }
@@ -36,8 +35,7 @@ export function Composer({ onSend }: ComposerProps) {
 
   function sendMessage() {
     onSend({ text: text.trim(), photo });
-    setText('');
-    setPhoto(undefined);
+    clearChatComposer();
   }
 
   return (
@@ -53,7 +51,7 @@ export function Composer({ onSend }: ComposerProps) {
             variant="circle"
             icon={X}
             label={t('support.composer.removeImage')}
-            onPress={() => setPhoto(undefined)}
+            onPress={() => useChatComposerStore.setState({ photo: undefined })}
           />
         </View>
       )}
@@ -78,7 +76,7 @@ export function Composer({ onSend }: ComposerProps) {
           selectionColor={colors.brand}
           keyboardAppearance={scheme}
           value={text}
-          onChangeText={setText}
+          onChangeText={(value) => useChatComposerStore.setState({ text: value })}
           className={joinClasses(
             'min-w-0 flex-1 rounded-[22px] bg-raised px-4 py-3 font-regular text-body text-text outline-none',
             text === '' ? 'h-touch' : 'max-h-32 min-h-touch',
