@@ -9,8 +9,8 @@ import type { Schemas } from '@/core/api';
 import { EarnScreen } from '@/screens/Earn/EarnScreen';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { MarketsScreen } from '@/screens/Markets/MarketsScreen';
-import { WalletScreen } from '@/screens/Wallet/WalletScreen';
 import { TradeScreen } from '@/screens/Trade/TradeScreen';
+import { WalletScreen } from '@/screens/Wallet/WalletScreen';
 import type { TabParamList } from './types';
 
 interface Tab {

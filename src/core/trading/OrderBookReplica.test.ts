@@ -12,6 +12,9 @@ async function createReplica(snapshot: Schemas['BookLevels']) {
   return { replica, fetchSnapshot };
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it('replaces every level with the snapshot after a reconnection', async () => {
   const { replica, fetchSnapshot } = await createReplica(
     createLevels(10, [
@@ -32,6 +35,16 @@ it('becomes stale and fetches a snapshot when a sequence number is skipped', asy
   replica.applyDiff(createLevels(13, [['100', '1']]));
 
   expect(replica).toMatchObject({ status: 'stale', bids: [] });
+  expect(fetchSnapshot).toHaveBeenCalledTimes(2);
+});
+
+it('stays stale when the snapshot is older than the buffered diffs', async () => {
+  const { replica, fetchSnapshot } = await createReplica(createLevels(10));
+
+  replica.applyDiff(createLevels(13));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(replica.status).toBe('stale');
   expect(fetchSnapshot).toHaveBeenCalledTimes(2);
 });
 
@@ -83,7 +96,6 @@ it('applies only the buffered diffs that are newer than the snapshot', async () 
 });
 
 it('fetches the snapshot again after a failure', async () => {
-  jest.useFakeTimers();
   const { replica, fetchSnapshot } = await createReplica(createLevels(10));
   fetchSnapshot.mockRejectedValueOnce(new Error('timeout'));
   await replica.resynchronize();
@@ -92,5 +104,4 @@ it('fetches the snapshot again after a failure', async () => {
   await jest.runOnlyPendingTimersAsync();
 
   expect(replica.status).toBe('live');
-  jest.useRealTimers();
 });

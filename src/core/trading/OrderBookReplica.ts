@@ -61,15 +61,16 @@ export class OrderBookReplica {
     this.suspend();
     this.request = new AbortController();
     const { signal } = this.request;
-    try {
-      const snapshot = await this.options.fetchSnapshot(signal);
-      if (!signal.aborted) this.applySnapshot(snapshot);
-    } catch {
-      if (signal.aborted) return;
+    const snapshot = await this.options.fetchSnapshot(signal).catch(() => undefined);
+    if (signal.aborted) return;
+
+    if (snapshot && this.canContinueFrom(snapshot)) {
+      this.applySnapshot(snapshot);
+    } else {
       this.status = 'stale';
-      this.options.onChange();
       this.retryTimer = setTimeout(() => this.resynchronize(), RETRY_DELAY_MS);
     }
+    this.options.onChange();
   }
 
   /** Marks the levels as stale and stops fetching. A restarted server has new sequence numbers. */
@@ -83,12 +84,16 @@ export class OrderBookReplica {
     }
   }
 
+  private canContinueFrom({ sequence }: BookLevels): boolean {
+    const nextDiff = this.bufferedDiffs.find((diff) => diff.sequence > sequence);
+    return nextDiff === undefined || nextDiff.sequence === sequence + 1;
+  }
+
   private applySnapshot({ bids, asks, sequence }: BookLevels): void {
     this.bids = [...bids];
     this.asks = [...asks];
     this.sequence = sequence;
     this.status = 'live';
     for (const diff of this.bufferedDiffs.splice(0)) this.applyDiff(diff);
-    this.options.onChange();
   }
 }

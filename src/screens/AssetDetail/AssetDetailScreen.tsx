@@ -9,8 +9,8 @@ import { AssetHeaderActions } from './components/AssetHeaderActions';
 import { HoldingCard } from './components/HoldingCard';
 import { MarketFacts } from './components/MarketFacts';
 import { PriceChart } from './components/PriceChart';
-import { TransferActions } from './components/TransferActions';
 import { TradeLink } from './components/TradeLink';
+import { TransferActions } from './components/TransferActions';
 
 export function AssetDetailScreen({ route, navigation }: RootScreenProps<'AssetDetail'>) {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Text } from '@/components';
 import { useTheme } from '@/theme';
 import type { MarketFormat } from '../hooks/useMarketFormat';
 
-export const ROW_HEIGHT = 21;
+export const ROW_HEIGHT = 20;
 const CONDENSED = { letterSpacing: -0.4 };
 const TONES = { asks: 'down', bids: 'up' } as const;
 

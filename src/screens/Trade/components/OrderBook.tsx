@@ -113,7 +113,7 @@ const LastPrice = memo(function LastPrice({ symbol, marketFormat, onSelectPrice 
       role="button"
       aria-label={t('trade.book.lastPrice', { price: marketFormat.price(price) })}
       onPress={() => price && onSelectPrice(price)}
-      className="h-9 justify-center active:opacity-60"
+      className="h-10 justify-center active:opacity-60"
     >
       <Text
         variant={marketFormat.price(price).length > MAX_HEADING_LENGTH ? 'body' : 'heading'}

@@ -4,7 +4,8 @@ import type { MarketRules } from '@/core/query/trading';
 import { countDecimals } from '@/core/trading/orderRules';
 import { useFormatter } from '@/utils';
 
-const SIGNIFICANT_DIGITS = 5;
+const AXIS_DIGITS = 5;
+const QUANTITY_DIGITS = 7;
 const ABBREVIATED_DIGITS = 3;
 const ABBREVIATIONS = [
   { name: 'billion', minimum: 1e9, divisor: 1e9 },
@@ -12,7 +13,7 @@ const ABBREVIATIONS = [
   { name: 'thousand', minimum: 1e5, divisor: 1e3 },
 ] as const;
 
-function getShortDecimals(value: number, maxDecimals: number, digits = SIGNIFICANT_DIGITS): number {
+function getShortDecimals(value: number, maxDecimals: number, digits: number): number {
   const exponent = value > 0 ? Math.floor(Math.log10(value)) : 0;
   return Math.max(0, Math.min(digits - 1 - exponent, maxDecimals));
 }
@@ -35,14 +36,18 @@ export function useMarketFormat({ tickSize, lotSize }: MarketRules) {
 
       /** `67,412`, with the decimals that suit `scalePrice`. */
       axisPrice: (price: number, scalePrice: number) =>
-        format.number(price, { decimals: getShortDecimals(scalePrice, priceDecimals) }),
+        format.number(price, {
+          decimals: getShortDecimals(scalePrice, priceDecimals, AXIS_DIGITS),
+        }),
 
-      /** `0.84100`, `12.500`, `1.25M` */
+      /** `0.841000`, `12.50000`, `1.25M` */
       quantity(quantity: string | number) {
         const value = Number(quantity);
         const abbreviation = ABBREVIATIONS.find(({ minimum }) => value >= minimum);
         if (!abbreviation) {
-          return format.number(quantity, { decimals: getShortDecimals(value, lotDecimals) });
+          return format.number(quantity, {
+            decimals: getShortDecimals(Math.max(value, 1), lotDecimals, QUANTITY_DIGITS),
+          });
         }
         const shortValue = value / abbreviation.divisor;
         const decimals = getShortDecimals(shortValue, 2, ABBREVIATED_DIGITS);
