@@ -39,7 +39,8 @@ impl Database {
             .statement_cache_capacity(500)
             .pragma("cache_size", "-65536")
             .pragma("temp_store", "MEMORY")
-            .pragma("wal_autocheckpoint", "10000");
+            // Writes wait for a checkpoint, so more pages would raise the p99 latency of orders.
+            .pragma("wal_autocheckpoint", "4000");
         let has_access_change = Arc::new(AtomicBool::new(false));
         let hook_flag = has_access_change.clone();
         let writer = SqlitePoolOptions::new()
