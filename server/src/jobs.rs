@@ -50,6 +50,7 @@ pub static JOBS: &[Job] = &[
     job!(EVERY_10_SECONDS, earn::accrue_interest),
     job!(EVERY_10_SECONDS, earn::release_redemptions),
     job!(EVERY_10_SECONDS, earn::notify_matured_positions),
+    job!(EVERY_5_SECONDS, spend_card::sync_spend_cards),
     job!(EVERY_3_SECONDS, transfers::expire_sends),
     job!(EVERY_3_SECONDS, transfers::process_networks),
     job!(EVERY_HOUR, reserves::contribute_to_fund),

@@ -15,6 +15,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     crate::earn::configure_routes(routes);
     crate::kyc::configure_routes(routes);
     crate::markets::configure_routes(routes);
+    crate::nft::configure_routes(routes);
     crate::notifications::configure_routes(routes);
     crate::portfolio::configure_routes(routes);
     crate::lite::configure_routes(routes);
@@ -23,6 +24,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     crate::recurring::configure_routes(routes);
     crate::security::configure_routes(routes);
     crate::reserves::configure_routes(routes);
+    crate::spend_card::configure_routes(routes);
     crate::stream::configure_routes(routes);
     crate::support::configure_routes(routes);
     crate::system::configure_routes(routes);
@@ -41,6 +43,7 @@ fn configure_admin_routes(routes: &mut ServiceConfig) {
     crate::kyc::configure_admin_routes(routes);
     crate::markets::configure_admin_routes(routes);
     crate::staff::configure_admin_routes(routes);
+    crate::nft::configure_admin_routes(routes);
     crate::transfers::configure_admin_routes(routes);
     crate::users::configure_admin_routes(routes);
     crate::api_keys::configure_admin_routes(routes);

@@ -11,6 +11,7 @@ use crate::{
     http::{Json, ServiceConfig},
     lite::{MIN_PURCHASE_USD, MIN_SALE_USD},
     money::DecimalString,
+    nft,
     state::AppState,
     time::Timestamp,
     users::DISPLAY_FIATS,
@@ -33,6 +34,8 @@ struct PublicConfig {
     lite_daily_limit_usd: DecimalString,
     min_purchase_usd: DecimalString,
     min_sale_usd: DecimalString,
+    /// The share of an NFT's price that its seller pays.
+    nft_fee_rate: DecimalString,
 }
 
 /// Whether the operator has set up the provider that each feature needs.
@@ -41,6 +44,7 @@ struct PublicConfig {
 struct Features {
     card_payments: bool,
     mail: bool,
+    spend_card: bool,
     /// At least one network has a node. `GET /assets/{symbol}/networks` tells which.
     transfers: bool,
 }
@@ -76,11 +80,13 @@ async fn get_config(state: AppState) -> Json<PublicConfig> {
         features: Features {
             card_payments: state.providers.payments.is_some(),
             mail: state.providers.mailer.is_some(),
+            spend_card: state.providers.card_issuer.is_some(),
             transfers: !state.providers.chains.is_empty(),
         },
         fiats: DISPLAY_FIATS.to_vec(),
         lite_daily_limit_usd: state.config.lite_daily_limit_usd,
         min_purchase_usd: MIN_PURCHASE_USD.into(),
         min_sale_usd: MIN_SALE_USD.into(),
+        nft_fee_rate: nft::SELLER_FEE_RATE.into(),
     })
 }

@@ -1,5 +1,6 @@
 //! The development server: the real API with fake providers, seed data and `/dev` routes.
 
+mod card_spends;
 mod clock;
 mod deposits;
 mod faults;
@@ -68,6 +69,7 @@ async fn main() -> anyhow::Result<()> {
         config.app_data(fault.clone()).app_data(web::Data::new(fakes.clone()));
         config.app_data(simulator.clone());
         config.service(web::scope("/dev").configure(routes::configure_routes));
+        sterna_fakes::configure_card_details_routes(config, fakes.card_issuer.clone());
         sterna_fakes::configure_card_form_routes(config, fakes.payments.clone());
         config.service(web::scope("").wrap(from_fn(faults::inject_fault)).configure(configure_api));
     })?;

@@ -31,6 +31,8 @@ pub fn configure_routes(config: &mut ServiceConfig) {
     config.service(create_user);
     config.service(get_totp_code);
     config.service(list_mail);
+    config.service(crate::card_spends::create_card_spend);
+    config.service(crate::card_spends::create_card_refund);
     config.service(crate::clock::advance_clock);
     config.service(crate::deposits::create_deposit);
     config.service(crate::deposits::orphan_deposit);

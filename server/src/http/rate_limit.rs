@@ -25,6 +25,7 @@ pub enum RateLimit {
     QuotePerUser,
     UploadPerUser,
     CardFormPerUser,
+    CardIssuerPerUser,
     OrderPerUser,
     CancelAllPerUser,
     ApiKeyPerUser,
@@ -46,6 +47,7 @@ impl RateLimit {
             }
             Self::RefreshPerAddress => Quota::per_minute(count(120)),
             Self::UploadPerUser => Quota::per_hour(count(60)),
+            Self::CardIssuerPerUser => Quota::per_hour(count(30)),
             Self::CardFormPerUser => Quota::per_hour(count(20)),
             Self::OrderPerUser => Quota::per_second(count(100)).allow_burst(count(500)),
             Self::CancelAllPerUser => Quota::per_second(count(5)).allow_burst(count(20)),

@@ -1,5 +1,6 @@
 //! The outside world, behind traits. Production passes real adapters; tests and dev pass fakes.
 
+mod card_issuer;
 mod clock;
 mod mailer;
 pub mod nodes;
@@ -7,6 +8,7 @@ mod payments;
 
 use std::{collections::HashMap, sync::Arc};
 
+pub use card_issuer::{ApplicationStatus, CardApplication, CardIssuer, IssuedCard};
 pub use clock::{Clock, SystemClock};
 pub use mailer::{Mail, Mailer, SmtpMailer};
 pub use payments::{CardForm, CardOperation, PaymentProvider, PaymentStatus, SavedCard};
@@ -21,6 +23,7 @@ use crate::{
 /// An absent provider makes its feature unavailable. Nothing falls back to a fake.
 #[derive(Clone)]
 pub struct Providers {
+    pub card_issuer: Option<Arc<dyn CardIssuer>>,
     pub chains: HashMap<Network, Arc<dyn ChainGateway>>,
     pub clock: Arc<dyn Clock>,
     pub mailer: Option<Arc<dyn Mailer>>,
@@ -34,7 +37,11 @@ impl Providers {
             (Some(url), Some(sender)) => Some(Arc::new(SmtpMailer::new(url.expose_secret(), sender)?)),
             _ => None,
         };
-        Ok(Self { chains: HashMap::new(), clock: Arc::new(SystemClock), mailer, payments: None })
+        Ok(Self { card_issuer: None, chains: HashMap::new(), clock: Arc::new(SystemClock), mailer, payments: None })
+    }
+
+    pub fn require_card_issuer(&self) -> ApiResult<&dyn CardIssuer> {
+        self.card_issuer.as_deref().ok_or_else(|| ApiError::provider_not_configured("card issuer"))
     }
 
     pub fn require_chain(&self, network: Network) -> ApiResult<&dyn ChainGateway> {

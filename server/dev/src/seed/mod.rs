@@ -1,5 +1,7 @@
 //! The data of a new development database.
 
+mod card;
+mod nft;
 mod past;
 mod purchases;
 mod savings;
@@ -42,6 +44,8 @@ pub async fn seed_once(state: &AppState, fakes: &Fakes) -> anyhow::Result<()> {
             savings::seed_savings(state, fakes, &account, &product_ids).await?;
             savings::seed_alerts(state, &account).await?;
             transfers::seed_transfers(state, fakes, &account).await?;
+            nft::seed_marketplace(state, account.user_id).await?;
+            card::seed_card(state, account.user_id).await?;
         }
     }
     Ok(())

@@ -17,6 +17,8 @@ const PUBLIC_ROUTES: &[&str] = &[
     "GET /markets/{symbol}/candles",
     "GET /markets/{symbol}/history",
     "GET /markets/{symbol}/trades",
+    "GET /nft/{id}/image",
+    "GET /nft/{id}/thumbnail",
     "GET /prices",
     "GET /protection-fund",
     "GET /protection-fund/history",
@@ -29,6 +31,7 @@ const PUBLIC_ROUTES: &[&str] = &[
     "POST /auth/password/reset",
     "POST /auth/refresh",
     "POST /auth/signup",
+    "POST /webhooks/card-issuer",
 ];
 
 struct Route {

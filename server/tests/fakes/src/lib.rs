@@ -1,6 +1,7 @@
 //! Fake providers and test accounts, for the API tests and `sterna-dev`.
 
 mod accounts;
+mod card_issuer;
 mod chains;
 mod clock;
 mod identity;
@@ -11,6 +12,7 @@ mod totp;
 use std::sync::Arc;
 
 pub use accounts::{TEST_PASSWORD, TestAccount, TestAccountOptions, create_test_account, fund_account};
+pub use card_issuer::{CARD_REVIEW_TIME, FakeCardIssuer, IssuerBehavior, configure_card_details_routes};
 pub use chains::{ChainFault, FakeChains, FakeOutput, FakeWithdrawal, WITHDRAWAL_CONFIRMATION_TIME, generate_tx_hash};
 pub use clock::FakeClock;
 pub use identity::{draw_id_photo, draw_selfie};
@@ -22,6 +24,7 @@ pub use totp::{encode_staff_totp_secret, generate_totp_code};
 /// One fake of each provider, with its controls.
 #[derive(Clone)]
 pub struct Fakes {
+    pub card_issuer: Arc<FakeCardIssuer>,
     pub chains: Arc<FakeChains>,
     pub clock: Arc<FakeClock>,
     pub mailer: Arc<FakeMailer>,
@@ -32,6 +35,7 @@ impl Fakes {
     pub fn new(clock: FakeClock) -> Self {
         let clock = Arc::new(clock);
         Self {
+            card_issuer: Arc::new(FakeCardIssuer::new(clock.clone())),
             chains: Arc::new(FakeChains::new(clock.clone())),
             clock,
             mailer: Arc::default(),
@@ -41,6 +45,7 @@ impl Fakes {
 
     pub fn to_providers(&self) -> Providers {
         Providers {
+            card_issuer: Some(self.card_issuer.clone()),
             chains: self.chains.to_gateways(),
             clock: self.clock.clone(),
             mailer: Some(self.mailer.clone()),
