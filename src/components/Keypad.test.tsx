@@ -1,5 +1,6 @@
 import { renderWithProviders } from '@test/jest/render';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import i18next from 'i18next';
 import { useState } from 'react';
 import { Keypad } from './Keypad';
 import { Text } from './Text';
@@ -56,5 +57,15 @@ describe('Keypad', () => {
     pressKeys(['1', '2']);
     fireEvent(getKey('Delete'), 'longPress');
     expect(screen.getByTestId('value')).toBeEmptyElement();
+  });
+});
+
+describe('Keypad in Russian', () => {
+  beforeEach(() => i18next.changeLanguage('ru'));
+  afterEach(() => act(() => i18next.changeLanguage('en')));
+
+  it('shows a comma on the separator key', () => {
+    pressKeys([]);
+    expect(getKey('Десятичный разделитель')).toHaveTextContent(',');
   });
 });

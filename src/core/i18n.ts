@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { AppState } from 'react-native';
 import { getLocales } from 'react-native-localize';
 import { LANGUAGES, type Language, resources } from '@/locales';
 import { usePreferences } from '@/stores/preferences';
@@ -27,8 +28,13 @@ i18next.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-usePreferences.subscribe((state, previousState) => {
-  if (state.language !== previousState.language) {
-    i18next.changeLanguage(getActiveLanguage());
+function applyActiveLanguage(): void {
+  const language = getActiveLanguage();
+  if (language !== i18next.language) {
+    i18next.changeLanguage(language);
   }
-});
+}
+
+usePreferences.subscribe(applyActiveLanguage);
+// Android keeps the JavaScript runtime alive when the system language changes.
+AppState.addEventListener('change', applyActiveLanguage);

@@ -11,6 +11,7 @@ mod charts;
 mod earn;
 mod errors;
 mod kyc;
+mod languages;
 mod ledger;
 mod lite;
 mod nft;

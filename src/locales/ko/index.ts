@@ -1,5 +1,6 @@
 import activity from './activity.json';
 import addressBook from './addressBook.json';
+import alerts from './alerts.json';
 import apiKeys from './apiKeys.json';
 import appLock from './appLock.json';
 import asset from './asset.json';
@@ -7,6 +8,7 @@ import auth from './auth.json';
 import cash from './cash.json';
 import common from './common.json';
 import components from './components.json';
+import earn from './earn.json';
 import home from './home.json';
 import liteOrder from './liteOrder.json';
 import markets from './markets.json';
@@ -14,10 +16,12 @@ import paymentMethods from './paymentMethods.json';
 import profile from './profile.json';
 import receipt from './receipt.json';
 import receive from './receive.json';
+import recurring from './recurring.json';
 import reserves from './reserves.json';
 import security from './security.json';
 import send from './send.json';
 import support from './support.json';
+import trade from './trade.json';
 import transfer from './transfer.json';
 import twoFactor from './twoFactor.json';
 import verification from './verification.json';
@@ -28,11 +32,13 @@ export const ko = {
   addressBook,
   apiKeys,
   appLock,
+  alerts,
   asset,
   auth,
   cash,
   common,
   components,
+  earn,
   home,
   liteOrder,
   markets,
@@ -40,12 +46,14 @@ export const ko = {
   profile,
   receipt,
   receive,
+  recurring,
   reserves,
   security,
   send,
   transfer,
   twoFactor,
   support,
+  trade,
   verification,
   wallet,
 };
