@@ -31,6 +31,7 @@ pub mod api_keys;
 pub mod auth;
 pub mod balances;
 pub mod countries;
+pub mod deletion;
 pub mod earn;
 pub mod fees;
 pub mod kyc;

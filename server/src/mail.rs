@@ -9,7 +9,7 @@ use crate::{
     providers::Mail,
     state::AppState,
     transaction::WriteTransaction,
-    users,
+    users::{self, UserStatus},
 };
 
 const BATCH_SIZE: i64 = 100;
@@ -24,6 +24,9 @@ pub async fn enqueue_template(
     arguments: &Arguments,
 ) -> ApiResult<()> {
     let user = users::get_user(transaction.connection(), user_id).await?;
+    if user.status == UserStatus::Deleted {
+        return Ok(());
+    }
     let mail = Mail {
         recipient: user.email,
         subject: translate(user.language, &format!("mail-{template}-subject"), arguments),

@@ -16,7 +16,7 @@ use crate::{
     stream::{ServerMessage, Topic},
     time::Timestamp,
     transaction::WriteTransaction,
-    users,
+    users::{self, UserStatus},
 };
 
 #[derive(Clone, Debug, Serialize, ToSchema)]
@@ -44,6 +44,9 @@ pub struct NewNotification {
 pub async fn notify(transaction: &mut WriteTransaction, user_id: Id, content: NewNotification) -> ApiResult<()> {
     let NewNotification { kind, arguments, link, is_mailed } = content;
     let user = users::get_user(transaction.connection(), user_id).await?;
+    if user.status == UserStatus::Deleted {
+        return Ok(());
+    }
     let title = translate(user.language, &format!("notification-{kind}-title"), &arguments);
     let body = translate(user.language, &format!("notification-{kind}-body"), &arguments);
     if is_mailed && user.email_notifications {

@@ -12,6 +12,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     crate::auth::configure_routes(routes);
     crate::balances::configure_routes(routes);
     crate::countries::configure_routes(routes);
+    crate::deletion::configure_routes(routes);
     crate::earn::configure_routes(routes);
     crate::kyc::configure_routes(routes);
     crate::markets::configure_routes(routes);

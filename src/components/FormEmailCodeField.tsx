@@ -9,6 +9,7 @@ import { useCountdown } from '@/utils/useCountdown';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { type CodeFieldProps, FormCodeField } from './FormCodeField';
+import { Text } from './Text';
 
 const RESEND_INTERVAL_MS = 60_000;
 
@@ -65,18 +66,19 @@ function CodeRequest({ purpose, email }: CodeRecipient) {
           className="mt-2"
         />
       )}
-      <Button
-        label={
-          secondsLeft > 0
-            ? t('auth.code.resendIn', { time: format.countdown(secondsLeft) })
-            : t('auth.code.resend')
-        }
-        variant="ghost"
-        size="medium"
-        loading={isPending}
-        disabled={secondsLeft > 0}
-        onPress={requestCode}
-      />
+      {secondsLeft > 0 ? (
+        <Text tone="muted" className="py-3 text-center">
+          {t('auth.code.resendIn', { time: format.countdown(secondsLeft) })}
+        </Text>
+      ) : (
+        <Button
+          label={t('auth.code.resend')}
+          variant="ghost"
+          size="medium"
+          loading={isPending}
+          onPress={requestCode}
+        />
+      )}
     </>
   );
 }

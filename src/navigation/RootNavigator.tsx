@@ -9,6 +9,7 @@ import { AssetDetailScreen } from '@/screens/AssetDetail/AssetDetailScreen';
 import { CashScreen } from '@/screens/Cash/CashScreen';
 import { ChangePasswordScreen } from '@/screens/ChangePassword/ChangePasswordScreen';
 import { ConfirmEmailScreen } from '@/screens/ConfirmEmail/ConfirmEmailScreen';
+import { DeleteAccountScreen } from '@/screens/DeleteAccount/DeleteAccountScreen';
 import { DevicesScreen } from '@/screens/Devices/DevicesScreen';
 import { EarnSubscribeScreen } from '@/screens/EarnSubscribe/EarnSubscribeScreen';
 import { ForgotPasswordScreen } from '@/screens/ForgotPassword/ForgotPasswordScreen';
@@ -81,6 +82,7 @@ export function RootNavigator() {
             <Stack.Screen name="Devices" component={DevicesScreen} />
             <Stack.Screen name="Allowlist" component={AllowlistScreen} />
             <Stack.Screen name="ApiKeys" component={ApiKeysScreen} />
+            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
             <Stack.Screen name="VerifyIdentity" component={VerifyIdentityScreen} />
             <Stack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />
             <Stack.Screen name="AddCard" component={AddCardScreen} />

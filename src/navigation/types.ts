@@ -56,6 +56,7 @@ export type RootStackParamList = {
   Devices: undefined;
   Allowlist: undefined;
   ApiKeys: undefined;
+  DeleteAccount: undefined;
   VerifyIdentity: undefined;
   PaymentMethods: undefined;
   AddCard: undefined;

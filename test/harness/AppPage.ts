@@ -44,7 +44,7 @@ export class AppPage {
     const { accessToken, refreshToken } = await this.server.request<Record<string, string>>(
       'POST',
       '/auth/login',
-      { body: { email, password, totpCode } },
+      { body: { email, password, totpCode, deviceName: 'iPhone' } },
     );
     await this.page.addInitScript(
       ({ key, tokens }) => {

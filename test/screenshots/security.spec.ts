@@ -103,3 +103,17 @@ test('API keys', async ({ app }) => {
   await app.getButton('Done').click();
   await app.captureScreenshots('api-keys');
 });
+
+test('account deletion', async ({ app }) => {
+  await app.openAsNewUser({ balances: { BTC: '0.25', USD: '0.42', ETH: '0.00002' } });
+  await app.navigate('DeleteAccount');
+  await expect(app.getText('A few things come first')).toBeVisible();
+  await app.captureScreenshots('delete-account-blocked');
+});
+
+test('deletion of an empty account', async ({ app }) => {
+  await app.openAsNewUser();
+  await app.navigate('DeleteAccount');
+  await expect(app.getText('Before you go')).toBeVisible();
+  await app.captureScreenshots('delete-account');
+});

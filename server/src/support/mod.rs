@@ -14,3 +14,4 @@ pub use message::ChatMessage;
 pub use queue::release_agent_threads;
 pub use routes::configure_routes;
 pub use sending::{Draft, send_agent_message, send_user_message};
+pub use thread::close_user_thread;

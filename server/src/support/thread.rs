@@ -73,6 +73,16 @@ pub async fn get_thread_row(executor: impl SqliteExecutor<'_>, thread_id: Id) ->
     .ok_or_else(|| ApiError::not_found("thread", thread_id))
 }
 
+/// Closes the user's open thread, if there is one.
+pub async fn close_user_thread(transaction: &mut WriteTransaction, user_id: Id) -> ApiResult<()> {
+    let query = sqlx::query_scalar!(
+        r#"SELECT id AS "id!: Id" FROM chat_threads WHERE user_id = ? AND status = 'open'"#,
+        user_id
+    );
+    let Some(thread_id) = query.fetch_optional(transaction.connection()).await? else { return Ok(()) };
+    get_thread_row(transaction.connection(), thread_id).await?.close(transaction).await
+}
+
 impl ThreadRow {
     /// The thread as `reader`'s side sees it.
     pub async fn load_thread(self, connection: &mut SqliteConnection, reader: ChatSender) -> ApiResult<ChatThread> {

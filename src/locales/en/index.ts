@@ -9,6 +9,7 @@ import cash from './cash.json';
 import common from './common.json';
 import components from './components.json';
 import earn from './earn.json';
+import deletion from './deletion.json';
 import home from './home.json';
 import liteOrder from './liteOrder.json';
 import markets from './markets.json';
@@ -40,6 +41,7 @@ export const en = {
   common,
   components,
   earn,
+  deletion,
   home,
   liteOrder,
   markets,

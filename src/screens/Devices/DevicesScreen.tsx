@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Banner, Card, QueryState, Screen, SkeletonRows } from '@/components';
+import { Banner, Button, Card, QueryState, Screen, SkeletonRows } from '@/components';
 import { useSessions } from '@/core/query/security';
 import type { RootScreenProps } from '@/navigation/types';
 import { DeviceRow } from './components/DeviceRow';
@@ -18,13 +18,11 @@ export function DevicesScreen({ navigation }: RootScreenProps<'Devices'>) {
                 <DeviceRow key={session.id} session={session} />
               ))}
             </Card>
-            <Banner
-              tone="muted"
-              message={t('security.devices.advice')}
-              action={{
-                label: t('security.password.title'),
-                onPress: () => navigation.navigate('ChangePassword'),
-              }}
+            <Banner tone="muted" message={t('security.devices.advice')} />
+            <Button
+              label={t('security.password.title')}
+              variant="secondary"
+              onPress={() => navigation.navigate('ChangePassword')}
             />
           </>
         )}

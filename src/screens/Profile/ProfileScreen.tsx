@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { QueryState, Screen } from '@/components';
+import { View } from 'react-native';
+import { Button, QueryState, Screen } from '@/components';
 import { useUser } from '@/core/query/user';
+import type { RootScreenProps } from '@/navigation/types';
 import { AccountSection } from './components/AccountSection';
 import { AccountSummary, AccountSummarySkeleton } from './components/AccountSummary';
 import { HelpSection } from './components/HelpSection';
@@ -8,7 +10,7 @@ import { PreferencesSection } from './components/PreferencesSection';
 import { SecuritySection } from './components/SecuritySection';
 import { SignOutButton } from './components/SignOutButton';
 
-export function ProfileScreen() {
+export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
   const { t } = useTranslation();
   const userQuery = useUser();
 
@@ -21,7 +23,14 @@ export function ProfileScreen() {
       <SecuritySection />
       {userQuery.data && <PreferencesSection user={userQuery.data} />}
       <HelpSection />
-      <SignOutButton />
+      <View className="gap-3">
+        <SignOutButton />
+        <Button
+          label={t('deletion.title')}
+          variant="danger"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </View>
     </Screen>
   );
 }

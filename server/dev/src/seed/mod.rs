@@ -9,6 +9,7 @@ mod transfers;
 
 use sterna_fakes::{CardBehavior, Fakes, TEST_PASSWORD, TestAccountOptions, create_test_account};
 use sterna_server::{
+    auth,
     state::AppState,
     users::{KycStatus, Role},
 };
@@ -47,6 +48,10 @@ pub async fn seed_once(state: &AppState, fakes: &Fakes) -> anyhow::Result<()> {
             nft::seed_marketplace(state, account.user_id).await?;
             card::seed_card(state, account.user_id).await?;
         }
+        // No device holds the session that the account was created with.
+        let mut transaction = state.begin_write().await?;
+        auth::end_user_sessions(&mut transaction, account.user_id, None).await?;
+        transaction.commit().await?;
     }
     Ok(())
 }

@@ -1,4 +1,5 @@
 mod browsing;
+mod deletion;
 mod purchases;
 mod staff;
 

@@ -53,7 +53,7 @@ impl Cardholder {
     }
 }
 
-async fn apply_for_card(user: &Client) -> Response {
+pub async fn apply_for_card(user: &Client) -> Response {
     user.post("/card", json!({ "fundingSymbol": "eth" })).await
 }
 

@@ -68,7 +68,7 @@ async fn get_deposit_address(user: &TestUser, symbol: &str, network: &str) -> Va
 }
 
 /// A fully confirmed payment to `deposit_address`, the result of `POST /deposit-addresses`.
-fn build_output(deposit_address: &Value, symbol: &str, amount: &str) -> FakeOutput {
+pub fn build_output(deposit_address: &Value, symbol: &str, amount: &str) -> FakeOutput {
     FakeOutput {
         tx_hash: "first".to_owned(),
         output_index: 0,
@@ -81,7 +81,7 @@ fn build_output(deposit_address: &Value, symbol: &str, amount: &str) -> FakeOutp
     }
 }
 
-async fn process_output(app: &TestApp, network: Network, output: FakeOutput) {
+pub async fn process_output(app: &TestApp, network: Network, output: FakeOutput) {
     app.fakes.chains.report_output(network, output);
     app.run_jobs().await;
 }

@@ -34,13 +34,15 @@ export function IdentityStep({ email, onBack, onDone }: IdentityStepProps) {
       footer={<FormFooter label={t('twoFactor.identity.submit')} form={form} />}
     >
       <PageIntro title={t('twoFactor.identity.title')} message={t('auth.code.sent', { email })} />
-      <FormPasswordField control={form.control} name="password" />
       <FormEmailCodeField
         control={form.control}
         name="emailCode"
         purpose="setUpTwoFactor"
         email={email}
+        autoFocus
+        onComplete={() => form.setFocus('password')}
       />
+      <FormPasswordField control={form.control} name="password" onSubmitEditing={form.submit} />
     </Screen>
   );
 }

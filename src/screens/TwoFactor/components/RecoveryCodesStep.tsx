@@ -47,9 +47,9 @@ export function RecoveryCodesStep({ codes, onDone }: { codes: string[]; onDone: 
       }
     >
       <PageIntro title={t('twoFactor.codes.title')} message={t('twoFactor.codes.message')} />
-      <Card className="flex-row flex-wrap gap-y-3">
+      <Card padding="none" className="flex-row flex-wrap gap-y-3 py-4">
         {codes.map((code) => (
-          <Text key={code} selectable weight="semibold" className="w-1/2 text-center">
+          <Text key={code} selectable weight="semibold" className="min-w-[50%] grow text-center">
             {code}
           </Text>
         ))}

@@ -1,0 +1,8 @@
+//! Account deletion. docs/security.md lists what is erased and what is retained.
+
+mod blockers;
+mod donation;
+mod erasure;
+mod routes;
+
+pub use routes::configure_routes;
