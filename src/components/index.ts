@@ -40,6 +40,8 @@ export * from './ListRow';
 export * from './Logo';
 export * from './ModeToggle';
 export * from './MoneyActionTiles';
+export * from './NextPageFooter';
+export * from './NftImage';
 export * from './OfflineBanner';
 export * from './OptionSheet';
 export * from './OrderBreakdown';

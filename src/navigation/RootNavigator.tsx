@@ -6,6 +6,8 @@ import { AlertsScreen } from '@/screens/Alerts/AlertsScreen';
 import { AllowlistScreen } from '@/screens/Allowlist/AllowlistScreen';
 import { ApiKeysScreen } from '@/screens/ApiKeys/ApiKeysScreen';
 import { AssetDetailScreen } from '@/screens/AssetDetail/AssetDetailScreen';
+import { CardDetailsScreen } from '@/screens/CardDetails/CardDetailsScreen';
+import { CardSpendsScreen } from '@/screens/CardSpends/CardSpendsScreen';
 import { CashScreen } from '@/screens/Cash/CashScreen';
 import { ChangePasswordScreen } from '@/screens/ChangePassword/ChangePasswordScreen';
 import { ConfirmEmailScreen } from '@/screens/ConfirmEmail/ConfirmEmailScreen';
@@ -14,6 +16,9 @@ import { DevicesScreen } from '@/screens/Devices/DevicesScreen';
 import { EarnSubscribeScreen } from '@/screens/EarnSubscribe/EarnSubscribeScreen';
 import { ForgotPasswordScreen } from '@/screens/ForgotPassword/ForgotPasswordScreen';
 import { LiteOrderScreen } from '@/screens/LiteOrder/LiteOrderScreen';
+import { NftDetailScreen } from '@/screens/NftDetail/NftDetailScreen';
+import { NftListingScreen } from '@/screens/NftListing/NftListingScreen';
+import { NftsScreen } from '@/screens/Nfts/NftsScreen';
 import { PaymentMethodsScreen } from '@/screens/PaymentMethods/PaymentMethodsScreen';
 import { ProfileScreen } from '@/screens/Profile/ProfileScreen';
 import { ProtectionFundScreen } from '@/screens/ProtectionFund/ProtectionFundScreen';
@@ -30,6 +35,7 @@ import { SecurityScreen } from '@/screens/Security/SecurityScreen';
 import { SendScreen } from '@/screens/Send/SendScreen';
 import { SignInScreen } from '@/screens/SignIn/SignInScreen';
 import { SignUpScreen } from '@/screens/SignUp/SignUpScreen';
+import { SpendCardScreen } from '@/screens/SpendCard/SpendCardScreen';
 import { SupportScreen } from '@/screens/Support/SupportScreen';
 import { SupportHistoryScreen } from '@/screens/SupportHistory/SupportHistoryScreen';
 import { SupportThreadScreen } from '@/screens/SupportThread/SupportThreadScreen';
@@ -86,6 +92,12 @@ export function RootNavigator() {
             <Stack.Screen name="VerifyIdentity" component={VerifyIdentityScreen} />
             <Stack.Screen name="PaymentMethods" component={PaymentMethodsScreen} />
             <Stack.Screen name="AddCard" component={AddCardScreen} />
+            <Stack.Screen name="NftMarket" component={NftsScreen} />
+            <Stack.Screen name="NftDetail" component={NftDetailScreen} />
+            <Stack.Screen name="NftListing" component={NftListingScreen} />
+            <Stack.Screen name="SpendCard" component={SpendCardScreen} />
+            <Stack.Screen name="CardDetails" component={CardDetailsScreen} />
+            <Stack.Screen name="CardSpends" component={CardSpendsScreen} />
           </Stack.Group>
         ) : (
           <Stack.Group>

@@ -11,7 +11,6 @@ export const linking: LinkingOptions<RootStackParamList> = {
         screens: {
           Home: '',
           Markets: 'markets',
-          Nfts: 'nfts',
           Trade: 'trade',
           Earn: 'earn',
           Wallet: 'wallet',
@@ -22,6 +21,9 @@ export const linking: LinkingOptions<RootStackParamList> = {
       Recurring: 'recurring',
       Activity: 'activity',
       Support: 'support',
+      NftMarket: 'nfts',
+      NftDetail: 'nft/:id',
+      SpendCard: 'card',
       Profile: 'profile',
       Security: 'security',
       VerifyIdentity: 'verify',

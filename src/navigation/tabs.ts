@@ -1,6 +1,7 @@
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import House from 'lucide-react-native/icons/house';
+import ImageIcon from 'lucide-react-native/icons/image';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Wallet from 'lucide-react-native/icons/wallet';
 import type { ComponentType } from 'react';
@@ -9,6 +10,7 @@ import type { Schemas } from '@/core/api';
 import { EarnScreen } from '@/screens/Earn/EarnScreen';
 import { HomeScreen } from '@/screens/Home/HomeScreen';
 import { MarketsScreen } from '@/screens/Markets/MarketsScreen';
+import { NftsScreen } from '@/screens/Nfts/NftsScreen';
 import { TradeScreen } from '@/screens/Trade/TradeScreen';
 import { WalletScreen } from '@/screens/Wallet/WalletScreen';
 import type { TabParamList } from './types';
@@ -28,4 +30,5 @@ export const tabs: Partial<Record<keyof TabParamList, Tab>> = {
   Wallet: { component: WalletScreen, icon: Wallet },
   Earn: { component: EarnScreen, icon: Sprout },
   Trade: { component: TradeScreen, icon: ChartCandlestick, uiMode: 'pro' },
+  Nfts: { component: NftsScreen, icon: ImageIcon, uiMode: 'lite' },
 };

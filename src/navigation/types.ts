@@ -60,6 +60,12 @@ export type RootStackParamList = {
   VerifyIdentity: undefined;
   PaymentMethods: undefined;
   AddCard: undefined;
+  NftMarket: undefined;
+  NftDetail: { id: string };
+  NftListing: { id: string };
+  SpendCard: undefined;
+  CardDetails: undefined;
+  CardSpends: undefined;
   ProtectionFund: undefined;
   Reserves: undefined;
 };

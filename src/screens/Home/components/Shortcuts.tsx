@@ -2,15 +2,25 @@ import { useNavigation } from '@react-navigation/native';
 import BanknoteArrowDown from 'lucide-react-native/icons/banknote-arrow-down';
 import BanknoteArrowUp from 'lucide-react-native/icons/banknote-arrow-up';
 import Bell from 'lucide-react-native/icons/bell';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import ImageIcon from 'lucide-react-native/icons/image';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components';
+import { useUser } from '@/core/query/user';
 import { useIsOffline } from '@/stores';
 
 export function Shortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const user = useUser().data;
+
+  function openNfts() {
+    // In Pro, Trade takes the place of the NFTs tab.
+    if (user?.uiMode === 'pro') navigation.navigate('NftMarket');
+    else navigation.navigate('Tabs', { screen: 'Nfts' });
+  }
 
   return (
     <ChipRow className="mt-2.5">
@@ -24,6 +34,14 @@ export function Shortcuts() {
         label={t('alerts.shortcut')}
         onPress={() => navigation.navigate('Alerts')}
       />
+      {user?.cardEnabled && (
+        <Chip
+          icon={CreditCard}
+          label={t('spendCard.shortcut')}
+          onPress={() => navigation.navigate('SpendCard')}
+        />
+      )}
+      <Chip icon={ImageIcon} label={t('nft.title')} onPress={openNfts} />
       <Chip
         icon={BanknoteArrowDown}
         label={t('cash.deposit.title')}
