@@ -155,6 +155,7 @@ async fn store_nodes(state: &AppState, snapshot_id: Id, tree: &AssetTree) -> Api
         .execute(transaction.connection())
         .await?;
         transaction.commit().await?;
+        state.database.checkpoint().await?;
     }
     Ok(())
 }
@@ -203,6 +204,7 @@ async fn delete_older_nodes(state: &AppState, snapshot_id: Id) -> ApiResult<()> 
         .execute(transaction.connection())
         .await?;
         transaction.commit().await?;
+        state.database.checkpoint().await?;
         if result.rows_affected() < ROWS_PER_TRANSACTION as u64 {
             return Ok(());
         }
