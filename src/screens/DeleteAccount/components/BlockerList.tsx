@@ -17,6 +17,7 @@ interface BlockerProps {
 
 export function BlockerList({ blockers }: BlockerProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { balances, nfts } = blockers;
 
   return (
@@ -32,6 +33,8 @@ export function BlockerList({ blockers }: BlockerProps) {
               leading={<IconBadge icon={ImageIcon} />}
               title={nft.title}
               subtitle={nft.collection}
+              chevron
+              onPress={() => navigation.navigate('NftDetail', { id: nft.id })}
             />
           ))}
           <DonationButton
