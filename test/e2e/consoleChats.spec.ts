@@ -18,7 +18,6 @@ test('a Turkish chat with a message queued offline is answered and closed', asyn
   app,
   page,
   staffConsole,
-  server,
 }) => {
   await staffConsole.openAsNewStaff('agent');
   const user = await app.openAsNewUser();
