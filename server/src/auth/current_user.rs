@@ -146,7 +146,9 @@ async fn require_role(
 }
 
 async fn authenticate_staff(roles: &[Role], request: &HttpRequest) -> ApiResult<CurrentUser> {
-    let user = authenticate_session(request).await?;
+    let session_id = authenticate_session(request).await?.session_id;
+    // Read past the cache, which does not see `create-admin --reset` end sessions from another process.
+    let user = load_session_user(AppState::from_http_request(request), session_id).await?;
     if !roles.contains(&user.role) || user.status != UserStatus::Active {
         return Err(ApiError::forbidden(
             "forbidden",

@@ -1,5 +1,5 @@
 use sterna_fakes::{encode_staff_totp_secret, generate_totp_code};
-use sterna_server::staff;
+use sterna_server::{staff, state::AppState};
 
 use super::{get_last_audit_entry, start_with_admin};
 use crate::{
@@ -46,6 +46,15 @@ async fn create_admin_does_not_take_over_a_users_account() {
     app.create_user(json!({ "email": EMAIL })).await;
     assert_eq!(staff::create_admin(&app.state, EMAIL, false).await.unwrap_err().code, "email_taken");
     assert_eq!(staff::create_admin(&app.state, EMAIL, true).await.unwrap_err().code, "not_found");
+}
+
+#[actix_web::test]
+async fn reset_from_the_command_line_ends_sessions_of_the_running_server() {
+    let (app, admin) = start_with_admin().await;
+    admin.get("/admin/staff").await.expect_success();
+    let command_state = AppState::open(app.state.config.clone(), app.state.providers.clone()).await.unwrap();
+    staff::create_admin(&command_state, &admin.account.email, true).await.unwrap();
+    admin.get("/admin/staff").await.assert_error(401, "unauthorized");
 }
 
 #[actix_web::test]
