@@ -255,3 +255,19 @@ test('the audit log is searched by the displayed name of an action', async ({ st
     /Country IS.*Allowed: yes → no/,
   ]);
 });
+
+test('an NFT added to a new collection is on sale', async ({ staffConsole }) => {
+  await staffConsole.openAsNewStaff('admin', '/nfts');
+  await staffConsole.getButton('Add collection').click();
+  await staffConsole.getField('Name').fill('Plain colours');
+  await staffConsole.submitDialog('Add');
+
+  await staffConsole.clickRowButton('Plain colours', 'Add item');
+  await staffConsole.fillFields({ Title: 'Plain teal', Price: '0.5' });
+  await staffConsole.getField('Image').setInputFiles(await createImageFile());
+  await staffConsole.submitDialog('Add and list');
+
+  await staffConsole.page.getByRole('tab', { name: 'Items' }).click();
+  await staffConsole.searchTable('Plain teal');
+  await expect(staffConsole.getRow('Plain teal')).toContainText('0.5 ETH');
+});

@@ -89,6 +89,15 @@ test('console reviews and forms', async ({ staffConsole }) => {
   await staffConsole.clickRowButton('USDC', 'Edit');
   await staffConsole.captureScreenshots('asset-form');
 
+  await staffConsole.open('/transfers?tab=networks');
+  await staffConsole.clickRowButton('Bitcoin', 'Hot wallet');
+  await expect(staffConsole.page.getByRole('code')).toBeVisible();
+  await staffConsole.captureScreenshots('hot-wallet');
+
+  await staffConsole.open('/nfts');
+  await staffConsole.page.getByRole('tab', { name: 'Items' }).click();
+  await staffConsole.captureScreenshots('nft-items');
+
   await staffConsole.open('/fees');
   await staffConsole.clickRowButton('Standard', 'Edit');
   await staffConsole.getField('Taker').fill('5');

@@ -1,3 +1,4 @@
+export { AddButton } from './AddButton';
 export { CoinLabel } from './CoinLabel';
 export { CopyableText } from './CopyableText';
 export { DetailList, DetailRow } from './DetailList';

@@ -4,6 +4,7 @@ import {
   Coins,
   Globe,
   IdCard,
+  Images,
   Landmark,
   type LucideIcon,
   MessagesSquare,
@@ -23,6 +24,7 @@ import { FeesPage } from '../pages/Fees/FeesPage';
 import { HousePage } from '../pages/House/HousePage';
 import { IdentityQueuePage } from '../pages/Identity/IdentityQueuePage';
 import { IdentityReviewPage } from '../pages/Identity/IdentityReviewPage';
+import { NftsPage } from '../pages/Nfts/NftsPage';
 import { OverviewPage } from '../pages/Overview/OverviewPage';
 import { PriceFeedPage } from '../pages/PriceFeed/PriceFeedPage';
 import { ReservesPage } from '../pages/Reserves/ReservesPage';
@@ -58,6 +60,7 @@ const ADMIN_PAGES: ConsolePage[] = [
   { path: '/transfers', label: 'Transfers', icon: ArrowUpRight, Component: TransfersPage },
   { path: '/coins', label: 'Assets', icon: Coins, Component: AssetsPage },
   { path: '/fees', label: 'Fees and rates', icon: Percent, Component: FeesPage },
+  { path: '/nfts', label: 'NFTs', icon: Images, Component: NftsPage },
   { path: '/countries', label: 'Countries', icon: Globe, Component: CountriesPage },
   { path: '/house', label: 'House accounts', icon: Landmark, Component: HousePage },
   { path: '/reserves', label: 'Reserves', icon: ShieldCheck, Component: ReservesPage },

@@ -1,7 +1,7 @@
 import { Button, Flex, Text } from '@radix-ui/themes';
-import { Plus } from 'lucide-react';
 import { api, type Schemas } from '@/core/api';
 import {
+  AddButton,
   CoinLabel,
   type Column,
   Page,
@@ -42,15 +42,7 @@ export function AssetsPage() {
     <Page
       title="Assets"
       description="A new coin appears in the app at once. It can be bought when the feed prices it and the treasury holds it."
-      actions={
-        <AssetDialog
-          trigger={
-            <Button size="3">
-              <Plus size={16} /> List a coin
-            </Button>
-          }
-        />
-      }
+      actions={<AssetDialog trigger={<AddButton>List a coin</AddButton>} />}
     >
       <PagedTable
         queryKey={['assets', 'listings']}

@@ -1,8 +1,7 @@
-import { Button, Grid } from '@radix-ui/themes';
-import { Plus } from 'lucide-react';
+import { Grid } from '@radix-ui/themes';
 import { z } from 'zod';
 import { api, type Schemas } from '@/core/api';
-import { SecondaryButton } from '../../components';
+import { AddButton, SecondaryButton } from '../../components';
 import {
   CheckboxField,
   FormDialog,
@@ -34,11 +33,7 @@ export function describeTerm({ termDays }: Product): string {
 export function AddProductDialog() {
   return (
     <FormDialog
-      trigger={
-        <Button size="3" variant="soft">
-          <Plus size={16} /> Add product
-        </Button>
-      }
+      trigger={<AddButton variant="soft">Add product</AddButton>}
       title="Add an Earn product"
       description="It opens in the app at once. The coin and the term can’t be changed later."
       schema={newProductSchema}

@@ -1,9 +1,15 @@
-import { Button, Flex, Grid, Text } from '@radix-ui/themes';
-import { Plus } from 'lucide-react';
+import { Flex, Grid, Text } from '@radix-ui/themes';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { api, type Schemas } from '@/core/api';
-import { type Column, QueryState, SecondaryButton, Section, Table } from '../../components';
+import {
+  AddButton,
+  type Column,
+  QueryState,
+  SecondaryButton,
+  Section,
+  Table,
+} from '../../components';
 import {
   ConfirmDialog,
   FormDialog,
@@ -69,15 +75,7 @@ export function FeeTiers() {
     <Section
       title="Fee tiers"
       description="New users start in Standard. A user’s tier is set on their page."
-      actions={
-        <TierDialog
-          trigger={
-            <Button size="3" variant="soft">
-              <Plus size={16} /> Add tier
-            </Button>
-          }
-        />
-      }
+      actions={<TierDialog trigger={<AddButton variant="soft">Add tier</AddButton>} />}
     >
       <QueryState query={useFeeTiers()}>
         {(tiers) => (

@@ -1,7 +1,7 @@
-import { Button, Grid } from '@radix-ui/themes';
-import { Plus } from 'lucide-react';
+import { Grid } from '@radix-ui/themes';
 import { z } from 'zod';
 import { api, type Schemas } from '@/core/api';
+import { AddButton } from '../../components';
 import { FormDialog, positiveDecimal, requiredText, SelectField, TextField } from '../../forms';
 
 export const ACCOUNT_NAMES: Record<Schemas['OperatorAccount'], string> = {
@@ -27,11 +27,7 @@ const fundingSchema = z.object({
 export function FundingDialog({ account }: { account: Schemas['OperatorAccount'] }) {
   return (
     <FormDialog
-      trigger={
-        <Button size="3">
-          <Plus size={16} /> Record funding
-        </Button>
-      }
+      trigger={<AddButton>Record funding</AddButton>}
       title="Record funding"
       description="This books a payment that has already happened on a chain or at the bank. It moves no money itself."
       schema={fundingSchema}

@@ -1,10 +1,10 @@
-import { Button, Code, Text } from '@radix-ui/themes';
+import { Code, Text } from '@radix-ui/themes';
 import { useQuery } from '@tanstack/react-query';
-import { Plus } from 'lucide-react';
 import { useState } from 'react';
 import { z } from 'zod';
 import { api, type Schemas } from '@/core/api';
 import {
+  AddButton,
   type Column,
   Page,
   QueryState,
@@ -49,11 +49,7 @@ export function PriceFeedPage() {
       description="A key lets your feed write reference prices and exchange rates, and nothing else."
       actions={
         <FormDialog
-          trigger={
-            <Button size="3">
-              <Plus size={16} /> Create key
-            </Button>
-          }
+          trigger={<AddButton>Create key</AddButton>}
           title="Create a feed key"
           description="Use one key for each feed, so that you can revoke them separately."
           schema={keySchema}

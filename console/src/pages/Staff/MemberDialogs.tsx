@@ -1,8 +1,6 @@
-import { Button } from '@radix-ui/themes';
-import { Plus } from 'lucide-react';
 import { z } from 'zod';
 import { api, type Schemas } from '@/core/api';
-import { SecondaryButton } from '../../components';
+import { AddButton, SecondaryButton } from '../../components';
 import {
   CheckboxField,
   CheckboxGroupField,
@@ -32,11 +30,7 @@ export function AddMemberDialog({
 }) {
   return (
     <FormDialog
-      trigger={
-        <Button size="3">
-          <Plus size={16} /> Add member
-        </Button>
-      }
+      trigger={<AddButton>Add member</AddButton>}
       title="Add a staff member"
       description="Use an address that has no Sterna account. You get their first password next."
       schema={newMemberSchema}
