@@ -1,6 +1,12 @@
 import { expect, test } from '../harness';
 import { AppPage } from '../harness/AppPage';
-import { createNftOwner, getNftTiles, listNftInEther, openMarketplace } from '../harness/nftFlows';
+import {
+  createNftOwner,
+  getNftTiles,
+  listNftInEther,
+  listTileLabels,
+  openMarketplace,
+} from '../harness/nftFlows';
 
 test('an owner lists an NFT, a second user buys it, and the owner is paid', async ({
   app,
@@ -99,10 +105,12 @@ test('a collection is sorted by price', async ({ app, page }) => {
   await app.getButton('Sort by').click();
   await app.getRadio('Highest price').click();
 
-  await expect(
-    page.getByTestId('nft-tile').filter({ hasNotText: 'Orbits', visible: true }),
-  ).toHaveCount(0);
-  await expect(app.getButton(/^Saffron/)).toBeInViewport({ ratio: 1 });
+  await expect
+    .poll(async () => (await listTileLabels(page)).slice(0, 2))
+    .toEqual([
+      expect.stringMatching(/^Saffron, Orbits/),
+      expect.stringMatching(/^Rose Belt, Orbits/),
+    ]);
 });
 
 test('the marketplace opens from Home in Pro mode', async ({ app, page, server }) => {

@@ -13,6 +13,19 @@ export function getNftTiles(page: Page): Locator {
   return page.getByTestId('nft-tile').filter({ visible: true });
 }
 
+/** In reading order. The list recycles its cells, so the order of the elements differs. */
+export function listTileLabels(page: Page): Promise<(string | null)[]> {
+  return getNftTiles(page).evaluateAll((tiles) =>
+    tiles
+      .map((tile) => ({
+        label: tile.getAttribute('aria-label'),
+        box: tile.getBoundingClientRect(),
+      }))
+      .sort((first, second) => first.box.top - second.box.top || first.box.left - second.box.left)
+      .map(({ label }) => label),
+  );
+}
+
 export async function openMarketplace(app: AppPage): Promise<void> {
   await app.getButton('NFTs').click();
   await expect(app.getRadio('Horizons')).toBeVisible();
