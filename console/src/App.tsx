@@ -1,5 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { BrowserRouter } from 'react-router';
+import logoUrl from '@/assets/logo.svg';
 import { onSessionEnd, useIsSignedIn } from '@/stores/session';
 import { SessionGate } from './session/SessionGate';
 import { SignInPage } from './session/SignInPage';
@@ -20,6 +21,7 @@ export function App() {
   const isSignedIn = useIsSignedIn();
   return (
     <ConsoleTheme>
+      <link rel="icon" href={logoUrl} />
       <QueryClientProvider client={queryClient}>
         <BrowserRouter basename="/console">
           {isSignedIn ? (

@@ -3,6 +3,9 @@ import { createImageFile } from '../harness/consoleFlows';
 import { reviewOrder, typeOnKeypad } from '../harness/liteOrder';
 import { createLargeWithdrawal, createUnassignedDeposit } from '../harness/staffWork';
 
+// These tests change the catalogue, countries and reserves, so they get a server of their own.
+test.use({ serverFlags: ['--no-rate-limit', '--no-simulator'] });
+
 test.beforeEach(({ server }) => server.setPrice('BTC', '50000'));
 
 async function openSubmission(staffConsole: ConsolePage, user: TestUser): Promise<void> {
@@ -270,4 +273,14 @@ test('an NFT added to a new collection is on sale', async ({ staffConsole }) => 
   await staffConsole.page.getByRole('tab', { name: 'Items' }).click();
   await staffConsole.searchTable('Plain teal');
   await expect(staffConsole.getRow('Plain teal')).toContainText('0.5 ETH');
+});
+
+test('a reserve shortfall is flagged and listed', async ({ staffConsole, server }) => {
+  await server.createUser({ balances: { LTC: '50000000' } });
+  await server.advanceClock(24 * 60 * 60);
+
+  await staffConsole.openAsNewStaff('admin', '/reserves');
+
+  await expect(staffConsole.getText(/^Reserve shortfall:.*LTC/)).toBeVisible();
+  await expect(staffConsole.getRow('Litecoin')).toContainText('Shortfall');
 });

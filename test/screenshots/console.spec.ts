@@ -66,6 +66,7 @@ test('console chats', async ({ staffConsole, server }) => {
 
 test('console admin pages', async ({ staffConsole, server }) => {
   await server.setPrice('BTC', '67412.08');
+  await server.advanceClock(1);
   await createLargeWithdrawal(server);
   await createUnassignedDeposit(server);
   await staffConsole.openAsNewStaff('admin');
