@@ -1,8 +1,7 @@
 // Hermes has neither crypto.getRandomValues, which uuid needs, nor Intl.PluralRules, which i18next
-// needs. Each polyfill depends on those above it.
+// needs. Intl.Locale is left out for its size: every language below has data of its own, so the plural
+// rules never search for a related locale.
 import 'react-native-get-random-values';
-import '@formatjs/intl-getcanonicallocales/polyfill.js';
-import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';
 import '@formatjs/intl-pluralrules/locale-data/es.js';

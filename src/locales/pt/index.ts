@@ -8,10 +8,12 @@ import auth from './auth.json';
 import cash from './cash.json';
 import common from './common.json';
 import components from './components.json';
+import deletion from './deletion.json';
 import earn from './earn.json';
 import home from './home.json';
 import liteOrder from './liteOrder.json';
 import markets from './markets.json';
+import nft from './nft.json';
 import paymentMethods from './paymentMethods.json';
 import profile from './profile.json';
 import receipt from './receipt.json';
@@ -20,6 +22,7 @@ import recurring from './recurring.json';
 import reserves from './reserves.json';
 import security from './security.json';
 import send from './send.json';
+import spendCard from './spendCard.json';
 import support from './support.json';
 import trade from './trade.json';
 import transfer from './transfer.json';
@@ -39,9 +42,11 @@ export const pt = {
   common,
   components,
   earn,
+  deletion,
   home,
   liteOrder,
   markets,
+  nft,
   paymentMethods,
   profile,
   receipt,
@@ -52,6 +57,7 @@ export const pt = {
   send,
   transfer,
   twoFactor,
+  spendCard,
   support,
   trade,
   verification,

@@ -3,3 +3,4 @@
 mod messages;
 mod selection;
 mod source_ids;
+mod translations;
