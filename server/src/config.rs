@@ -49,6 +49,10 @@ pub struct Config {
     #[arg(long, env = "STERNA_RATE_LIMITS", default_value_t = true, action = ArgAction::Set)]
     pub rate_limits: bool,
 
+    /// Seconds after which a connection is closed when its client accepts no more data. It applies on Linux.
+    #[arg(long, env = "STERNA_SEND_TIMEOUT_SECONDS", default_value_t = 60)]
+    pub send_timeout_seconds: u64,
+
     /// USD that one user may trade with the treasury in 24 hours.
     #[arg(long, env = "STERNA_LITE_DAILY_LIMIT_USD", default_value = "100000")]
     pub lite_daily_limit_usd: DecimalString,

@@ -63,7 +63,9 @@ async fn main() -> anyhow::Result<()> {
 async fn serve(config: Config) -> anyhow::Result<()> {
     let filter =
         EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,sterna_server=info,sterna_chains=info".into());
-    tracing_subscriber::fmt().json().flatten_event(true).with_span_list(false).with_env_filter(filter).init();
+    // A failed log write would be reported with `eprintln!`, which panics when standard error is on the same full disk.
+    let builder = tracing_subscriber::fmt().log_internal_errors(false);
+    builder.json().flatten_event(true).with_span_list(false).with_env_filter(filter).init();
     let _lock = operations::lock_data_directory(&config.data_directory)?;
     let providers = Providers::from_config(&config).await?;
     build_server(config, providers).await?.run_until_signal().await

@@ -44,6 +44,11 @@ pub fn bind_server(
 ) -> anyhow::Result<Application> {
     let listener = TcpListener::bind(state.config.listen_address)
         .with_context(|| format!("cannot listen on {}", state.config.listen_address))?;
+    // Accepted sockets inherit it. Actix Web has no write timeout, so without it a client that stops reading would
+    // keep its socket and its buffers for ever.
+    #[cfg(target_os = "linux")]
+    socket2::SockRef::from(&listener)
+        .set_tcp_user_timeout(Some(Duration::from_secs(state.config.send_timeout_seconds)))?;
     let address = listener.local_addr()?;
     let worker_state = state.clone();
     let mut server = HttpServer::new(move || {

@@ -21,7 +21,7 @@ use crate::{
 };
 
 const MAX_MESSAGE_BYTES: usize = 32 * 1024;
-const MAX_TOPIC_COUNT: usize = 50;
+const MAX_SUBSCRIPTION_COUNT: usize = 50;
 const PING_INTERVAL: Duration = Duration::from_secs(20);
 /// A client that sends nothing for this long, not even a pong, is disconnected.
 const IDLE_TIMEOUT: Duration = Duration::from_secs(60);
@@ -185,8 +185,10 @@ impl Connection {
 
     fn subscribe_to_channel(&mut self, channel: &str) -> ApiResult<()> {
         let topic = self.parse_channel(channel)?;
-        if self.topics.len() >= MAX_TOPIC_COUNT && !self.topics.contains(&topic) {
-            return Err(ApiError::invalid_request(format!("a connection allows {MAX_TOPIC_COUNT} subscriptions")));
+        let subscription_count = self.topics.iter().filter(|topic| topic.is_channel()).count();
+        if subscription_count >= MAX_SUBSCRIPTION_COUNT && !self.topics.contains(&topic) {
+            let detail = format!("a connection allows {MAX_SUBSCRIPTION_COUNT} subscriptions");
+            return Err(ApiError::invalid_request(detail));
         }
         self.add_topic(topic);
         self.subscriber.send(&ServerMessage::Subscribed { channel: channel.to_owned() });

@@ -27,6 +27,13 @@ pub enum Topic {
     Staff,
 }
 
+impl Topic {
+    /// Whether a client subscribes to it by name. The other topics come with authentication.
+    pub(super) fn is_channel(&self) -> bool {
+        matches!(self, Self::Prices | Self::Book(_) | Self::Trades(_))
+    }
+}
+
 /// The sending side of one WebSocket connection.
 #[derive(Clone)]
 pub(super) struct Subscriber {

@@ -127,6 +127,7 @@ async fn list_order_fills(
 #[utoipa::path(params(("id" = String, Path)), responses((status = OK, body = Order)))]
 #[delete("/orders/{id}")]
 async fn cancel_order(state: AppState, caller: TradeAccess, id: Path<Id>) -> ApiResult<Json<Order>> {
+    state.rate_limits.check(RateLimit::OrderPerUser, caller.user_id)?;
     Ok(Json(cancellation::cancel_order(&state, caller.user_id, *id).await?))
 }
 

@@ -11,6 +11,7 @@ mod charts;
 mod deletion;
 mod earn;
 mod errors;
+mod faults;
 mod kyc;
 mod languages;
 mod ledger;

@@ -86,10 +86,15 @@ impl Client {
 
 impl Response {
     pub async fn receive(request: RequestBuilder) -> Self {
-        let response = request.send().await.unwrap();
+        Self::try_receive(request).await.unwrap()
+    }
+
+    /// Fails when the connection breaks, as it does when the server dies or a handler panics.
+    pub async fn try_receive(request: RequestBuilder) -> reqwest::Result<Self> {
+        let response = request.send().await?;
         let (status, headers) = (response.status().as_u16(), response.headers().clone());
-        let text = response.text().await.unwrap();
-        Self { status, headers, body: serde_json::from_str(&text).unwrap_or(Value::String(text)) }
+        let text = response.text().await?;
+        Ok(Self { status, headers, body: serde_json::from_str(&text).unwrap_or(Value::String(text)) })
     }
 
     #[track_caller]

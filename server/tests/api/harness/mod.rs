@@ -1,5 +1,6 @@
 mod app;
 mod client;
+pub mod process;
 mod socket;
 
 pub use app::{TestApp, TestUser};

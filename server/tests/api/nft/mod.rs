@@ -78,7 +78,7 @@ impl Market {
     }
 }
 
-fn draw_image(width: u32, height: u32) -> Vec<u8> {
+pub fn draw_image(width: u32, height: u32) -> Vec<u8> {
     let mut output = Cursor::new(Vec::new());
     RgbImage::new(width, height).write_to(&mut output, ImageFormat::Png).unwrap();
     output.into_inner()

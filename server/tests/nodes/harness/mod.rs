@@ -1,7 +1,6 @@
 mod anvil;
 mod exchange;
 mod litecoind;
-mod process;
 mod proxy;
 
 use std::net::SocketAddr;
@@ -9,12 +8,13 @@ use std::net::SocketAddr;
 pub use anvil::{Anvil, MNEMONIC, USDT_ON_BSC, USDT_ON_ETHEREUM, encode_call};
 pub use exchange::{Exchange, start_app};
 pub use litecoind::Litecoind;
-pub use process::{Process, build_server_command, find_free_address, find_program, wait_until};
 pub use proxy::{Interruption, StallingProxy};
 pub use rust_decimal::{Decimal, dec};
 pub use serde_json::{Value, json};
 use sterna_chains::Network;
 use sterna_server::providers::nodes::NodeConfig;
+
+pub use crate::api_harness::process::{Process, build_server_command, find_free_address, find_program, wait_until};
 
 /// A private chain that mines only when a test asks, and a funded account that is not the exchange's.
 pub trait TestNode: Sized {

@@ -1,4 +1,4 @@
-use std::sync::Arc;
+use std::{sync::Arc, time::Duration};
 
 use async_trait::async_trait;
 use rand::{RngExt, SeedableRng, rngs::StdRng};
@@ -20,6 +20,7 @@ use super::{
 const SHARED_ADDRESS_SEED: u64 = 1 << 32;
 const HOT_WALLET_SEED: u64 = 1 << 33;
 const FIRST_MEMO: u32 = 100_000;
+const SLOW_NODE_DELAY: Duration = Duration::from_millis(40);
 
 pub struct FakeChainGateway {
     pub network: Network,
@@ -103,6 +104,7 @@ impl ChainGateway for FakeChainGateway {
 
     async fn sign_withdrawal(&self, request: &WithdrawalRequest) -> Result<SignedWithdrawal, GatewayError> {
         let fault = self.check_node()?;
+        delay_if_slow(fault).await;
         if let Some(withdrawal) = self.find_withdrawal(&request.id) {
             return Ok(SignedWithdrawal { tx_hash: withdrawal.tx_hash });
         }
@@ -134,6 +136,7 @@ impl ChainGateway for FakeChainGateway {
 
     async fn broadcast_withdrawal(&self, withdrawal_id: &str) -> Result<(), GatewayError> {
         let fault = self.check_node()?;
+        delay_if_slow(fault).await;
         self.chains.update_chain(self.network, |chain| {
             let withdrawal =
                 chain.withdrawals.get_mut(withdrawal_id).ok_or_else(|| build_unsigned_error(withdrawal_id))?;
@@ -179,6 +182,12 @@ impl ChainGateway for FakeChainGateway {
                 .collect()
         });
         Ok(Holdings { hot_wallet_address: self.derive_address(HOT_WALLET_SEED), assets })
+    }
+}
+
+async fn delay_if_slow(fault: Option<ChainFault>) {
+    if fault == Some(ChainFault::SlowNode) {
+        tokio::time::sleep(SLOW_NODE_DELAY).await;
     }
 }
 

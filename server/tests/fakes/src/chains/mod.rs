@@ -51,6 +51,8 @@ pub enum ChainFault {
     NodeDown,
     NodeBehind,
     EmptyHotWallet,
+    /// Signing and broadcasting take long enough for requests to arrive meanwhile.
+    SlowNode,
     /// The transaction is signed and stored, and the answer is lost.
     TimeoutAfterSigning,
     /// The node accepts the transaction, and the answer is lost.

@@ -2,7 +2,10 @@
 
 mod card_form;
 
-use std::collections::{HashMap, HashSet};
+use std::{
+    collections::{HashMap, HashSet},
+    time::Duration,
+};
 
 use anyhow::Context;
 use async_trait::async_trait;
@@ -51,7 +54,9 @@ struct Records {
     /// Charges and payouts, by idempotency key.
     operations: HashMap<String, (CardOperation, PaymentStatus)>,
     refunded_keys: HashSet<String>,
+    payout_keys: HashSet<String>,
     is_losing_responses: bool,
+    response_delay: Duration,
 }
 
 struct FormSession {
@@ -76,6 +81,28 @@ impl FakePaymentProvider {
         }
     }
 
+    /// Ends every pending charge and payout with `status`.
+    pub fn resolve_pending(&self, status: PaymentStatus) {
+        let mut records = self.0.lock();
+        for (_, stored_status) in records.operations.values_mut().filter(|(_, old)| *old == PaymentStatus::Pending) {
+            *stored_status = status;
+        }
+    }
+
+    /// Charges and payouts take effect at once, and are answered after `delay`.
+    pub fn set_response_delay(&self, delay: Duration) {
+        self.0.lock().response_delay = delay;
+    }
+
+    /// The USD cents of the succeeded charges, less refunds and succeeded payouts.
+    pub fn sum_collected_cents(&self) -> i64 {
+        let records = self.0.lock();
+        (records.operations.iter())
+            .filter(|(key, (_, status))| *status == PaymentStatus::Succeeded && !records.refunded_keys.contains(*key))
+            .map(|(key, (operation, _))| operation.usd_cents * if records.payout_keys.contains(key) { -1 } else { 1 })
+            .sum()
+    }
+
     /// While set, charges and payouts take effect but every call returns an error.
     pub fn set_losing_responses(&self, is_losing_responses: bool) {
         self.0.lock().is_losing_responses = is_losing_responses;
@@ -88,6 +115,15 @@ impl FakePaymentProvider {
 
     pub fn count_refunds(&self) -> usize {
         self.0.lock().refunded_keys.len()
+    }
+
+    async fn respond_to_operation(&self, operation: &CardOperation) -> anyhow::Result<PaymentStatus> {
+        let result = self.start_operation(operation);
+        let delay = self.0.lock().response_delay;
+        if !delay.is_zero() {
+            tokio::time::sleep(delay).await;
+        }
+        result
     }
 
     fn start_operation(&self, operation: &CardOperation) -> anyhow::Result<PaymentStatus> {
@@ -125,7 +161,7 @@ impl PaymentProvider for FakePaymentProvider {
     }
 
     async fn charge(&self, operation: &CardOperation) -> anyhow::Result<PaymentStatus> {
-        self.start_operation(operation)
+        self.respond_to_operation(operation).await
     }
 
     async fn find_charge(&self, idempotency_key: &str) -> anyhow::Result<Option<PaymentStatus>> {
@@ -141,6 +177,7 @@ impl PaymentProvider for FakePaymentProvider {
     }
 
     async fn pay_out(&self, operation: &CardOperation) -> anyhow::Result<PaymentStatus> {
-        self.start_operation(operation)
+        self.0.lock().payout_keys.insert(operation.idempotency_key.clone());
+        self.respond_to_operation(operation).await
     }
 }

@@ -22,6 +22,10 @@ impl Process {
         Self(child.unwrap_or_else(|error| panic!("cannot start {:?}: {error}", command.get_program())))
     }
 
+    pub fn get_id(&self) -> u32 {
+        self.0.id()
+    }
+
     /// Sends SIGKILL, which allows no clean-up.
     pub fn kill(&mut self) {
         self.0.kill().unwrap();
