@@ -58,6 +58,23 @@ pub async fn send_due_mail(state: AppState) -> ApiResult<()> {
     )
     .fetch_all(state.readers())
     .await?;
+    if rows.is_empty() {
+        return Ok(());
+    }
+
+    // The attempts are recorded first. Otherwise a full disk would send the same mail on every run.
+    let mut transaction = state.begin_write().await?;
+    for row in &rows {
+        sqlx::query!(
+            "UPDATE mail_outbox SET attempt_count = ?, next_attempt_at = ? WHERE id = ?",
+            row.attempt_count + 1,
+            transaction.now + TimeDelta::seconds(1 << row.attempt_count.min(MAX_ATTEMPT_COUNT)),
+            row.id
+        )
+        .execute(transaction.connection())
+        .await?;
+    }
+    transaction.commit().await?;
 
     for row in rows {
         let mail = Mail { recipient: row.recipient, subject: row.subject, text: row.text };
@@ -66,21 +83,11 @@ pub async fn send_due_mail(state: AppState) -> ApiResult<()> {
         if let Err(error) = &result {
             tracing::warn!(mail_id = row.id, attempt_count, %error, "mail was not sent");
         }
-
-        let mut transaction = state.begin_write().await?;
         if result.is_ok() || attempt_count >= MAX_ATTEMPT_COUNT {
+            let mut transaction = state.begin_write().await?;
             sqlx::query!("DELETE FROM mail_outbox WHERE id = ?", row.id).execute(transaction.connection()).await?;
-        } else {
-            sqlx::query!(
-                "UPDATE mail_outbox SET attempt_count = ?, next_attempt_at = ? WHERE id = ?",
-                attempt_count,
-                transaction.now + TimeDelta::seconds(1 << row.attempt_count),
-                row.id
-            )
-            .execute(transaction.connection())
-            .await?;
+            transaction.commit().await?;
         }
-        transaction.commit().await?;
     }
     Ok(())
 }

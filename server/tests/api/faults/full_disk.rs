@@ -4,6 +4,7 @@ use std::{
 };
 
 use futures_util::future::join;
+use sterna_server::jobs;
 use tempfile::TempDir;
 
 use super::{
@@ -11,7 +12,7 @@ use super::{
     server_process::{Installation, ServerProcess},
 };
 use crate::{
-    harness::{Value, process::wait_until},
+    harness::{TestApp, Value, json, process::wait_until},
     trading::{Exchange, build_limit, place_order},
 };
 
@@ -89,4 +90,19 @@ async fn order_that_does_not_fit_in_the_database_trades_nothing() {
     place_order(&exchange.buyer, build_limit("buy", &remaining_quantity, "100")).await;
     assert_eq!(exchange.buyer.get_balance("ETH").await, ["5", "0", "0"]);
     assert_eq!(exchange.seller.get_balance("ETH").await, ["5", "0", "0"]);
+}
+
+#[actix_web::test]
+async fn mail_is_not_repeated_while_the_outbox_cannot_be_written() {
+    let app = TestApp::start().await;
+    let user = app.create_user(json!({ "emailConfirmed": false })).await;
+    user.post("/auth/email/code", json!({})).await.expect_success();
+    app.execute_sql(
+        "CREATE TRIGGER update_fault BEFORE UPDATE ON mail_outbox BEGIN SELECT RAISE(ABORT, 'full'); END;
+         CREATE TRIGGER delete_fault BEFORE DELETE ON mail_outbox BEGIN SELECT RAISE(ABORT, 'full'); END",
+    )
+    .await;
+    jobs::run_job(&app.state, "send_due_mail").await.unwrap_err();
+    app.execute_sql("DROP TRIGGER update_fault; DROP TRIGGER delete_fault").await;
+    assert_eq!(app.list_mail(&user.account.email).await.len(), 1);
 }

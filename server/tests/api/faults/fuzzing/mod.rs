@@ -19,6 +19,7 @@ use super::{create_seeded_random, read_setting, simulation::World};
 use crate::{
     harness::{Client, Response, Value, json},
     nft::draw_image,
+    trading::{build_limit, build_market, build_stop, set_field},
 };
 
 const CONCURRENT_REQUEST_COUNT: usize = 4;
@@ -59,8 +60,37 @@ impl Route<'_> {
         page["items"].as_array().into_iter().flatten().map(|item| item["id"].clone()).collect()
     }
 
+    /// Valid bodies for the money routes whose fields depend on each other, which the schema does not express.
+    async fn list_example_bodies(&self, world: &World) -> Vec<Value> {
+        match self.template {
+            "/orders" => vec![
+                build_limit("buy", "0.01", "2010"),
+                build_limit("sell", "0.01", "1990"),
+                build_stop("sell", "0.01", "1900", "1890"),
+                set_field(build_market("buy", "0.01"), "expectedPrice", "2000"),
+                json!({ "quoteId": "1" }),
+            ],
+            "/nft/{id}/buy" => vec![json!({ "expectedPrice": "0.05", "expectedPriceSymbol": "ETH" })],
+            "/webhooks/card-issuer" => {
+                let query = sqlx::query_scalar("SELECT issuer_card_id FROM spend_cards");
+                let card_ids: Vec<String> = query.fetch_all(world.app.state.readers()).await.unwrap();
+                let build_events = |card_id: &String| {
+                    let id = format!("spend-{card_id}");
+                    [
+                        json!({
+                            "type": "authorization", "id": id, "cardId": card_id, "merchant": "Shop", "fiatAmount": "5",
+                        }),
+                        json!({ "type": "refund", "id": card_id, "authorizationId": id, "fiatAmount": "1" }),
+                    ]
+                };
+                card_ids.iter().flat_map(build_events).collect()
+            }
+            _ => Vec::new(),
+        }
+    }
+
     /// `{"parameters": …, "body": …}`, with up to two values corrupted.
-    fn generate_input(&self, generator: &mut Generator, real_ids: &[Value]) -> Value {
+    fn generate_input(&self, generator: &mut Generator, real_ids: &[Value], example_bodies: &[Value]) -> Value {
         let mut input = json!({});
         for parameter in self.operation["parameters"].as_array().into_iter().flatten() {
             let name = parameter["name"].as_str().unwrap();
@@ -73,7 +103,10 @@ impl Route<'_> {
         }
         for content in self.operation["requestBody"]["content"].as_object().into_iter().flat_map(|types| types.values())
         {
-            input["body"] = generator.generate_plausible("body", &content["schema"]);
+            input["body"] = match example_bodies.choose(generator.random) {
+                Some(body) => body.clone(),
+                None => generator.generate_plausible("body", &content["schema"]),
+            };
         }
         for _ in 0..*[0, 1, 1, 1, 2].choose(generator.random).unwrap() {
             let has_body = input.get("body").is_some();
@@ -141,10 +174,11 @@ async fn send_generated_requests(
 ) -> Vec<Outcome> {
     let caller = route.choose_caller(world).await;
     let real_ids = route.list_real_ids(&caller).await;
+    let example_bodies = route.list_example_bodies(world).await;
     let mut generator = Generator { document, random };
     let case_count = read_setting("FAULT_CASES", 16) * if route.operation["requestBody"].is_object() { 2 } else { 1 };
     let inputs: BTreeSet<_> =
-        (0..case_count).map(|_| route.generate_input(&mut generator, &real_ids).to_string()).collect();
+        (0..case_count).map(|_| route.generate_input(&mut generator, &real_ids, &example_bodies).to_string()).collect();
     let send_input = async |input: String| {
         let request = route.build_request(world, &caller, &serde_json::from_str(&input).unwrap());
         let status = Response::try_receive(request).await.ok().map(|response| response.status);
