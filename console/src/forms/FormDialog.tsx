@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, Dialog, Flex } from '@radix-ui/themes';
 import { useQueryClient } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useId, useState } from 'react';
 import { type Control, type DefaultValues, type FieldValues, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { hasErrorCode, useIdempotentMutation } from '@/core/api';
@@ -79,7 +79,9 @@ function DialogForm<Input extends FieldValues, Output extends FieldValues>({
     defaultValues: defaultValues as DefaultValues<Input>,
   });
   const [isConfirmed, setIsConfirmed] = useState(false);
+  const formId = useId();
   const { mutate, reset, error, isPending, isSuccess } = useIdempotentMutation({
+    mutationKey: ['form', formId],
     mutationFn: (values: Output, idempotencyKey) =>
       onSubmit(values, { idempotencyKey, isConfirmed }),
     onSuccess: onDone,

@@ -1,39 +1,72 @@
-import { type UseMutationOptions, useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
+import {
+  hashKey,
+  type MutationKey,
+  type UseMutationOptions,
+  useMutation,
+} from '@tanstack/react-query';
 import { v7 as createUuidV7 } from 'uuid';
-import { isRefusal } from './ApiError';
+import { hasErrorCode, isRefusal } from './ApiError';
+import {
+  findUnansweredRequest,
+  removeUnansweredRequest,
+  saveUnansweredRequest,
+  type UnansweredRequest,
+} from './unansweredRequests';
 
 interface IdempotentMutationOptions<Data, Variables>
   extends Omit<UseMutationOptions<Data, Error, Variables>, 'mutationFn'> {
+  /** Identifies the operation, including the parameters of its path. */
+  mutationKey: MutationKey;
   mutationFn(variables: Variables, idempotencyKey: string): Promise<Data>;
+  /** Selects what the user chose, without values that change between attempts, such as a quote id. */
+  getIntent?(variables: Variables): unknown;
+}
+
+/** The server applies its rate limit before it looks the idempotency key up. */
+function isFinalRefusal(error: unknown): boolean {
+  return isRefusal(error) && !hasErrorCode(error, 'rate_limited');
 }
 
 /**
- * `useMutation` for a request that moves money. Calls with equal variables share one idempotency
- * key until the outcome is known, so neither a retry nor a double tap can execute twice.
+ * `useMutation` for a request that moves money. While a request is unanswered, a call with the same
+ * intent repeats it with its idempotency key, also from another screen or after a restart.
  */
 export function useIdempotentMutation<Data, Variables = void>({
   mutationFn,
+  getIntent = (variables) => variables,
   ...options
 }: IdempotentMutationOptions<Data, Variables>) {
-  const keysByVariables = useRef(new Map<string, string>()).current;
+  async function sendRequest(intent: string, request: UnansweredRequest<Variables>): Promise<Data> {
+    await saveUnansweredRequest(intent, request);
+    try {
+      const data = await mutationFn(request.variables, request.idempotencyKey);
+      await removeUnansweredRequest(intent);
+      return data;
+    } catch (error) {
+      if (isFinalRefusal(error)) await removeUnansweredRequest(intent);
+      throw error;
+    }
+  }
 
   return useMutation<Data, Error, Variables>({
     ...options,
     async mutationFn(variables) {
-      const serializedVariables = JSON.stringify(variables);
-      const idempotencyKey = keysByVariables.get(serializedVariables) ?? createUuidV7();
-      keysByVariables.set(serializedVariables, idempotencyKey);
-      try {
-        const data = await mutationFn(variables, idempotencyKey);
-        keysByVariables.delete(serializedVariables);
-        return data;
-      } catch (error) {
-        if (isRefusal(error)) {
-          keysByVariables.delete(serializedVariables);
+      const intent = hashKey([options.mutationKey, getIntent(variables)]);
+      const earlierRequest = findUnansweredRequest<Variables>(intent);
+      if (earlierRequest) {
+        try {
+          return await sendRequest(intent, earlierRequest);
+        } catch (error) {
+          // A refusal proves that the earlier request was never executed, so a newer one can follow.
+          const isSameRequest = hashKey([earlierRequest.variables]) === hashKey([variables]);
+          if (isSameRequest || !isFinalRefusal(error)) throw error;
         }
-        throw error;
       }
+      return sendRequest(intent, {
+        idempotencyKey: createUuidV7(),
+        variables,
+        sentAtMs: Date.now(),
+      });
     },
   });
 }

@@ -1,5 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { api, type Schemas } from '@/core/api';
+import { cursorPaging } from './paging';
 
 export type ActivityItem = Schemas['ActivityItem'];
 export type ActivityCategory = Schemas['ActivityCategory'];
@@ -25,8 +26,7 @@ export function useActivity(filter: ActivityFilter) {
     queryKey: [...activityKeys.all, filter],
     queryFn: ({ pageParam, signal }) =>
       api.get('/activity', { query: { ...filter, cursor: pageParam }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    ...cursorPaging,
     select: ({ pages }) => pages.flatMap(({ items }) => items),
     meta: { persist: filter.symbol === undefined && filter.from === undefined },
   });

@@ -12,6 +12,8 @@ const SIGN_OUT_TIMEOUT_MS = 3_000;
 function useStartSession({ isNewAccount }: { isNewAccount: boolean }) {
   const queryClient = useQueryClient();
   return ({ user, ...tokens }: Schemas['SessionTokens']) => {
+    // A request of the previous account can have completed after its sign-out.
+    queryClient.removeQueries();
     queryClient.setQueryData(userKeys.all, user);
     unlockApp();
     return startSession(tokens, { isNewAccount });

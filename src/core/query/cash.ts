@@ -23,6 +23,7 @@ export function useMoveCash(direction: CashDirection) {
   const queryClient = useQueryClient();
 
   return useIdempotentMutation({
+    mutationKey: ['moveCash', direction],
     mutationFn: (body: Schemas['CashRequest'], idempotencyKey) =>
       api.post(`/cash/${direction}s`, { body, idempotencyKey }),
     onSuccess: (movement) => {

@@ -43,8 +43,11 @@ export function useRefreshEarn(): () => Promise<void> {
 export function useSubscribe() {
   const refreshEarn = useRefreshEarn();
   return useIdempotentMutation({
+    mutationKey: ['subscribe'],
+
     mutationFn: (body: Schemas['SubscribeRequest'], idempotencyKey) =>
       api.post('/earn/subscribe', { body, idempotencyKey }),
+    getIntent: ({ productId, amount }) => ({ productId, amount }),
     onSuccess: refreshEarn,
     onError: (error) => hasErrorCode(error, 'apr_changed') && refreshEarn(),
   });
@@ -54,6 +57,7 @@ export function useSubscribe() {
 export function useRedeem(id: string, onRedeemed: (amount: string) => void) {
   const refreshEarn = useRefreshEarn();
   return useIdempotentMutation({
+    mutationKey: ['redeem', id],
     mutationFn: (amount: string, idempotencyKey) =>
       api.post('/earn/positions/{id}/redeem', { path: { id }, body: { amount }, idempotencyKey }),
     onSuccess: (_position, amount) => {

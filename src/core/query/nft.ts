@@ -6,8 +6,9 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { api, type Schemas, useIdempotentMutation } from '@/core/api';
+import { api, type ResponseBody, type Schemas, useIdempotentMutation } from '@/core/api';
 import { invalidateHoldings } from './balances';
+import { cursorPaging } from './paging';
 
 export type NftItem = Schemas['NftItem'];
 export type NftSale = Schemas['NftSale'];
@@ -30,17 +31,16 @@ const nftKeys = {
 };
 
 /** Pages are offsets into a list that can change, so an item can arrive twice. */
-function mergePages({ pages }: { pages: { items: NftItem[] }[] }): NftItem[] {
+function mergePages({ pages }: { pages: ResponseBody<'get', '/nft'>[] }): NftItem[] {
   return [...new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item])).values()];
 }
 
 export function useListedNfts(filter: NftFilter) {
   return useInfiniteQuery({
     queryKey: [...nftKeys.all, 'listed', filter],
-    initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam, signal }) =>
       api.get('/nft', { query: { ...filter, cursor: pageParam, limit: NFT_PAGE_SIZE }, signal }),
-    getNextPageParam: (page) => page.nextCursor ?? undefined,
+    ...cursorPaging,
     select: mergePages,
     placeholderData: keepPreviousData,
     meta: { persist: filter.search === '' },
@@ -77,10 +77,9 @@ export function useCacheNft() {
 export function useNftSales(id: string) {
   return useInfiniteQuery({
     queryKey: [...nftKeys.all, 'sales', id],
-    initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam, signal }) =>
       api.get('/nft/{id}/sales', { path: { id }, query: { cursor: pageParam }, signal }),
-    getNextPageParam: (page) => page.nextCursor ?? undefined,
+    ...cursorPaging,
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 }
@@ -94,6 +93,7 @@ function applyOutcome(queryClient: QueryClient, item: NftItem | undefined): void
 export function useBuyNft(id: string) {
   const queryClient = useQueryClient();
   return useIdempotentMutation({
+    mutationKey: ['buyNft', id],
     mutationFn: ({ listPrice, priceSymbol }: NftListing, idempotencyKey) =>
       api.post('/nft/{id}/buy', {
         path: { id },

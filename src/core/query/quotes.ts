@@ -5,7 +5,7 @@ import { invalidateHoldings } from './balances';
 export type QuoteRequest = Schemas['QuoteRequest'];
 
 /** `deadlineMs` is on the monotonic clock of `performance.now()`. */
-export type TimedQuote = Schemas['Quote'] & { deadlineMs: number };
+export type TimedQuote = Schemas['Quote'] & { request: QuoteRequest; deadlineMs: number };
 
 const PENDING_POLL_INTERVAL_MS = 5_000;
 
@@ -15,7 +15,7 @@ export function useCreateQuote() {
       // Counting from before the request means that latency can only shorten the countdown.
       const requestedAtMs = performance.now();
       const quote = await api.post('/quotes', { body });
-      return { ...quote, deadlineMs: requestedAtMs + quote.validForMs };
+      return { ...quote, request: body, deadlineMs: requestedAtMs + quote.validForMs };
     },
   });
 }
@@ -32,8 +32,10 @@ export function useConfirmQuote() {
   const queryClient = useQueryClient();
 
   return useIdempotentMutation({
-    mutationFn: (quoteId: string, idempotencyKey) =>
-      api.post('/orders', { body: { quoteId }, idempotencyKey }),
+    mutationKey: ['confirmQuote'],
+    mutationFn: (quote: TimedQuote, idempotencyKey) =>
+      api.post('/orders', { body: { quoteId: quote.id }, idempotencyKey }),
+    getIntent: (quote) => quote.request,
     onSuccess: (order) => {
       queryClient.setQueryData(getOrderQuery(order.id).queryKey, order);
       invalidateHoldings(queryClient);

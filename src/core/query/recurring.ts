@@ -6,6 +6,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { api, type Schemas, useIdempotentMutation } from '@/core/api';
+import { cursorPaging } from './paging';
 
 export type Plan = Schemas['RecurringBuy'];
 export type PlanRun = Schemas['RecurringRun'];
@@ -32,8 +33,7 @@ export function usePlanRuns(id: string) {
         query: { cursor, limit: RUN_PAGE_SIZE },
         signal,
       }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor ?? undefined,
+    ...cursorPaging,
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 }
@@ -46,6 +46,7 @@ function useRefreshPlans() {
 
 export function useCreatePlan() {
   return useIdempotentMutation({
+    mutationKey: ['createPlan'],
     mutationFn: (body: Schemas['NewPlan'], idempotencyKey) =>
       api.post('/recurring', { body, idempotencyKey }),
     onSuccess: useRefreshPlans(),

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { api } from '@/core/api';
 import { verifyProof } from '@/core/reserves/verifyProof';
+import { cursorPaging } from './paging';
 
 const FUND_HISTORY_PAGE_SIZE = 20;
 
@@ -51,13 +52,12 @@ export function useProtectionFund() {
 export function useFundHistory() {
   return useInfiniteQuery({
     queryKey: ['protection-fund', 'history'],
-    initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam, signal }) =>
       api.get('/protection-fund/history', {
         query: { cursor: pageParam, limit: FUND_HISTORY_PAGE_SIZE },
         signal,
       }),
-    getNextPageParam: (page) => page.nextCursor ?? undefined,
+    ...cursorPaging,
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 }

@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { api, type Schemas } from '@/core/api';
+import { cursorPaging } from './paging';
 
 export type SpendCard = Schemas['SpendCard'];
 export type CardSpend = Schemas['CardSpend'];
@@ -20,10 +21,9 @@ export function useSpendCard() {
 export function useCardSpends() {
   return useInfiniteQuery({
     queryKey: cardKeys.spends,
-    initialPageParam: undefined as string | undefined,
     queryFn: ({ pageParam, signal }) =>
       api.get('/card/spends', { query: { cursor: pageParam }, signal }),
-    getNextPageParam: (page) => page.nextCursor ?? undefined,
+    ...cursorPaging,
     select: ({ pages }) => pages.flatMap((page) => page.items),
   });
 }

@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { api, type Schemas } from '@/core/api';
+import { cursorPaging } from './paging';
 
 const ATTACHMENT_CACHE_LIFETIME_MS = 5 * 60 * 1000;
 
@@ -20,8 +21,7 @@ export function useChatThreads() {
     queryKey: supportKeys.threads,
     queryFn: ({ pageParam, signal }) =>
       api.get('/support/threads', { query: { cursor: pageParam }, signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...cursorPaging,
     select: (data) => data.pages.flatMap((page) => page.items),
   });
 }
@@ -37,8 +37,7 @@ export function useChatMessages(threadId: string | undefined) {
         signal,
       }),
     enabled: threadId !== undefined,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...cursorPaging,
     select: (data) => data.pages.flatMap((page) => page.items),
   });
 }

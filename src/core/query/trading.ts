@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { api, type Schemas, useIdempotentMutation } from '@/core/api';
 import { CASH_SYMBOL, invalidateHoldings } from './balances';
+import { cursorPaging } from './paging';
 
 export const CANDLE_INTERVALS = ['1m', '15m', '1h', '4h', '1d'] as const;
 export type CandleInterval = (typeof CANDLE_INTERVALS)[number];
@@ -25,11 +26,6 @@ export const tradingKeys = {
   candles: (symbol: string, interval: CandleInterval) => ['candles', symbol, interval] as const,
   trades: (symbol: string) => ['trades', symbol] as const,
   orders: ['proOrders'] as const,
-};
-
-const cursorPaging = {
-  initialPageParam: undefined as string | undefined,
-  getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
 };
 
 export function formatPair(symbol: string): string {
@@ -104,8 +100,10 @@ function refreshAccount(queryClient: QueryClient): void {
 export function usePlaceOrder() {
   const queryClient = useQueryClient();
   return useIdempotentMutation({
+    mutationKey: ['placeOrder'],
     mutationFn: (body: OrderRequest, idempotencyKey) =>
       api.post('/orders', { body, idempotencyKey }),
+    getIntent: (body) => ({ ...body, expectedPrice: undefined }),
     onSettled: () => refreshAccount(queryClient),
   });
 }

@@ -101,6 +101,7 @@ function useTransferCacheUpdates() {
 
 export function useCreateTransfer() {
   return useIdempotentMutation({
+    mutationKey: ['createTransfer'],
     mutationFn: (body: SendRequest, idempotencyKey) =>
       api.post('/transfers', { body, idempotencyKey }),
     ...useTransferCacheUpdates(),
@@ -109,6 +110,7 @@ export function useCreateTransfer() {
 
 export function useConfirmTransfer(id: string) {
   return useIdempotentMutation({
+    mutationKey: ['confirmTransfer', id],
     mutationFn: (code: string, idempotencyKey) =>
       api.post('/transfers/{id}/confirm', { path: { id }, body: { code }, idempotencyKey }),
     ...useTransferCacheUpdates(),

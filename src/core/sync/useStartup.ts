@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { setApiUrl } from '@/core/api/http';
+import { restoreUnansweredRequests } from '@/core/api/unansweredRequests';
 import type { DeviceServices } from '@/core/device';
 import { clearQueryCache } from '@/core/query/client';
 import { useChatQueueStore } from '@/stores/chatQueue';
@@ -11,6 +12,7 @@ async function restoreState({ secureStorage }: DeviceServices): Promise<void> {
   // An unreadable cache or preference must not keep the app from starting.
   await Promise.allSettled([
     restoreSession(secureStorage),
+    restoreUnansweredRequests(secureStorage),
     usePreferences.persist.rehydrate(),
     restorePriceCache(),
     useChatQueueStore.persist.rehydrate(),

@@ -30,6 +30,7 @@ export function Composer({
   const fileInputRef = useRef<HTMLInputElement>(null);
   const previewUrl = useObjectUrl(draft.image);
   const { mutate, error, isPending } = useIdempotentMutation({
+    mutationKey: ['reply', thread.id],
     // A file has no JSON form, so its preview URL tells one draft's image from another's.
     mutationFn: ({ text, image }: Draft & { previewUrl?: string }, clientId) =>
       api.post('/agent/support/threads/{id}/messages', {

@@ -43,8 +43,8 @@ export function QuoteSheet({
   const { side, symbol } = quote;
   const isFirm = Number(quote.feeRate) >= Number(MAX_PRICE_MOVE);
 
-  function confirm() {
-    confirmQuote.mutate(quote.id, {
+  function placeOrder() {
+    confirmQuote.mutate(quote, {
       onSuccess: (order) => {
         haptics.trigger(order.status === 'failed' ? 'error' : 'success');
         sheetProps.onClose();
@@ -73,10 +73,10 @@ export function QuoteSheet({
       </Text>
       <QuoteActions
         quote={quote}
-        error={confirmQuote.variables === quote.id ? confirmQuote.error : null}
+        error={confirmQuote.variables?.id === quote.id ? confirmQuote.error : null}
         isConfirming={confirmQuote.isPending}
         isRefreshing={isRefreshing}
-        onConfirm={confirm}
+        onConfirm={placeOrder}
         onRefresh={onRefresh}
       />
     </Sheet>
@@ -105,7 +105,7 @@ function QuoteActions({
   const remainingMs = isRefusedAsExpired ? 0 : countdownMs;
   const isExpired = remainingMs === 0 && !isConfirming;
 
-  // The order may exist. Repeating the same request is safe; a new quote could buy twice.
+  // The order may exist, and repeating the request returns it even after the quote has expired.
   if (error && !isRefusal(error)) {
     return (
       <View className="gap-3">

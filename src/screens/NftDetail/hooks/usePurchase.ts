@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { getErrorMessage, hasErrorCode } from '@/core/api';
+import { hasErrorCode } from '@/core/api';
 import { useDeviceServices } from '@/core/device';
+import { describeMoneyError } from '@/core/money';
 import { type NftListing, useBuyNft } from '@/core/query/nft';
 
 export type Purchase = ReturnType<typeof usePurchase>;
@@ -15,7 +16,7 @@ export function usePurchase(nftId: string) {
   const buyNft = useBuyNft(nftId);
   const [offer, setOffer] = useState<NftListing>();
   const [step, setStep] = useState<'closed' | 'confirming' | 'bought'>('closed');
-  const errorMessage = buyNft.error ? getErrorMessage(buyNft.error) : undefined;
+  const errorMessage = buyNft.error ? describeMoneyError(buyNft.error) : undefined;
 
   function start(listing: NftListing) {
     buyNft.reset();

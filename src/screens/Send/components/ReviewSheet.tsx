@@ -13,8 +13,7 @@ import {
   type SheetControlProps,
   Text,
 } from '@/components';
-import { getErrorMessage } from '@/core/api';
-import { useUsdValue } from '@/core/money';
+import { describeMoneyError, useUsdValue } from '@/core/money';
 import {
   type SendPreview,
   type SendRequest,
@@ -87,7 +86,7 @@ export function ReviewSheet({
         )}
         {network.memoKind && preview.memo === null && <Banner message={t('send.noMemo')} />}
         {preview.requiresApproval && <Banner tone="brand" message={t('send.needsApproval')} />}
-        {creation.error && <Banner tone="down" message={getErrorMessage(creation.error)} />}
+        {creation.error && <Banner tone="down" message={describeMoneyError(creation.error)} />}
         <Button
           label={t('send.continue')}
           disabled={preview.similarAddress !== null && !isAddressChecked}

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { shallow } from 'zustand/shallow';
 import { useToast } from '@/components';
 import { getErrorMessage, isRefusal } from '@/core/api';
 import { useDeviceServices } from '@/core/device';
@@ -48,13 +47,7 @@ export function useOrderSubmission(symbol: string, onAccepted: () => void) {
 
   function submitOrder(draft: OrderDraft, referencePrice: string | undefined) {
     if (mutation.isPending) return;
-    // A retry keeps the first `expectedPrice`: a different request would get a new idempotency key.
-    const previous = isOutcomeUnknown ? mutation.variables : undefined;
-    const isRetry =
-      previous &&
-      shallow(previous, buildRequest(symbol, draft, previous.expectedPrice ?? undefined));
-    const request = isRetry ? previous : buildRequest(symbol, draft, referencePrice);
-    mutation.mutate(request, { onSuccess: reportOutcome });
+    mutation.mutate(buildRequest(symbol, draft, referencePrice), { onSuccess: reportOutcome });
   }
 
   const refusalMessage = mutation.error ? getErrorMessage(mutation.error) : undefined;
