@@ -1,8 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Keychain from 'react-native-keychain';
 import type { SecureStorage } from '../types';
 
+/**
+ * iOS keeps keychain entries after an uninstall, but not the app lock's setting. An entry counts
+ * only with its marker in the app's own data, so that reinstalling does not bypass the lock.
+ */
+function getMarkerKey(key: string): string {
+  return `keychain.${key}`;
+}
+
 export const secureStorage: SecureStorage = {
   async getItem(key) {
+    if ((await AsyncStorage.getItem(getMarkerKey(key))) === null) {
+      return null;
+    }
     const credentials = await Keychain.getGenericPassword({ service: key });
     return credentials ? credentials.password : null;
   },
@@ -17,6 +29,7 @@ export const secureStorage: SecureStorage = {
     if (!result) {
       throw new Error(`The keychain did not store the entry with key ${key}`);
     }
+    await AsyncStorage.setItem(getMarkerKey(key), 'stored');
   },
 
   async removeItem(key) {
