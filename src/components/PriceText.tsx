@@ -1,9 +1,9 @@
-import Big from 'big.js';
+import type Big from 'big.js';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDisplayFiat } from '@/core/money';
-import { useIsOffline, usePrice, usePriceStore } from '@/stores';
+import { useDisplayFiat, useVisiblePrices } from '@/core/money';
+import { useIsOffline, usePriceStore } from '@/stores';
 import { useFormatter } from '@/utils';
 import { Icon } from './Icon';
 import { Text, type TextProps } from './Text';
@@ -14,7 +14,7 @@ interface LiveTextProps extends Omit<TextProps, 'children'> {
 
 /** Returns the colour of a gain or a loss. */
 export function getChangeTone(change: Big.BigSource | null | undefined): 'up' | 'down' | 'muted' {
-  const sign = Big(change ?? 0).cmp(0);
+  const sign = Math.sign(Number(change ?? 0));
   if (sign === 0) return 'muted';
   return sign > 0 ? 'up' : 'down';
 }
@@ -25,22 +25,39 @@ export function useIsPriceGreyed(symbol: string): boolean {
   return useIsOffline() || isStale;
 }
 
-/** The live price in the display fiat. A tick renders this component, and not its parent. */
+interface LiveFigureProps {
+  symbol: string;
+  field: 'price' | 'change24h';
+  formatValue: (value: string | undefined) => string;
+}
+
+/** Only the characters. A tick renders this, and not the styled `Text` around it. */
+function LiveFigure({ symbol, field, formatValue }: LiveFigureProps) {
+  return formatValue(useVisiblePrices((state) => state.prices[symbol]?.[field]));
+}
+
+/** The colour of the 24-hour change of `symbol`. */
+export function useChangeTone(symbol: string) {
+  const tone = useVisiblePrices((state) => getChangeTone(state.prices[symbol]?.change24h));
+  return useIsPriceGreyed(symbol) ? 'muted' : tone;
+}
+
+/** The live price in the display fiat. */
 export function PriceText({ symbol, tone, ...props }: LiveTextProps) {
   const { t } = useTranslation();
   const { formatPrice } = useDisplayFiat();
-  const price = usePrice(symbol);
+  const isGreyed = useIsPriceGreyed(symbol);
   const isOffline = useIsOffline();
 
   return (
     <View className="flex-row items-center gap-1">
-      {price?.isStale && !isOffline && (
+      {isGreyed && !isOffline && (
         <View accessible role="img" aria-label={t('components.stalePrice')}>
           <Icon icon={Clock} size={12} tone="warning" />
         </View>
       )}
-      <Text weight="semibold" tone={isOffline || price?.isStale ? 'muted' : tone} {...props}>
-        {formatPrice(price?.price)}
+      <Text weight="semibold" tone={isGreyed ? 'muted' : tone} {...props}>
+        <LiveFigure symbol={symbol} field="price" formatValue={formatPrice} />
       </Text>
     </View>
   );
@@ -49,12 +66,11 @@ export function PriceText({ symbol, tone, ...props }: LiveTextProps) {
 /** The live 24-hour change, with its sign and colour. */
 export function ChangeText({ symbol, ...props }: LiveTextProps) {
   const format = useFormatter();
-  const change = usePriceStore((state) => state.prices[symbol]?.change24h);
-  const isGreyed = useIsPriceGreyed(symbol);
+  const tone = useChangeTone(symbol);
 
   return (
-    <Text variant="label" tone={isGreyed ? 'muted' : getChangeTone(change)} {...props}>
-      {format.change(change)}
+    <Text variant="label" tone={tone} {...props}>
+      <LiveFigure symbol={symbol} field="change24h" formatValue={format.change} />
     </Text>
   );
 }

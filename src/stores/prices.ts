@@ -1,5 +1,4 @@
 import { create } from 'zustand';
-import { shallow } from 'zustand/shallow';
 
 export const MAX_PRICE_AGE_MS = 30_000;
 
@@ -47,11 +46,23 @@ function isExpired(timeMs: number, serverNowMs: number): boolean {
   return serverNowMs - timeMs > MAX_PRICE_AGE_MS;
 }
 
+/** A generic shallow comparison would allocate for each of a tick's prices. */
+function isSamePrice(first: Price, second: Price): boolean {
+  return (
+    first.price === second.price &&
+    first.change24h === second.change24h &&
+    first.high24h === second.high24h &&
+    first.low24h === second.low24h &&
+    first.isStale === second.isStale
+  );
+}
+
 /** Applies `updates`, except those older than the stored price. Unchanged entries keep identity. */
 export function applyPriceUpdates(updates: PriceUpdate[], serverNowMs: number): void {
   const state = usePriceStore.getState();
   const prices = { ...state.prices };
   const timesMs = { ...state.timesMs };
+  let hasChanges = false;
   for (const update of updates) {
     const previous = prices[update.symbol];
     const previousTimeMs = timesMs[update.symbol] ?? 0;
@@ -64,11 +75,14 @@ export function applyPriceUpdates(updates: PriceUpdate[], serverNowMs: number): 
       low24h: update.low24h ?? previous?.low24h ?? update.price,
       isStale: isExpired(timeMs, serverNowMs),
     };
-    prices[update.symbol] = previous && shallow(previous, next) ? previous : next;
+    if (!previous || !isSamePrice(previous, next)) {
+      prices[update.symbol] = next;
+      hasChanges = true;
+    }
     timesMs[update.symbol] = timeMs;
   }
   usePriceStore.setState({
-    prices: shallow(prices, state.prices) ? state.prices : prices,
+    prices: hasChanges ? prices : state.prices,
     timesMs,
     asOf: updates.length > 0 ? Math.max(...Object.values(timesMs)) : state.asOf,
   });

@@ -3,4 +3,5 @@ export * from './useBalanceMask';
 export * from './useDisplayFiat';
 export * from './useFundingSource';
 export * from './useMoneyActions';
+export * from './useVisiblePrices';
 export * from './valuation';

@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { useMemo, useState } from 'react';
 import { type Balance, CASH_SYMBOL, getTotalAmount } from '@/core/query/balances';
 import { type Price, usePriceStore } from '@/stores';
+import { useVisiblePrices } from './useVisiblePrices';
 
 const SNAPSHOT_INTERVAL_MS = 15_000;
 
@@ -19,7 +20,7 @@ export function getUsdValue(
 
 /** The live USD value of `amount` of `symbol`. Only that symbol's ticks render the caller. */
 export function useUsdValue(symbol: string, amount: Big.BigSource): string | undefined {
-  return usePriceStore(({ prices }) => getUsdValue(prices, symbol, amount)?.toFixed());
+  return useVisiblePrices(({ prices }) => getUsdValue(prices, symbol, amount)?.toFixed());
 }
 
 /** The live USD value of `balances`, or undefined until prices have loaded. */
@@ -27,7 +28,7 @@ export function useTotalUsdValue(
   balances: readonly Balance[],
   getAmount: (balance: Balance) => Big.BigSource = getTotalAmount,
 ): string | undefined {
-  return usePriceStore(({ prices, asOf }) => {
+  return useVisiblePrices(({ prices, asOf }) => {
     if (asOf === null && balances.some(({ symbol }) => symbol !== CASH_SYMBOL)) return undefined;
     const values = balances.map((balance) =>
       getUsdValue(prices, balance.symbol, getAmount(balance)),
@@ -39,7 +40,7 @@ export function useTotalUsdValue(
 /** All prices, renewed every few seconds. A list sorted by them does not reorder on each tick. */
 export function usePriceSnapshot(): Prices {
   const [snapshot, setSnapshot] = useState(usePriceStore.getState);
-  const isOutdated = usePriceStore(
+  const isOutdated = useVisiblePrices(
     ({ asOf, prices }) =>
       (asOf ?? 0) - (snapshot.asOf ?? 0) > SNAPSHOT_INTERVAL_MS ||
       Object.keys(prices).length !== Object.keys(snapshot.prices).length,

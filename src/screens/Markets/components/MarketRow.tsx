@@ -4,15 +4,14 @@ import { Pressable, useWindowDimensions, View } from 'react-native';
 import {
   ChangeText,
   CoinLogo,
-  getChangeTone,
   PriceText,
   Sparkline,
   Text,
-  useIsPriceGreyed,
+  useChangeTone,
   WatchButton,
 } from '@/components';
 import type { Asset } from '@/core/query/assets';
-import { usePriceStore } from '@/stores';
+
 import { useFormatter } from '@/utils';
 
 /** Below this window width, in points at the default font size, the name needs the room. */
@@ -63,6 +62,5 @@ export const MarketRow = memo(function MarketRow({
 });
 
 function DaySparkline({ symbol, prices }: { symbol: string; prices: string[] }) {
-  const tone = usePriceStore((state) => getChangeTone(state.prices[symbol]?.change24h));
-  return <Sparkline values={prices} tone={useIsPriceGreyed(symbol) ? 'muted' : tone} />;
+  return <Sparkline values={prices} tone={useChangeTone(symbol)} />;
 }

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconComponent, Text } from '@/components';
@@ -17,7 +18,12 @@ interface SummaryRowProps {
   testID?: string;
 }
 
-export function SummaryRow({ label, value, icon, testID }: SummaryRowProps) {
+export const SummaryRow = memo(function SummaryRow({
+  label,
+  value,
+  icon,
+  testID,
+}: SummaryRowProps) {
   return (
     <View testID={testID} className="flex-row flex-wrap items-center gap-x-2">
       <Text variant="caption" tone="muted" className="shrink">
@@ -36,7 +42,7 @@ export function SummaryRow({ label, value, icon, testID }: SummaryRowProps) {
       </View>
     </View>
   );
-}
+});
 
 interface OrderSummaryProps extends Pick<OrderFormModel, 'getContext'> {
   symbol: string;
