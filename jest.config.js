@@ -23,6 +23,7 @@ module.exports = {
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${transformedPackages.join('|')})`],
   moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/jest/emptyStylesheet.ts',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',

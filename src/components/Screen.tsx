@@ -21,7 +21,7 @@ interface ScreenProps {
   headerRight?: ReactNode;
   /** Replaces the standard header. `null` removes it. */
   header?: ReactNode;
-  /** Replaces the back button's action. */
+  /** Replaces the action of the header's back button and of Android's. */
   onBack?: () => void;
   /** The main action, pinned above the keyboard and the safe area. */
   footer?: ReactNode;

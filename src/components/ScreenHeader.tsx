@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useBackButton } from '@/utils/useBackButton';
 import { IconButton } from './IconButton';
 import { TextSlot } from './ListRow';
 
@@ -16,6 +17,8 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, large = false, right, onBack }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  useBackButton(isFocused && onBack !== undefined, () => onBack?.());
 
   if (large) {
     return (

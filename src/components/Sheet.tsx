@@ -3,10 +3,12 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
-import { BackHandler, Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useCallback, useContext, useEffect, useRef, useState } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackButton } from '@/utils/useBackButton';
 import { SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 import { Text } from './Text';
 
@@ -55,6 +57,8 @@ function MountedSheet({
   list = false,
   children,
 }: SheetProps & { onDismissed: () => void }) {
+  // Undefined for a sheet inside another sheet.
+  const navigation = useContext(NavigationContext);
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
@@ -70,14 +74,13 @@ function MountedSheet({
     else modal.current?.dismiss();
   }, [visible]);
 
-  useEffect(() => {
-    if (!visible || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose.current();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [visible]);
+  useBackButton(visible, () => requestClose.current());
+
+  // A sheet is drawn above the navigator, so it would cover a screen that a link opens.
+  useEffect(
+    () => navigation?.addListener('blur', () => isOpen.current && requestClose.current()),
+    [navigation],
+  );
 
   // A new `backdropComponent` remounts the backdrop, so this callback must stay the same.
   const renderBackdrop = useCallback(

@@ -12,8 +12,8 @@ export function normalizeSearchText(text: string): string {
 }
 
 export function matchesSearch(query: string, ...fields: string[]): boolean {
-  const needle = normalizeSearchText(query);
-  return fields.some((field) => normalizeSearchText(field).includes(needle));
+  const normalizedQuery = normalizeSearchText(query);
+  return fields.some((field) => normalizeSearchText(field).includes(normalizedQuery));
 }
 
 /** Returns the items that match `query`: exact matches first, then prefixes, then substrings. */
@@ -22,17 +22,17 @@ export function searchItems<Item>(
   query: string,
   getFields: (item: Item) => string[],
 ): readonly Item[] {
-  const needle = normalizeSearchText(query);
-  if (needle === '') return items;
+  const normalizedQuery = normalizeSearchText(query);
+  if (normalizedQuery === '') return items;
 
   const exactMatches: Item[] = [];
   const prefixMatches: Item[] = [];
   const substringMatches: Item[] = [];
   for (const item of items) {
     const fields = getFields(item).map(normalizeSearchText);
-    if (fields.includes(needle)) exactMatches.push(item);
-    else if (fields.some((field) => field.startsWith(needle))) prefixMatches.push(item);
-    else if (fields.some((field) => field.includes(needle))) substringMatches.push(item);
+    if (fields.includes(normalizedQuery)) exactMatches.push(item);
+    else if (fields.some((field) => field.startsWith(normalizedQuery))) prefixMatches.push(item);
+    else if (fields.some((field) => field.includes(normalizedQuery))) substringMatches.push(item);
   }
   return [...exactMatches, ...prefixMatches, ...substringMatches];
 }

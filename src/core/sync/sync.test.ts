@@ -1,9 +1,11 @@
+import { createBalance } from '@test/fakes/apiData';
 import { FakeWebSocket } from '@test/jest/FakeWebSocket';
 import { createErrorBody, mockApi } from '@test/jest/mockApi';
+import { setAppState } from '@test/jest/platform';
 import { renderHookWithProviders } from '@test/jest/render';
 import { act, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
-import { type Balance, balancesQuery } from '@/core/query/balances';
+import { AppState } from 'react-native';
+import { balancesQuery } from '@/core/query/balances';
 import { setBackendReachable, useIsOffline } from '@/stores/connectivity';
 import { startSession } from '@/stores/session';
 import { useAccountSync } from './useAccountSync';
@@ -20,19 +22,6 @@ function renderSync() {
   const socket = FakeWebSocket.getLatest();
   socket.simulateOpen();
   return { ...rendered, socket };
-}
-
-function setAppState(status: AppStateStatus) {
-  AppState.currentState = status;
-  act(() => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
-      listener(status);
-    }
-  });
-}
-
-function createBalance(symbol: string, available: string): Balance {
-  return { symbol, available, locked: '0', earning: '0', averageCost: null };
 }
 
 beforeEach(async () => {

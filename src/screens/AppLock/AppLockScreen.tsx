@@ -3,10 +3,11 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner, Button, Logo, Text } from '@/components';
 import { useSignOut } from '@/core/query/auth';
+import { useBackButton } from '@/utils/useBackButton';
 import { useDeviceAuthentication } from './hooks/useDeviceAuthentication';
 
 const METHOD_ICONS = { face: ScanFace, fingerprint: FingerprintPattern, passcode: LockKeyhole };
@@ -17,6 +18,9 @@ export function AppLockScreen({ isInBackground }: { isInBackground: boolean }) {
   const { method, authenticate, isPending, hasFailed } = useDeviceAuthentication();
   const signOut = useSignOut();
   const hasPrompted = useRef(false);
+
+  // The press would otherwise reach the covered screen.
+  useBackButton(true, BackHandler.exitApp);
 
   // Only once: a cancelled passcode prompt also returns an Android app to the foreground.
   useEffect(() => {

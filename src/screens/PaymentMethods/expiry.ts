@@ -1,9 +1,10 @@
 import type { PaymentMethod } from '@/core/query/paymentMethods';
+import type { SpendCard } from '@/core/query/spendCard';
 
 type Expiry = Pick<PaymentMethod, 'expMonth' | 'expYear'>;
 
 /** `MM/YY`, as printed on a card in every locale. */
-export function formatExpiry({ expMonth, expYear }: Expiry): string {
+export function formatExpiry({ expMonth, expYear }: Pick<SpendCard, keyof Expiry>): string {
   return `${String(expMonth).padStart(2, '0')}/${String(expYear).slice(-2)}`;
 }
 

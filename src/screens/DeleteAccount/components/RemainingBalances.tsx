@@ -17,7 +17,7 @@ export function RemainingBalances({ balances }: { balances: Balance[] }) {
   // Cash is written like a coin, because a remainder below one cent would read as zero.
   const formatBalance = ({ available, symbol }: Balance) => format.coin(available, symbol);
 
-  function openWayOut({ symbol }: Balance) {
+  function openBalanceScreen({ symbol }: Balance) {
     if (symbol === 'USD') {
       navigation.navigate('Cash', { direction: 'withdrawal' });
     } else {
@@ -36,7 +36,7 @@ export function RemainingBalances({ balances }: { balances: Balance[] }) {
               title={formatBalance(balance)}
               subtitle={t(`deletion.${balance.symbol === 'USD' ? 'cashAdvice' : 'coinAdvice'}`)}
               chevron
-              onPress={() => openWayOut(balance)}
+              onPress={() => openBalanceScreen(balance)}
             />
           ))}
         </ProfileSection>

@@ -1,31 +1,13 @@
+import { createAsset } from '@test/fakes/apiData';
 import { renderWithProviders } from '@test/jest/render';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { View } from 'react-native';
 import * as coinLogoModule from '@/components/CoinLogo';
-import type { Asset } from '@/core/query/assets';
 import { applyPriceUpdates, markStalePrices } from '@/stores/prices';
 import { MarketRow } from './MarketRow';
 
 const NOW_MS = 1_800_000_000_000;
-
-function createAsset(symbol: string): Asset {
-  return {
-    symbol,
-    name: symbol,
-    decimals: 8,
-    tickSize: '0.01',
-    lotSize: '0.0001',
-    color: '#F7931A',
-    rank: 1,
-    logoUrl: null,
-    listedAt: '2024-01-01T00:00:00Z',
-    tradable: true,
-    networks: [],
-    minWithdraw: '0',
-    withdrawFee: '0',
-  };
-}
 
 function publishPrices(prices: Record<string, string>) {
   const updates = Object.entries(prices).map(([symbol, price]) => ({

@@ -4,15 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { Text, Wordmark } from '@/components';
 import type { SpendCard } from '@/core/query/spendCard';
+import { formatExpiry } from '@/screens/PaymentMethods/expiry';
 import { logoPath } from '@/theme/tokens';
 
 // The card is an object with its own colours, the same in both schemes.
 const INK = '#FFFFFF';
 const GRADIENTS = { active: ['#0A8F84', '#0A2530'], frozen: ['#5B7187', '#1B2530'] };
-
-function formatExpiry({ expMonth, expYear }: SpendCard): string {
-  return `${String(expMonth).padStart(2, '0')}/${String(expYear).slice(-2)}`;
-}
 
 /** The picture of the card. Without `card` it has no number yet. */
 export function CardFace({ card }: { card?: SpendCard }) {

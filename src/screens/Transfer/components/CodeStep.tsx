@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AmountHeadline, Button, Card, CodeInput, Screen, SendSummary, Text } from '@/components';
 import { getErrorMessage, isRefusal } from '@/core/api';
+import { CODE_LENGTH } from '@/core/credentialSchemas';
 import { useDeviceServices } from '@/core/device';
 import { type Transfer, useConfirmTransfer } from '@/core/query/transfers';
 import { useIsOffline } from '@/stores';
 import { useFormatter } from '@/utils';
 import { CancelSendButton } from './CancelSendButton';
 import { ResendCode } from './ResendCode';
-
-const CODE_LENGTH = 6;
 
 export function CodeStep({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();

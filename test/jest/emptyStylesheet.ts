@@ -1,0 +1,2 @@
+// Stands in for global.css, which only a bundler can load.
+export {};
