@@ -21,6 +21,8 @@ CREATE TABLE notifications (
 ) STRICT;
 
 CREATE INDEX notifications_by_user ON notifications (user_id);
+-- The recipients of notifications to admins.
+CREATE INDEX admins_by_status ON users (status) WHERE role = 'admin';
 
 CREATE TABLE activity (
     id           INTEGER NOT NULL PRIMARY KEY,
@@ -40,3 +42,4 @@ CREATE TABLE activity (
 CREATE INDEX activity_by_user ON activity (user_id, created_at);
 CREATE INDEX activity_by_category ON activity (user_id, category, created_at);
 CREATE INDEX activity_by_symbol ON activity (user_id, symbol, created_at);
+CREATE INDEX activity_by_category_and_symbol ON activity (user_id, category, symbol, created_at);

@@ -11,7 +11,8 @@ CREATE TABLE payment_methods (
     removed_at     INTEGER
 ) STRICT;
 
-CREATE UNIQUE INDEX payment_methods_by_user ON payment_methods (user_id, provider_token) WHERE removed_at IS NULL;
+CREATE INDEX payment_methods_by_user ON payment_methods (user_id);
+CREATE UNIQUE INDEX payment_methods_by_token ON payment_methods (user_id, provider_token) WHERE removed_at IS NULL;
 
 -- Charges and payouts, in USD. A charge with an order_id pays for that order; one without adds cash.
 -- next_check_at is null once nothing more can happen at the provider.
@@ -31,6 +32,7 @@ CREATE TABLE card_payments (
     created_at     INTEGER NOT NULL
 ) STRICT;
 
+CREATE INDEX card_payments_by_user ON card_payments (user_id);
 CREATE INDEX card_payments_due ON card_payments (next_check_at) WHERE next_check_at IS NOT NULL;
 
 -- AUTOINCREMENT: the id of a pruned quote must never confirm a later one.

@@ -18,6 +18,7 @@ CREATE INDEX spend_cards_awaiting_issuer ON spend_cards (id) WHERE awaits_issuer
 
 -- One row per webhook event: an approved spend, a declined one, or a refund of the spend original_id.
 -- fiat_amount is USD. coin_amount is set on an approved spend only.
+-- is_in_suspense is true for a refund to a deleted account, until an admin assigns it.
 CREATE TABLE card_spends (
     id              INTEGER NOT NULL PRIMARY KEY,
     card_id         INTEGER NOT NULL REFERENCES spend_cards,
@@ -30,8 +31,10 @@ CREATE TABLE card_spends (
     symbol          TEXT NOT NULL,
     coin_amount     INTEGER,
     decline_reason  TEXT,
+    is_in_suspense  INTEGER NOT NULL DEFAULT FALSE,
     created_at      INTEGER NOT NULL
 ) STRICT;
 
 CREATE INDEX card_spends_by_card ON card_spends (card_id, created_at);
 CREATE INDEX card_refunds_by_spend ON card_spends (original_id) WHERE original_id IS NOT NULL;
+CREATE INDEX card_refunds_in_suspense ON card_spends (id) WHERE is_in_suspense;

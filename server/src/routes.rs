@@ -45,6 +45,7 @@ fn configure_admin_routes(routes: &mut ServiceConfig) {
     crate::markets::configure_admin_routes(routes);
     crate::staff::configure_admin_routes(routes);
     crate::nft::configure_admin_routes(routes);
+    crate::spend_card::configure_admin_routes(routes);
     crate::transfers::configure_admin_routes(routes);
     crate::users::configure_admin_routes(routes);
     crate::api_keys::configure_admin_routes(routes);

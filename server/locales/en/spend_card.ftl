@@ -27,3 +27,5 @@ notification-card_spend_declined-body =
     }
 notification-card_refund-title = Refund from { $merchant }
 notification-card_refund-body = { $amount } USD is in your cash balance.
+notification-card_refund_in_suspense-title = A card refund has no owner
+notification-card_refund_in_suspense-body = A refund of { $amount } USD arrived for a deleted account. Assign it in the console, under Transfers.

@@ -27,3 +27,5 @@ notification-card_spend_declined-body =
     }
 notification-card_refund-title = Reembolso de { $merchant }
 notification-card_refund-body = Sumamos { $amount } USD a tu saldo en efectivo.
+notification-card_refund_in_suspense-title = Un reembolso de tarjeta no tiene titular
+notification-card_refund_in_suspense-body = Llegó un reembolso de { $amount } USD para una cuenta eliminada. Asígnalo en la consola, en Transfers.

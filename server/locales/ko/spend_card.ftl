@@ -27,3 +27,5 @@ notification-card_spend_declined-body =
     }
 notification-card_refund-title = { $merchant } 환불
 notification-card_refund-body = 현금 잔고에 { $amount } USD가 입금되었습니다.
+notification-card_refund_in_suspense-title = 소유자가 없는 카드 환불이 있습니다
+notification-card_refund_in_suspense-body = 삭제된 계정으로 { $amount } USD가 환불되었습니다. 콘솔의 Transfers에서 배정해 주세요.

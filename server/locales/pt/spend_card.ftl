@@ -27,3 +27,5 @@ notification-card_spend_declined-body =
     }
 notification-card_refund-title = Estorno de { $merchant }
 notification-card_refund-body = Adicionamos { $amount } USD ao seu saldo em dinheiro.
+notification-card_refund_in_suspense-title = Um estorno de cartão está sem titular
+notification-card_refund_in_suspense-body = Chegou um estorno de { $amount } USD para uma conta excluída. Atribua-o no console, em Transfers.

@@ -27,3 +27,5 @@ notification-card_spend_declined-body =
     }
 notification-card_refund-title = Возврат от { $merchant }
 notification-card_refund-body = На денежный баланс зачислено { $amount } USD.
+notification-card_refund_in_suspense-title = У возврата по карте нет владельца
+notification-card_refund_in_suspense-body = На удалённый аккаунт пришёл возврат { $amount } USD. Назначьте получателя в консоли, в разделе Transfers.

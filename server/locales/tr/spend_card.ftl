@@ -27,3 +27,5 @@ notification-card_spend_declined-body =
     }
 notification-card_refund-title = İade: { $merchant }
 notification-card_refund-body = { $amount } USD nakit bakiyenize eklendi.
+notification-card_refund_in_suspense-title = Bir kart iadesinin sahibi yok
+notification-card_refund_in_suspense-body = Silinmiş bir hesaba { $amount } USD iade geldi. Konsoldaki Transfers bölümünden bir kullanıcıya atayın.

@@ -27,3 +27,5 @@ notification-card_spend_declined-body =
     }
 notification-card_refund-title = Hoàn tiền từ { $merchant }
 notification-card_refund-body = { $amount } USD đã vào số dư tiền mặt.
+notification-card_refund_in_suspense-title = Một khoản hoàn tiền thẻ không có chủ
+notification-card_refund_in_suspense-body = Tài khoản đã xóa nhận được khoản hoàn { $amount } USD. Hãy gán khoản này trong mục Transfers của bảng điều khiển.

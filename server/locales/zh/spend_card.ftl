@@ -27,3 +27,5 @@ notification-card_spend_declined-body =
     }
 notification-card_refund-title = 来自 { $merchant } 的退款
 notification-card_refund-body = { $amount } USD 已存入现金余额。
+notification-card_refund_in_suspense-title = 一笔卡退款没有归属账户
+notification-card_refund_in_suspense-body = 已注销的账户收到一笔 { $amount } USD 的退款。请在控制台的 Transfers 页面分配。

@@ -46,7 +46,7 @@ async fn download_statement(
         .streaming(stream_statement(state, user.id, filter.into_inner())))
 }
 
-#[utoipa::path(responses((status = OK, body = ActivityItem)))]
+#[utoipa::path(params(("id" = String, Path)), responses((status = OK, body = ActivityItem)))]
 #[get("/activity/{id}")]
 async fn get_activity_item(state: AppState, user: CurrentUser, id: Path<Id>) -> ApiResult<Json<ActivityItem>> {
     get_item(state.readers(), user.id, *id).await.map(Json)

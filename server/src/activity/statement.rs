@@ -80,7 +80,7 @@ fn write_rows(items: Vec<ActivityItem>) -> ApiResult<Bytes> {
 }
 
 /// Puts an apostrophe before a formula's first character. A spreadsheet in a region that separates cells with
-/// semicolons or tabs starts a new cell inside the text, so those places are covered too.
+/// semicolons or tabs starts a new cell inside the text, so those positions are covered too.
 fn escape_formula(text: String) -> String {
     let mut escaped = String::with_capacity(text.len());
     for cell in text.split_inclusive([';', '\t', '\r', '\n']) {

@@ -18,7 +18,7 @@ use crate::{
 
 /// Redeems `input`, or all of the position. The amount stops earning now.
 /// A flexible redemption is released a day later, and a matured locked position at once.
-pub(super) async fn redeem(
+pub(super) async fn redeem_principal(
     transaction: &mut WriteTransaction,
     user_id: Id,
     position_id: Id,

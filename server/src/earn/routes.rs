@@ -10,7 +10,7 @@ use super::{
     interest::DAY,
     position::{Position, PositionStatus, get_position, read_positions},
     product::{EarnProduct, EarnType, get_product, read_products},
-    redemption::redeem,
+    redemption::redeem_principal,
     subscription::subscribe,
 };
 use crate::{
@@ -194,7 +194,7 @@ async fn redeem_position(
     if let Some(first_result) = request.find_result(&mut transaction).await? {
         return Ok(Json(first_result));
     }
-    redeem(&mut transaction, user.id, *id, body.amount).await?;
+    redeem_principal(&mut transaction, user.id, *id, body.amount).await?;
     let position = read_earn_position(&state, transaction.connection(), *id).await?;
     request.store_result(&mut transaction, &position).await?;
     transaction.commit().await?;

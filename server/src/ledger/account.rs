@@ -59,6 +59,7 @@ impl From<HouseAccount> for Account {
     }
 }
 
-pub(super) fn is_user(owner_id: Id) -> bool {
+/// Whether `owner_id` is a user and not a house account.
+pub fn is_user(owner_id: Id) -> bool {
     owner_id.0 > 0
 }

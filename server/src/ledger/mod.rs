@@ -5,7 +5,7 @@ mod balance;
 mod batch;
 mod entry;
 
-pub use account::{Account, Bucket, HouseAccount};
+pub use account::{Account, Bucket, HouseAccount, is_user};
 pub use balance::{Balance, Holding, check_available, get_holding, list_balances};
 pub use batch::{Batch, check_not_overdrawn};
 pub use entry::{Entry, EntryKind, Hold, Reference};

@@ -102,6 +102,10 @@ pub async fn place_order(
 /// Fills the order whose charge has succeeded. It returns why the order failed instead, if it did.
 pub async fn fill_card_order(transaction: &mut WriteTransaction, order_id: Id) -> ApiResult<Option<FailureReason>> {
     let order = release_reservation(transaction, order_id).await?;
+    if !transaction.state.catalog.get_asset(&order.symbol)?.tradable {
+        store_failure(transaction, &order, FailureReason::TradingHalted).await?;
+        return Ok(Some(FailureReason::TradingHalted));
+    }
     let current_price = transaction.state.prices.get_fresh_price(&order.symbol, transaction.now)?;
     let inventory = ledger::get_holding(transaction.connection(), HouseAccount::Treasury, &order.symbol).await?;
     let reason = match order.terms.reprice(current_price)? {

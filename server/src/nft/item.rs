@@ -2,11 +2,10 @@ use serde::{Deserialize, Serialize};
 use sqlx::SqliteConnection;
 use utoipa::ToSchema;
 
-use super::is_user;
 use crate::{
     error::{ApiError, ApiResult},
     id::Id,
-    ledger::HouseAccount,
+    ledger::{HouseAccount, is_user},
     markets::Catalog,
     money::{Amount, DecimalString},
     time::Timestamp,

@@ -18,6 +18,7 @@ pub use sale::{SELLER_FEE_RATE, buy_item};
 use crate::{
     http::ServiceConfig,
     id::Id,
+    ledger::is_user,
     stream::{ServerMessage, Topic},
     transaction::WriteTransaction,
 };
@@ -27,11 +28,6 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     routes.service(collection::list_nft_collections);
     routes::configure_routes(routes);
     artwork::configure_routes(routes);
-}
-
-/// A negative owner is a house account.
-fn is_user(owner_id: Id) -> bool {
-    owner_id.0 > 0
 }
 
 /// Tells the owner's devices, or the console for a house account, to fetch their NFTs again.

@@ -6,7 +6,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::{
-    ListingRequest, NftItem, buy_item, is_user,
+    ListingRequest, NftItem, buy_item,
     item::get_item,
     list_user_nfts,
     search::{NftQuery, Scope, search_items},
@@ -18,6 +18,7 @@ use crate::{
     http::{Json, Page, PageQuery, SearchQuery, ServiceConfig},
     id::Id,
     idempotency::IdempotencyKey,
+    ledger::is_user,
     money::{Amount, DecimalString},
     security,
     state::AppState,

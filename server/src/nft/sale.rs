@@ -3,7 +3,7 @@
 use rust_decimal::{Decimal, dec};
 
 use super::{
-    NftItem, is_user,
+    NftItem,
     item::get_item,
     ownership::{change_owner, get_owner_id},
 };
@@ -11,7 +11,7 @@ use crate::{
     activity::{self, ActivityDetails, ActivityEvent, ActivityKind, ActivityStatus},
     error::{ApiError, ApiResult},
     id::Id,
-    ledger::{self, Account, EntryKind, HouseAccount, Reference},
+    ledger::{self, Account, EntryKind, HouseAccount, Reference, is_user},
     money::{Amount, CENT_DECIMALS, DecimalString, Rounding, multiply},
     notifications::{self, NewNotification},
     security,

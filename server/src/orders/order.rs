@@ -70,6 +70,7 @@ pub enum FailureReason {
     ChargeTimedOut,
     InsufficientLiquidity,
     PriceChanged,
+    TradingHalted,
 }
 
 /// Why the unfilled part of a Pro order was cancelled.

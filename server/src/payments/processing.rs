@@ -11,11 +11,12 @@ use crate::{
     id::Id,
     money::{Amount, CENT_DECIMALS, Rounding, USD_DECIMALS},
     notifications::{self, NewNotification},
-    orders::FailureReason,
+    orders::{FailureReason, OrderSource, get_order_row},
     providers::{CardOperation, PaymentProvider, PaymentStatus},
     state::AppState,
     time::Timestamp,
     transaction::WriteTransaction,
+    users::{self, UserStatus},
 };
 
 /// Shorter than the app's request timeout, so that the app gets a pending order instead of an error.
@@ -75,6 +76,7 @@ async fn settle_payment(state: &AppState, provider: &dyn PaymentProvider, paymen
     let outcome = match payment.direction {
         CashDirection::Deposit if has_timed_out(&payment, state.now()) => PaymentStatus::Pending,
         CashDirection::Deposit => call_provider(provider.charge(&operation)).await?,
+        CashDirection::Withdrawal if is_account_frozen(state, payment.user_id).await? => PaymentStatus::Pending,
         CashDirection::Withdrawal => call_provider(provider.pay_out(&operation)).await?,
     };
 
@@ -95,7 +97,9 @@ async fn settle_payment(state: &AppState, provider: &dyn PaymentProvider, paymen
     let is_final = outcome == PaymentStatus::Declined || payment.status == CardPaymentStatus::Succeeded;
     payment.next_check_at = (!is_final).then(|| get_next_check_time(&payment, transaction.now));
     payment.store(&mut transaction).await?;
-    if transaction.now - payment.created_at > NOTIFICATION_DELAY {
+    if transaction.now - payment.created_at > NOTIFICATION_DELAY
+        && !is_recurring_buy(&mut transaction, &payment).await?
+    {
         notify_user(&mut transaction, &payment).await?;
     }
     transaction.commit().await?;
@@ -125,6 +129,17 @@ async fn refund_if_charged(state: &AppState, provider: &dyn PaymentProvider, pay
     }
     payment.store(&mut transaction).await?;
     transaction.commit().await
+}
+
+/// A frozen account's payout is held, because asking the provider for its status would also start it.
+async fn is_account_frozen(state: &AppState, user_id: Id) -> ApiResult<bool> {
+    Ok(users::get_user(state.readers(), user_id).await?.status == UserStatus::Frozen)
+}
+
+/// A recurring buy's run notifies the user of its own outcome.
+async fn is_recurring_buy(transaction: &mut WriteTransaction, payment: &Payment) -> ApiResult<bool> {
+    let Some(order_id) = payment.order_id else { return Ok(false) };
+    Ok(get_order_row(transaction.connection(), payment.user_id, order_id).await?.source == OrderSource::Recurring)
 }
 
 /// Only a charge times out. A payout's funds stay locked until the provider gives an outcome.

@@ -2,7 +2,7 @@
 
 use std::collections::{HashMap, hash_map::Entry};
 
-use rust_decimal::Decimal;
+use rust_decimal::{Decimal, dec};
 use sqlx::SqliteConnection;
 
 use crate::{
@@ -14,8 +14,10 @@ use crate::{
     time::Timestamp,
 };
 
-/// The precision of `usd_value`. It is below the ledger's, so that no holding's value overflows.
+/// The precision of `usd_value`. It is below the ledger's, so that a period's sum does not overflow.
 pub(super) const VALUE_DECIMALS: u32 = 4;
+/// Only a wrong price gives a larger value. Its overflow would stop [`sum_holding_changes`] for every user.
+const MAX_CHANGE_USD: Decimal = dec!(100_000_000_000);
 const MAX_ENTRIES_PER_BATCH: i64 = 50_000;
 
 /// The net change of one user's holding over the period that starts at `open_time`.
@@ -129,7 +131,8 @@ pub(super) async fn value_changes(state: &AppState, changes: Vec<QuantityChange>
             }
         };
         let value = multiply(quantity.to_decimal(state.catalog.get_decimals(&symbol)?), price)?;
-        let usd_value = Amount::from_decimal(value, VALUE_DECIMALS, Rounding::HalfUp)?;
+        let usd_value =
+            Amount::from_decimal(value.clamp(-MAX_CHANGE_USD, MAX_CHANGE_USD), VALUE_DECIMALS, Rounding::HalfUp)?;
         valued_changes.push(HoldingChange { user_id, symbol, open_time, quantity, usd_value });
     }
     Ok(valued_changes)

@@ -47,21 +47,22 @@ enum FundSource {
 /// Once per UTC day and asset, brings the fund's share up to a tenth of all fees ever collected.
 /// Working from the totals carries rounding over and makes a missed day or a repeated run harmless.
 pub async fn contribute_to_fund(state: AppState) -> ApiResult<()> {
-    let mut transaction = state.begin_write().await?;
+    // The sums grow with the ledger, so they are not read on the write connection. Only this job adds contributions.
     let rows = sqlx::query!(
-        r#"SELECT balances.symbol, available AS "available: Amount",
-                  coalesce(sum(amount), 0) AS "paid_out!: Amount",
-                  coalesce(sum(amount) FILTER (WHERE to_owner = ?2), 0) AS "contributed!: Amount"
-           FROM balances
-           LEFT JOIN ledger_entries AS outflows INDEXED BY ledger_outflows
-               ON from_owner = ?1 AND from_owner != to_owner AND outflows.symbol = balances.symbol
-           WHERE owner_id = ?1 GROUP BY balances.symbol
-           HAVING count(*) FILTER (WHERE to_owner = ?2 AND created_at >= ?3) = 0"#,
+        r#"SELECT symbol AS "symbol!", available AS "available!: Amount",
+                  coalesce(paid_out, 0) AS "paid_out!: Amount", coalesce(contributed, 0) AS "contributed!: Amount"
+           FROM balances LEFT JOIN (
+               SELECT symbol, sum(amount) AS paid_out, sum(amount) FILTER (WHERE to_owner = ?2) AS contributed,
+                      max(created_at) FILTER (WHERE to_owner = ?2) AS contributed_at
+               FROM ledger_entries INDEXED BY ledger_outflows WHERE from_owner = ?1 AND from_owner != to_owner
+               GROUP BY symbol
+           ) USING (symbol)
+           WHERE owner_id = ?1 AND (contributed_at IS NULL OR contributed_at < ?3)"#,
         Id::from(HouseAccount::Fees),
         Id::from(HouseAccount::ProtectionFund),
-        get_utc_day_start(transaction.now)
+        get_utc_day_start(state.now())
     )
-    .fetch_all(transaction.connection())
+    .fetch_all(state.readers())
     .await?;
 
     let reference = Reference(EntryKind::FundContribution, Id(0));
@@ -71,6 +72,7 @@ pub async fn contribute_to_fund(state: AppState) -> ApiResult<()> {
         let amount = total_share.checked_sub(row.contributed)?.clamp(Amount::ZERO, row.available);
         entries.push(reference.build_entry(HouseAccount::Fees, HouseAccount::ProtectionFund, &row.symbol, amount));
     }
+    let mut transaction = state.begin_write().await?;
     ledger::post(&mut transaction, &entries).await?;
     transaction.commit().await
 }

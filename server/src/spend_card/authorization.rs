@@ -64,7 +64,7 @@ pub async fn authorize_spend(transaction: &mut WriteTransaction, event: &CardAut
     }
 
     let user = users::get_user(transaction.connection(), card.user_id).await?;
-    let conversion = match find_standing_refusal(&card, &user) {
+    let conversion = match find_status_decline_reason(&card, &user) {
         Some(reason) => Err(reason),
         None => plan_conversion(transaction, &card, fiat_amount).await?,
     };
@@ -107,7 +107,7 @@ async fn get_paying_card(transaction: &mut WriteTransaction, issuer_card_id: &st
 }
 
 /// A reason that declines a spend of any amount.
-fn find_standing_refusal(card: &PayingCard, user: &User) -> Option<DeclineReason> {
+fn find_status_decline_reason(card: &PayingCard, user: &User) -> Option<DeclineReason> {
     let is_eligible = user.card_enabled && user.kyc_status == KycStatus::Approved;
     match (user.status, card.status) {
         (UserStatus::Frozen, _) => Some(DeclineReason::AccountFrozen),

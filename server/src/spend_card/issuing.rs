@@ -34,7 +34,7 @@ pub async fn sync_spend_cards(state: AppState) -> ApiResult<()> {
     let state = &state;
     let sync_one = |card: AwaitingCard| async move {
         if let Err(error) = sync_card(state, issuer, &card).await {
-            tracing::warn!(card_id = %card.id, %error, "card is not in step with its issuer yet");
+            tracing::warn!(card_id = %card.id, %error, "card is not synchronised with its issuer yet");
         }
     };
     stream::iter(cards).for_each_concurrent(MAX_CONCURRENT_CALLS, sync_one).await;

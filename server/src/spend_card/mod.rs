@@ -1,5 +1,6 @@
 //! The Sterna Card. docs/card.md describes its rules and the issuer's webhook.
 
+mod admin_routes;
 mod authorization;
 mod card;
 mod issuing;
@@ -9,6 +10,7 @@ mod signature;
 mod spend;
 mod webhook;
 
+pub use admin_routes::configure_admin_routes;
 pub use authorization::{CardAuthorization, authorize_spend};
 pub use card::{close_user_card, insert_application};
 pub use issuing::sync_spend_cards;

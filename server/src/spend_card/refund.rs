@@ -14,6 +14,7 @@ use crate::{
     ledger::{self, Account, EntryKind, HouseAccount, Reference},
     lite,
     money::{Amount, DecimalString, USD},
+    notifications,
     transaction::WriteTransaction,
     users::UserStatus,
 };
@@ -27,6 +28,13 @@ pub struct CardRefund {
     pub authorization_id: String,
     /// USD, in whole cents.
     pub fiat_amount: DecimalString,
+}
+
+pub(super) struct RefundCredit {
+    /// The refund's row in `card_spends`.
+    pub id: Id,
+    pub merchant: String,
+    pub fiat_amount: Amount,
 }
 
 /// Credits the cardholder once, whatever the state of the card. A deleted user's refund goes to suspense.
@@ -58,12 +66,35 @@ pub async fn refund_spend(transaction: &mut WriteTransaction, event: &CardRefund
     )
     .fetch_one(transaction.connection())
     .await?;
-    let is_deleted = user.status == UserStatus::Deleted;
-    let recipient = if is_deleted { HouseAccount::Suspense.into() } else { Account::available(user.id) };
-    let reference = Reference(EntryKind::CardSpend, refund_id);
-    ledger::post(transaction, &[reference.build_entry(HouseAccount::ExternalClearing, recipient, USD, fiat_amount)])
+    if user.status == UserStatus::Deleted {
+        return hold_in_suspense(transaction, refund_id, fiat_amount).await;
+    }
+    let credit = RefundCredit { id: refund_id, merchant: refund.merchant, fiat_amount };
+    credit_refund(transaction, HouseAccount::ExternalClearing, user.id, credit).await
+}
+
+/// Moves a refund from `source` to the user's cash balance, and tells the user.
+pub(super) async fn credit_refund(
+    transaction: &mut WriteTransaction,
+    source: HouseAccount,
+    user_id: Id,
+    refund: RefundCredit,
+) -> ApiResult<()> {
+    let reference = Reference(EntryKind::CardSpend, refund.id);
+    ledger::post(transaction, &[reference.build_entry(source, Account::available(user_id), USD, refund.fiat_amount)])
         .await?;
-    if is_deleted { Ok(()) } else { inform_cardholder(transaction, user.id, refund_id, refund).await }
+    inform_cardholder(transaction, user_id, refund).await
+}
+
+async fn hold_in_suspense(transaction: &mut WriteTransaction, refund_id: Id, fiat_amount: Amount) -> ApiResult<()> {
+    let (source, target) = (HouseAccount::ExternalClearing, HouseAccount::Suspense);
+    let entry = Reference(EntryKind::CardSpend, refund_id).build_entry(source, target, USD, fiat_amount);
+    ledger::post(transaction, &[entry]).await?;
+    sqlx::query!("UPDATE card_spends SET is_in_suspense = TRUE WHERE id = ?", refund_id)
+        .execute(transaction.connection())
+        .await?;
+    let arguments = vec![("amount", fiat_amount.to_usd_string().into())];
+    notifications::notify_admins(transaction, "card_refund_in_suspense", arguments).await
 }
 
 async fn check_refundable(
@@ -87,17 +118,12 @@ async fn check_refundable(
     Ok(())
 }
 
-async fn inform_cardholder(
-    transaction: &mut WriteTransaction,
-    user_id: Id,
-    refund_id: Id,
-    refund: SpendRecord,
-) -> ApiResult<()> {
+async fn inform_cardholder(transaction: &mut WriteTransaction, user_id: Id, refund: RefundCredit) -> ApiResult<()> {
     let amount = refund.fiat_amount.to_usd_string();
     let event = ActivityEvent {
         user_id,
         kind: ActivityKind::CardRefund,
-        reference_id: refund_id,
+        reference_id: refund.id,
         status: ActivityStatus::Completed,
         symbol: USD.to_owned(),
         amount: Some(amount),

@@ -1,6 +1,10 @@
 use chrono::TimeDelta;
 use sterna_fakes::CardBehavior;
-use sterna_server::providers::PaymentStatus;
+use sterna_server::{
+    lite::parse_cents,
+    payments::{NewPayment, get_usable_card, start_payment},
+    providers::PaymentStatus,
+};
 
 use crate::harness::{Response, TestApp, TestUser, Value, json};
 
@@ -92,6 +96,17 @@ async fn charge_that_succeeds_after_a_price_move_is_refunded() {
 }
 
 #[actix_web::test]
+async fn charge_that_succeeds_after_a_trading_halt_is_refunded() {
+    let (app, user) = start_with_card("pending").await;
+    buy_bitcoin(&user).await;
+    app.create_admin().await.post("/admin/assets/BTC/halt", json!({})).await.expect_success();
+    app.fakes.payments.set_all_statuses(PaymentStatus::Succeeded);
+    app.run_jobs().await;
+    assert_eq!(get_latest_order(&user).await["failureReason"], "trading_halted");
+    assert_eq!(app.fakes.payments.count_refunds(), 1);
+}
+
+#[actix_web::test]
 async fn older_failure_after_a_success_changes_nothing() {
     let (app, user) = start_with_card("succeeds").await;
     buy_bitcoin(&user).await;
@@ -142,6 +157,25 @@ async fn payout_without_an_outcome_stays_locked() {
     move_cash(&user, "/cash/withdrawals", "50").await.expect_success();
     app.advance_time(TimeDelta::days(2)).await;
     assert_eq!(user.get_balance("USD").await, ["150", "50", "0"]);
+}
+
+#[actix_web::test]
+async fn frozen_accounts_payout_is_sent_only_after_the_freeze() {
+    let (app, user) = start_with_card("succeeds").await;
+    let user_id = user.account.user_id;
+    let mut transaction = app.state.begin_write().await.unwrap();
+    let card = get_usable_card(&mut transaction, user_id, user.account.payment_method_id.unwrap()).await.unwrap();
+    let amount = parse_cents("amount", "50".parse().unwrap()).unwrap();
+    start_payment(&mut transaction, user_id, NewPayment::for_payout(card, amount)).await.unwrap();
+    transaction.commit().await.unwrap();
+
+    app.execute_sql("UPDATE users SET status = 'frozen'").await;
+    app.run_jobs().await;
+    assert!(app.fakes.payments.list_operation_cents().is_empty());
+
+    app.execute_sql("UPDATE users SET status = 'active'").await;
+    app.run_jobs().await;
+    assert_eq!(app.fakes.payments.list_operation_cents(), [5_000]);
 }
 
 #[actix_web::test]

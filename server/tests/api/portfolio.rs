@@ -1,5 +1,6 @@
 use chrono::TimeDelta;
 use sterna_server::{
+    jobs,
     ledger::{self, Account, EntryKind, HouseAccount, Reference},
     money::Amount,
 };
@@ -128,6 +129,15 @@ async fn history_is_the_same_before_and_after_entries_are_summed() {
     app.run_jobs().await;
 
     assert_eq!(get_history(&user, "1M").await, history_before);
+}
+
+#[tokio::test]
+async fn deposit_at_an_extreme_price_does_not_stop_the_summing_job() {
+    let app = TestApp::start().await;
+    app.set_price("USDT", "1000000000").await;
+    app.create_user(json!({ "balances": { "USDT": "1000000" } })).await;
+
+    jobs::run_job(&app.state, "sum_holding_changes").await.unwrap();
 }
 
 #[tokio::test]

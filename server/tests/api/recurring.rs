@@ -175,6 +175,19 @@ async fn pending_charge_completes_its_run_after_a_restart() {
 }
 
 #[actix_web::test]
+async fn late_charge_outcome_notifies_once() {
+    let outcomes = [(PaymentStatus::Succeeded, "recurring_bought"), (PaymentStatus::Declined, "recurring_failed")];
+    for (status, expected_kind) in outcomes {
+        let saver = Saver::start("pending", "weekly").await;
+        saver.advance_days(&[7]).await;
+        saver.app.fakes.payments.set_all_statuses(status);
+        saver.app.advance_time(TimeDelta::minutes(5)).await;
+        let notifications = saver.user.list("/notifications").await;
+        assert_eq!(notifications.iter().map(|notification| &notification["kind"]).collect::<Vec<_>>(), [expected_kind]);
+    }
+}
+
+#[actix_web::test]
 async fn charge_that_times_out_counts_as_a_failure() {
     let saver = Saver::start("pending", "weekly").await;
     saver.advance_days(&[7]).await;

@@ -44,6 +44,17 @@ async fn fund_takes_no_second_share_of_earlier_fees() {
 }
 
 #[actix_web::test]
+async fn contribution_in_one_asset_does_not_delay_another() {
+    let app = TestApp::start().await;
+    app.fund_house(HouseAccount::Fees, json!({ "USD": "100" })).await;
+    app.run_jobs().await;
+    app.fund_house(HouseAccount::Fees, json!({ "ETH": "2" })).await;
+    app.run_jobs().await;
+    let history = app.anonymous.list("/protection-fund/history").await;
+    assert_eq!(history.iter().map(|entry| &entry["amount"]).collect::<Vec<_>>(), ["0.2", "10"]);
+}
+
+#[actix_web::test]
 async fn snapshot_sums_users_and_leaves_out_the_house() {
     let app = start_with_holders("BTC", &["0.5", "0.25", "1"]).await;
     app.run_jobs().await;

@@ -16,6 +16,7 @@ const ACTION_NAMES: Record<string, string> = {
   'asset.list': 'Listed a coin',
   'asset.resume': 'Resumed trading',
   'asset.update': 'Edited a coin',
+  'card_refund.assign': 'Assigned a card refund',
   'chat.claim': 'Took a chat',
   'chat.close': 'Closed a chat',
   'chat.release': 'Released a chat',

@@ -1,15 +1,10 @@
-import { Button } from '@radix-ui/themes';
-import { z } from 'zod';
 import { api, type Schemas } from '@/core/api';
 import { type Column, PagedTable, TwoLines } from '../../components';
-import { FormDialog, TextField } from '../../forms';
 import { format } from '../../utils/format';
-import { userIdByEmail } from '../Users/userIdByEmail';
+import { AssignDialog } from './AssignDialog';
 import { AddressCell, AmountCell } from './TransferCells';
 
 type Deposit = Schemas['Transfer'];
-
-const assignmentSchema = z.object({ userId: userIdByEmail });
 
 const COLUMNS: Column<Deposit>[] = [
   {
@@ -20,7 +15,19 @@ const COLUMNS: Column<Deposit>[] = [
   },
   { header: 'To', render: (deposit) => <AddressCell transfer={deposit} /> },
   { header: 'Amount', kind: 'figure', render: (deposit) => <AmountCell transfer={deposit} /> },
-  { header: 'Actions', kind: 'actions', render: (deposit) => <AssignDialog deposit={deposit} /> },
+  {
+    header: 'Actions',
+    kind: 'actions',
+    render: ({ id, amount, symbol }) => (
+      <AssignDialog
+        amountText={format.coin(amount, symbol)}
+        description="The deposit is credited to this user at once. Assign it only with proof that they sent it."
+        onSubmit={(body) =>
+          api.post('/admin/suspense-deposits/{id}/assign', { path: { id }, body })
+        }
+      />
+    ),
+  },
 ];
 
 export function SuspenseTable() {
@@ -33,23 +40,5 @@ export function SuspenseTable() {
       searchLabel="Search by transaction hash or coin"
       emptyMessage="Every deposit has an owner."
     />
-  );
-}
-
-function AssignDialog({ deposit: { id, amount, symbol } }: { deposit: Deposit }) {
-  return (
-    <FormDialog
-      trigger={<Button variant="soft">Assign</Button>}
-      title={`Assign ${format.coin(amount, symbol)}`}
-      description="The deposit is credited to this user at once. Assign it only with proof that they sent it."
-      schema={assignmentSchema}
-      defaultValues={{ userId: '' }}
-      submitLabel="Credit the user"
-      onSubmit={(body) => api.post('/admin/suspense-deposits/{id}/assign', { path: { id }, body })}
-    >
-      {(control) => (
-        <TextField control={control} name="userId" label="User’s e-mail" type="email" />
-      )}
-    </FormDialog>
   );
 }

@@ -3,6 +3,7 @@ import { FilterTabs, Page } from '../../components';
 import { useWaitingWork } from '../../shell/waitingWork';
 import { addCount } from '../../utils/format';
 import { NetworkTable } from './NetworkTable';
+import { SuspenseRefundTable } from './SuspenseRefundTable';
 import { SuspenseTable } from './SuspenseTable';
 import { WithdrawalTable } from './WithdrawalTable';
 
@@ -12,6 +13,7 @@ export function TransfersPage() {
     approval: addCount('Needs approval', work?.withdrawalCount),
     open: 'All open withdrawals',
     suspense: addCount('Unassigned deposits', work?.suspenseDepositCount),
+    refunds: 'Unassigned card refunds',
     networks: 'Networks',
   };
   const [searchParams, setSearchParams] = useSearchParams();
@@ -31,6 +33,7 @@ export function TransfersPage() {
           <WithdrawalTable needsApproval={tab === 'approval'} />
         )}
         {tab === 'suspense' && <SuspenseTable />}
+        {tab === 'refunds' && <SuspenseRefundTable />}
         {tab === 'networks' && <NetworkTable />}
       </FilterTabs>
     </Page>

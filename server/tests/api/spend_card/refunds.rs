@@ -59,3 +59,30 @@ async fn refund_for_a_deleted_account_goes_to_suspense() {
     let holding = ledger::get_holding(holder.app.state.readers(), HouseAccount::Suspense, "USD").await.unwrap();
     assert_eq!(holding.available.to_usd_string().to_string(), "20");
 }
+
+#[tokio::test]
+async fn admins_are_told_of_a_refund_in_suspense() {
+    let holder = start_with_spend("20").await;
+    holder.app.execute_sql("UPDATE users SET status = 'deleted'").await;
+    let admin = holder.app.create_admin().await;
+
+    send_refund(&holder, "refund", "20").await.expect_success();
+
+    assert_eq!(holder.app.list_mail(&admin.account.email).await[0].subject, "A card refund has no owner");
+}
+
+#[tokio::test]
+async fn refund_in_suspense_is_assigned_once() {
+    let holder = start_with_spend("20").await;
+    holder.app.execute_sql("UPDATE users SET status = 'deleted'").await;
+    send_refund(&holder, "refund", "20").await.expect_success();
+    let (admin, recipient) = (holder.app.create_admin().await, holder.app.create_user(json!({})).await);
+    let refund = admin.list("/admin/suspense-refunds").await.remove(0);
+    let path = format!("/admin/suspense-refunds/{}/assign", refund["id"].as_str().unwrap());
+    let body = json!({ "userId": recipient.account.user_id });
+
+    admin.post(&path, body.clone()).await.expect_success();
+    admin.post(&path, body).await.assert_error(404, "not_found");
+
+    assert_eq!(recipient.get_balance("USD").await[0], "20");
+}
