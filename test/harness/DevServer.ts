@@ -17,6 +17,9 @@ export interface TestUser {
   paymentMethodId?: string;
 }
 
+/** The seeded account that has holdings and a history. */
+export const SEEDED_HOLDER = { email: 'holder@sterna.test', password: 'sterna-test-password' };
+
 export interface Mail {
   subject: string;
   text: string;

@@ -7,6 +7,7 @@ import { startServerProcess } from './serverProcess';
 export type { AppPage } from './AppPage';
 export type { ConsolePage } from './ConsolePage';
 export type { DevServer, TestUser } from './DevServer';
+export { SEEDED_HOLDER } from './DevServer';
 export { expect };
 
 const SERVER_START_TIMEOUT_MS = 120_000;

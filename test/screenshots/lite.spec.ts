@@ -1,8 +1,6 @@
-import { expect, test } from '../harness';
+import { expect, SEEDED_HOLDER, test } from '../harness';
 import { captureWhenShown } from '../harness/captureWhenShown';
 import { placeOrder, reviewOrder, typeOnKeypad } from '../harness/liteOrder';
-
-const SEEDED_HOLDER = { email: 'holder@sterna.test', password: 'sterna-test-password' };
 
 test('home, markets and asset detail', async ({ app, page, context }) => {
   await app.openAs(SEEDED_HOLDER);

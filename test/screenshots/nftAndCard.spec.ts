@@ -1,7 +1,5 @@
-import { expect, test } from '../harness';
+import { expect, SEEDED_HOLDER, test } from '../harness';
 import { getNftTiles, openMarketplace } from '../harness/nftFlows';
-
-const HOLDER = { email: 'holder@sterna.test', password: 'sterna-test-password' };
 
 test('NFT marketplace', async ({ app, page }) => {
   await app.openAsNewUser({ balances: { ETH: '5', SOL: '20', USDT: '900' } });
@@ -23,7 +21,7 @@ test('NFT marketplace', async ({ app, page }) => {
 });
 
 test('own NFTs', async ({ app, page }) => {
-  await app.openAs(HOLDER);
+  await app.openAs(SEEDED_HOLDER);
   await openMarketplace(app);
   await page.getByRole('tab', { name: 'My NFTs' }).click();
   await expect(app.getButton(/^Halo/).locator('img')).toBeAttached();
@@ -50,7 +48,7 @@ test('card application', async ({ app }) => {
 });
 
 test('issued card', async ({ app, page }) => {
-  await app.openAs(HOLDER);
+  await app.openAs(SEEDED_HOLDER);
   await app.getButton('Card').click();
   await expect(app.getText('Corner Coffee')).toBeVisible();
   await app.captureScreenshots('card');

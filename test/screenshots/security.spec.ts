@@ -1,4 +1,4 @@
-import { expect, test } from '../harness';
+import { expect, SEEDED_HOLDER, test } from '../harness';
 import { submitSignIn } from '../harness/authFlows';
 import {
   createTotpCode,
@@ -116,4 +116,11 @@ test('deletion of an empty account', async ({ app }) => {
   await app.navigate('DeleteAccount');
   await expect(app.getText('Before you go')).toBeVisible();
   await app.captureScreenshots('delete-account');
+});
+
+test('deletion of an account with every blocker', async ({ app }) => {
+  await app.openAs(SEEDED_HOLDER);
+  await app.navigate('DeleteAccount');
+  await app.getText('Undertow').scrollIntoViewIfNeeded();
+  await app.captureScreenshots('delete-account-blockers');
 });

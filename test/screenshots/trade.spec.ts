@@ -1,4 +1,5 @@
 import { expect, test } from '../harness';
+import { captureWhenShown } from '../harness/captureWhenShown';
 import { placeLimitBuy, selectOrderType, switchToPro } from '../harness/tradeFlows';
 
 test.use({ serverFlags: ['--no-rate-limit'] });
@@ -45,4 +46,27 @@ test('trade in a coin with a small price', async ({ app }) => {
   await app.getText(/^Trades$/).click();
   await app.getText(/^Time$/).evaluate((element) => element.scrollIntoView());
   await app.captureScreenshots('trade-trades');
+});
+
+test('trade before verification', async ({ app }) => {
+  await app.openAsNewUser({ kycStatus: 'none' });
+  await switchToPro(app);
+  await captureWhenShown(app, 'Verify now', 'trade-unverified');
+});
+
+test('trade while offline', async ({ app, context }) => {
+  await app.openAsNewUser({ balances: { USD: '5000' } });
+  await switchToPro(app);
+  await expect(app.getButton(/^Bid/).first()).toBeVisible();
+  await context.setOffline(true);
+  await captureWhenShown(app, 'You’re offline', 'trade-offline');
+});
+
+test('trade in a halted market', async ({ app, server }) => {
+  const admin = await server.createUser({ role: 'admin' });
+  await app.openAsNewUser({ balances: { USD: '5000' } });
+  await switchToPro(app);
+  await server.request('POST', '/admin/assets/BTC/halt', { user: admin });
+  await captureWhenShown(app, 'is paused', 'trade-halted');
+  await server.request('POST', '/admin/assets/BTC/resume', { user: admin });
 });

@@ -1,4 +1,5 @@
-import { type AppPage, expect, test } from '../harness';
+import { expect, SEEDED_HOLDER, test } from '../harness';
+import { captureWhenShown } from '../harness/captureWhenShown';
 import { waitForMailedCode } from '../harness/securityFlows';
 import {
   BITCOIN_ADDRESS,
@@ -11,11 +12,6 @@ import {
 } from '../harness/transferFlows';
 
 const HOLDINGS = { BTC: '0.1142', ETH: '0.85', USDT: '1990.37', XRP: '0.2', USD: '250' };
-
-async function captureWhenShown(app: AppPage, text: string | RegExp, name: string) {
-  await expect(app.getText(text).first()).toBeVisible();
-  await app.captureScreenshots(name);
-}
 
 test('wallet', async ({ app, page }) => {
   await app.openAsNewUser({ balances: HOLDINGS });
@@ -97,4 +93,14 @@ test('activity', async ({ app, server }) => {
   await app.getButton('Export a statement').click();
   await app.getRadio('7 days').click();
   await app.captureScreenshots('activity-statement');
+});
+
+test('activity by category', async ({ app, page }) => {
+  await app.openAs(SEEDED_HOLDER);
+  await app.navigate('Activity');
+  for (const category of ['All', 'Earn', 'Card', 'NFTs', 'Alerts']) {
+    await app.getRadio(category).click();
+    await expect(page.getByTestId('activity-row').first()).toBeVisible();
+    await app.captureScreenshots(`activity-${category.toLowerCase()}`);
+  }
 });
