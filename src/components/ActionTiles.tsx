@@ -1,5 +1,5 @@
 import { Pressable, View } from 'react-native';
-import { joinClasses } from '@/utils';
+import { joinClasses, useIsNarrowWindow } from '@/utils';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
@@ -19,8 +19,10 @@ interface ActionTilesProps {
 }
 
 export function ActionTiles({ actions, raised = false, className }: ActionTilesProps) {
+  const isNarrow = useIsNarrowWindow();
+
   return (
-    <View className={joinClasses('flex-row gap-2', className)}>
+    <View className={joinClasses('flex-row', isNarrow ? 'gap-1.5' : 'gap-2', className)}>
       {actions.map((action) => (
         <ActionTile key={action.label} {...action} raised={raised} />
       ))}
@@ -36,6 +38,7 @@ function ActionTile({
   disabled,
   raised,
 }: TileAction & { raised: boolean }) {
+  const isNarrow = useIsNarrowWindow();
   const isHighlighted = primary && !disabled;
   const surfaceClasses = raised ? 'border-raised bg-raised' : 'border-outline bg-surface';
   const tone = isHighlighted ? 'on-brand' : 'text';
@@ -46,18 +49,22 @@ function ActionTile({
       disabled={disabled}
       onPress={() => onPress()}
       className={joinClasses(
-        'min-h-[72px] flex-1 items-center justify-center gap-1.5 rounded-control border px-0.5 py-2 active:opacity-70',
+        'min-h-[72px] items-center justify-center gap-1.5 rounded-control border py-2 active:opacity-70',
+        // In a narrow window, a tile with a long label takes width from the others.
+        isNarrow ? 'shrink grow' : 'flex-1',
         isHighlighted ? 'border-brand bg-brand' : surfaceClasses,
         disabled && 'opacity-50',
       )}
     >
       <Icon icon={icon} tone={tone} size={22} />
       <Text
-        variant="label"
+        variant={isNarrow ? 'caption' : 'label'}
         weight="medium"
         tone={tone}
         maxFontSizeMultiplier={1.15}
-        className="text-center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="min-w-12 text-center"
       >
         {label}
       </Text>

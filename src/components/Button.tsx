@@ -1,6 +1,6 @@
 import { ActivityIndicator, Pressable, type PressableProps } from 'react-native';
 import { useTheme } from '@/theme';
-import { joinClasses } from '@/utils';
+import { joinClasses, useIsNarrowWindow } from '@/utils';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 
@@ -43,6 +43,8 @@ export function Button({
 }: ButtonProps) {
   const { colors } = useTheme();
   const { tone } = variants[variant];
+  // Two buttons side by side have no width to spare for icons in a narrow window.
+  const isIconHidden = useIsNarrowWindow() && size !== 'small';
 
   return (
     <Pressable
@@ -62,7 +64,9 @@ export function Button({
       {...props}
     >
       {loading && <ActivityIndicator size="small" color={colors[tone]} />}
-      {!loading && icon && <Icon icon={icon} tone={tone} size={size === 'small' ? 15 : 18} />}
+      {!loading && icon && !isIconHidden && (
+        <Icon icon={icon} tone={tone} size={size === 'small' ? 15 : 18} />
+      )}
       <Text
         variant={buttonSizes[size].text}
         weight="semibold"

@@ -45,7 +45,7 @@ export function ScreenHeader({ title, large = false, right, onBack }: ScreenHead
           />
         )}
       </View>
-      <View className="max-w-[60%] items-center">
+      <View className={right ? 'max-w-[60%] items-center' : 'max-w-[70%] items-center'}>
         <TextSlot role="heading" variant="heading" className="text-center">
           {title}
         </TextSlot>

@@ -23,6 +23,8 @@ export function createDateFormatter(locale: string) {
     shortDate: createFormat(day),
     /** `Jan 28, 2027` */
     date: createFormat({ ...day, year: 'numeric' }),
+    /** `1/28/27` */
+    numericDate: createFormat({ day: 'numeric', month: 'numeric', year: '2-digit' }),
     /** `Jan 28, 9:41 AM` */
     shortDateTime: createFormat({ ...day, ...time }),
     /** `Jan 28, 2027, 9:41 AM` */

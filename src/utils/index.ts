@@ -8,3 +8,4 @@ export * from './parseAmount';
 export * from './search';
 export * from './useAmountParser';
 export * from './useFormatter';
+export * from './useIsNarrowWindow';

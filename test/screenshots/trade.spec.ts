@@ -51,7 +51,7 @@ test('trade in a coin with a small price', async ({ app }) => {
 test('trade before verification', async ({ app }) => {
   await app.openAsNewUser({ kycStatus: 'none' });
   await switchToPro(app);
-  await captureWhenShown(app, 'Verify now', 'trade-unverified');
+  await captureWhenShown(app, 'Verify your identity', 'trade-unverified');
 });
 
 test('trade while offline', async ({ app, context }) => {

@@ -95,7 +95,9 @@ test('activity', async ({ app, server }) => {
   await app.captureScreenshots('activity-statement');
 });
 
-test('activity by category', async ({ app, page }) => {
+test('activity by category', async ({ app, page, server }) => {
+  // This price is above the target of the holder's Bitcoin alert.
+  await server.setPrice('BTC', '67412.08');
   await app.openAs(SEEDED_HOLDER);
   await app.navigate('Activity');
   for (const category of ['All', 'Earn', 'Card', 'NFTs', 'Alerts']) {

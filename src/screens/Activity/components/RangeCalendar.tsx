@@ -25,13 +25,14 @@ export function RangeCalendar({
   const { t } = useTranslation();
   const format = useFormatter();
   const weeks = listCalendarWeeks(monthStart);
+  const monthName = format.month(monthStart);
   const nextMonthStart = getMonthStart(monthStart, 1);
 
   return (
     <View>
       <View className="-mr-2 flex-row items-center">
         <Text role="heading" variant="heading" className="flex-1">
-          {format.month(monthStart)}
+          {monthName.charAt(0).toUpperCase() + monthName.slice(1)}
         </Text>
         <IconButton
           icon={ChevronLeft}

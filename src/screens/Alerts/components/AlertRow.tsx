@@ -8,7 +8,7 @@ import { ConfirmSheet, IconBadge, IconButton, ListRow, Switch, useToast } from '
 import { getErrorMessage } from '@/core/api';
 import { type PriceAlert, useDeleteAlert, useSwitchAlert } from '@/core/query/alerts';
 import { useIsOffline } from '@/stores';
-import { useFormatter } from '@/utils';
+import { useFormatter, useIsNarrowWindow } from '@/utils';
 import { useTargetFormatter } from '../hooks/useTargetFormatter';
 
 const marks = {
@@ -21,6 +21,7 @@ export function AlertRow({ alert }: { alert: PriceAlert }) {
   const format = useFormatter();
   const toast = useToast();
   const isOffline = useIsOffline();
+  const isNarrow = useIsNarrowWindow();
   const switchAlert = useSwitchAlert(alert.id);
   const deleteAlert = useDeleteAlert();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -35,7 +36,7 @@ export function AlertRow({ alert }: { alert: PriceAlert }) {
   return (
     <>
       <ListRow
-        leading={<IconBadge {...marks[direction]} />}
+        leading={!isNarrow && <IconBadge {...marks[direction]} />}
         title={t(`alerts.target.${direction}`, { price })}
         subtitle={status}
         trailing={

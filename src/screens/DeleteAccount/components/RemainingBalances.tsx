@@ -14,8 +14,9 @@ export function RemainingBalances({ balances }: { balances: Balance[] }) {
   const navigation = useNavigation();
   const largeBalances = balances.filter((balance) => !balance.isSmall);
   const smallBalances = balances.filter((balance) => balance.isSmall);
-  // Cash is written like a coin, because a remainder below one cent would read as zero.
-  const formatBalance = ({ available, symbol }: Balance) => format.coin(available, symbol);
+  // A small cash balance is written like a coin, because less than one cent would read as zero.
+  const formatBalance = ({ available, symbol, isSmall }: Balance) =>
+    symbol === 'USD' && !isSmall ? format.fiat(available) : format.coin(available, symbol);
 
   function openBalanceScreen({ symbol }: Balance) {
     if (symbol === 'USD') {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import {
   ChangeText,
   CoinLogo,
@@ -11,11 +11,7 @@ import {
   WatchButton,
 } from '@/components';
 import type { Asset } from '@/core/query/assets';
-
-import { useFormatter } from '@/utils';
-
-/** Below this window width, in points at the default font size, the name needs the room. */
-const MIN_WIDTH_FOR_SPARKLINE = 360;
+import { joinClasses, useFormatter, useIsNarrowWindow } from '@/utils';
 
 interface MarketRowProps {
   asset: Asset;
@@ -30,9 +26,10 @@ export const MarketRow = memo(function MarketRow({
 }: MarketRowProps) {
   const navigation = useNavigation();
   const format = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
   const { symbol } = asset;
-  const hasSparkline = !showListingDate && width / fontScale >= MIN_WIDTH_FOR_SPARKLINE;
+  const hasSparkline = !showListingDate && !isNarrow;
+  const formatDate = isNarrow ? format.numericDate : format.date;
 
   return (
     <View testID={`market-${symbol}`} className="flex-row items-center pl-gutter pr-1.5">
@@ -47,11 +44,11 @@ export const MarketRow = memo(function MarketRow({
             {asset.name}
           </Text>
           <Text variant="label" tone="muted">
-            {showListingDate ? `${symbol} · ${format.date(asset.listedAt)}` : symbol}
+            {showListingDate ? `${symbol} · ${formatDate(asset.listedAt)}` : symbol}
           </Text>
         </View>
         {hasSparkline && sparkline && <DaySparkline symbol={symbol} prices={sparkline} />}
-        <View className="min-w-[92px] items-end gap-0.5">
+        <View className={joinClasses('items-end gap-0.5', hasSparkline && 'min-w-[92px]')}>
           <PriceText symbol={symbol} />
           <ChangeText symbol={symbol} />
         </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Icon, type IconComponent, ListRow, Text } from '@/components';
+import { useIsNarrowWindow } from '@/utils';
 
 export function ProfileSection({ title, children }: { title: string; children: ReactNode }) {
   return (
@@ -23,11 +24,14 @@ interface ProfileRowProps {
 }
 
 export function ProfileRow({ icon, title, value, onPress }: ProfileRowProps) {
+  const isNarrow = useIsNarrowWindow();
+
   return (
     <ListRow
       leading={<Icon icon={icon} tone="muted" />}
       title={title}
-      subvalue={value}
+      subtitle={isNarrow ? value : undefined}
+      subvalue={isNarrow ? undefined : value}
       chevron={onPress !== undefined}
       onPress={onPress}
     />

@@ -1,7 +1,7 @@
 import Umbrella from 'lucide-react-native/icons/umbrella';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, DetailRow, FittedText, IconBadge, Text } from '@/components';
+import { Card, CoinLogo, FittedText, IconBadge, ListRow, Text } from '@/components';
 import type { Schemas } from '@/core/api';
 import { useDisplayFiat, useTotalUsdValue } from '@/core/money';
 import { useFormatter } from '@/utils';
@@ -25,9 +25,15 @@ export function FundBalance({ fund }: { fund: Schemas['ProtectionFund'] }) {
         </Text>
       </View>
       {fund.balances.length > 1 && (
-        <Card padding="details">
+        <Card padding="rows">
           {fund.balances.map(({ symbol, available }) => (
-            <DetailRow key={symbol} label={symbol} value={format.number(available)} />
+            <ListRow
+              key={symbol}
+              accessible
+              leading={<CoinLogo symbol={symbol} size={32} />}
+              title={symbol}
+              value={format.number(available)}
+            />
           ))}
         </Card>
       )}

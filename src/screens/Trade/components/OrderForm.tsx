@@ -93,7 +93,7 @@ export function OrderForm({ rules, model }: { rules: MarketRules; model: OrderFo
             className="min-h-7 grow items-center justify-center rounded-lg bg-raised active:opacity-60"
           >
             <Text variant="caption" weight="semibold" tone="muted" maxFontSizeMultiplier={1.1}>
-              {fraction === '1' ? t('components.max') : format.rate(fraction)}
+              {fraction === '1' ? t('components.max') : format.rate(fraction).replace(/\s/, '')}
             </Text>
           </Pressable>
         ))}

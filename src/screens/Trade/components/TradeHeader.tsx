@@ -14,7 +14,7 @@ import {
 import { formatPair } from '@/core/query/trading';
 import { countDecimals } from '@/core/trading/orderRules';
 import { setPreferences, usePrice } from '@/stores';
-import { useFormatter } from '@/utils';
+import { useFormatter, useIsNarrowWindow } from '@/utils';
 
 interface TradeHeaderProps {
   symbol: string;
@@ -23,6 +23,7 @@ interface TradeHeaderProps {
 
 export function TradeHeader({ symbol, tickSize }: TradeHeaderProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
@@ -33,7 +34,7 @@ export function TradeHeader({ symbol, tickSize }: TradeHeaderProps) {
         onPress={() => setIsPickerOpen(true)}
         className="min-h-touch shrink flex-row items-center gap-2.5 active:opacity-60"
       >
-        <CoinLogo symbol={symbol} size={28} />
+        {!isNarrow && <CoinLogo symbol={symbol} size={28} />}
         <View className="shrink">
           <View className="flex-row items-center gap-1">
             <Text variant="heading" numberOfLines={1} className="shrink">
