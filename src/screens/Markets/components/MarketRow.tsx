@@ -49,7 +49,7 @@ export const MarketRow = memo(function MarketRow({
         </View>
         {hasSparkline && sparkline && <DaySparkline symbol={symbol} prices={sparkline} />}
         <View className={joinClasses('items-end gap-0.5', hasSparkline && 'min-w-[92px]')}>
-          <PriceText symbol={symbol} />
+          <PriceText symbol={symbol} variant={isNarrow ? 'label' : 'body'} />
           <ChangeText symbol={symbol} />
         </View>
       </Pressable>

@@ -37,14 +37,14 @@ export function OwnerActions({ item }: { item: NftItem }) {
           variant="secondary"
           disabled={isOffline}
           onPress={() => setIsSheetVisible(true)}
-          className="flex-1"
+          className="shrink grow"
         />
       ) : null}
       <Button
         label={t(item.listPrice ? 'nft.listing.changeTitle' : 'nft.listing.title')}
         disabled={!isEnabled}
         onPress={() => navigation.navigate('NftListing', { id: item.id })}
-        className="flex-1"
+        className="shrink grow"
       />
       <ConfirmSheet
         visible={isSheetVisible}
