@@ -4,11 +4,12 @@ CREATE TABLE mail_outbox (
     recipient       TEXT NOT NULL,
     subject         TEXT NOT NULL,
     text            TEXT NOT NULL,
+    priority        INTEGER NOT NULL,
     attempt_count   INTEGER NOT NULL DEFAULT 0,
     next_attempt_at INTEGER NOT NULL
 ) STRICT;
 
-CREATE INDEX mail_outbox_due ON mail_outbox (next_attempt_at);
+CREATE INDEX mail_outbox_due ON mail_outbox (priority DESC, next_attempt_at);
 
 CREATE TABLE notifications (
     id         INTEGER NOT NULL PRIMARY KEY AUTOINCREMENT,

@@ -57,7 +57,7 @@ pub struct Config {
     #[arg(long, env = "STERNA_LITE_DAILY_LIMIT_USD", default_value = "100000")]
     pub lite_daily_limit_usd: DecimalString,
 
-    /// USD value above which a withdrawal waits for an admin's approval.
+    /// USD value of a user's withdrawals in 24 hours, above which they wait for an admin's approval.
     #[arg(long, env = "STERNA_WITHDRAWAL_APPROVAL_THRESHOLD_USD", default_value = "50000")]
     pub withdrawal_approval_threshold_usd: DecimalString,
 

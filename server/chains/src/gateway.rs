@@ -151,8 +151,11 @@ pub trait ChainGateway: Send + Sync {
     ///
     /// This call is the point of no return, since later transactions depend on this one's nonce.
     /// **Before** it, commit that the withdrawal can no longer be cancelled or held; undo that only
-    /// on `InsufficientFunds` or `Rejected`. **After** it, commit `tx_hash`, then broadcast.
+    /// when `has_signed_withdrawal` is false. **After** it, commit `tx_hash`, then broadcast.
     async fn sign_withdrawal(&self, request: &WithdrawalRequest) -> Result<SignedWithdrawal, GatewayError>;
+
+    /// Whether `sign_withdrawal` has stored a transaction for `withdrawal_id`. It needs no node.
+    async fn has_signed_withdrawal(&self, withdrawal_id: &str) -> Result<bool, GatewayError>;
 
     /// Sends the stored transaction to the node; it succeeds if the node already has it. An error
     /// is an unknown outcome: keep the funds locked and follow `get_withdrawal_status`.

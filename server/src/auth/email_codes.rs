@@ -60,7 +60,7 @@ pub async fn mail_code(state: &AppState, email: &str, purpose: CodePurpose) -> A
     }
     state.rate_limits.check(RateLimit::CodeMailPerAccount, email)?;
     if let Some(user_id) = find_user_id(&mut transaction, email).await? {
-        mail::enqueue_template(&mut transaction, user_id, &purpose.to_string(), &vec![("code", code.into())]).await?;
+        mail::enqueue_code(&mut transaction, user_id, &purpose.to_string(), &vec![("code", code.into())]).await?;
     }
     transaction.commit().await
 }

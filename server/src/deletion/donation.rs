@@ -14,8 +14,10 @@ use crate::{
     transaction::WriteTransaction,
 };
 
-/// Whether `amount` is below the minimum of a sale or a payout, or the asset has no market and it is below the
-/// minimum of a send.
+/// A halt can be temporary, so a valuable balance is never offered as a small one.
+const MAX_SMALL_BALANCE_USD: Decimal = Decimal::ONE_HUNDRED;
+
+/// Whether `amount` is below the minimum of a sale or a payout, or can be neither sold nor sent and is worth little.
 pub fn is_small_balance(state: &AppState, symbol: &str, amount: Decimal) -> ApiResult<bool> {
     if symbol == USD {
         // Without payouts, cash can leave only as a purchased coin.
@@ -28,8 +30,11 @@ pub fn is_small_balance(state: &AppState, symbol: &str, amount: Decimal) -> ApiR
         return Ok(true);
     }
     let can_sell = asset.tradable && value_usd.is_some();
-    let can_send = asset.networks.iter().any(|terms| amount - terms.withdraw_fee >= terms.min_withdraw);
-    Ok(!can_sell && !can_send)
+    let can_send = asset.networks.iter().any(|terms| {
+        let has_node = state.providers.chains.keys().any(|network| network.id() == terms.network);
+        has_node && amount - terms.withdraw_fee >= terms.min_withdraw
+    });
+    Ok(!can_sell && !can_send && value_usd.is_none_or(|value| value < MAX_SMALL_BALANCE_USD))
 }
 
 /// Moves the available balance in `symbol` to the fund. An empty balance changes nothing, so a retry is harmless.

@@ -22,6 +22,8 @@ pub enum RateLimit {
     PasswordPerUser,
     PasswordResetPerAddress,
     CodeMailPerAccount,
+    SendPerUser,
+    AllowlistChangePerUser,
     QuotePerUser,
     UploadPerUser,
     CardFormPerUser,
@@ -42,6 +44,8 @@ impl RateLimit {
             Self::SignInPerAccount | Self::PasswordPerUser => Quota::per_hour(count(60)).allow_burst(count(10)),
             Self::PasswordResetPerAddress => Quota::per_hour(count(60)),
             Self::CodeMailPerAccount => Quota::per_hour(count(10)),
+            Self::SendPerUser => Quota::per_hour(count(60)),
+            Self::AllowlistChangePerUser => Quota::per_hour(count(30)),
             Self::RequestPerAddress | Self::StreamMessagePerAddress => {
                 Quota::per_second(count(200)).allow_burst(count(1000))
             }

@@ -6,7 +6,7 @@ use super::{SECURITY_DELAY, SecurityStatus, get_status, publish_status};
 use crate::{
     auth::CurrentUser,
     error::ApiResult,
-    http::{Json, ServiceConfig},
+    http::{Json, RateLimit, ServiceConfig},
     mail,
     state::AppState,
 };
@@ -34,6 +34,7 @@ async fn update_allowlist(
     user: CurrentUser,
     Json(body): Json<AllowlistUpdate>,
 ) -> ApiResult<Json<SecurityStatus>> {
+    state.rate_limits.check(RateLimit::AllowlistChangePerUser, user.id)?;
     let mut transaction = state.begin_write().await?;
     let now = transaction.now;
     let result = sqlx::query!(

@@ -147,6 +147,14 @@ impl Connection {
     }
 
     async fn authenticate(&mut self, token: &str) -> ApiResult<()> {
+        self.bind_token(token).await?;
+        // A revocation between the first check and its subscriptions found no connection to close.
+        self.bind_token(token).await.inspect_err(|_| self.subscriber.disconnect.cancel())?;
+        self.subscriber.send(&ServerMessage::Authenticated);
+        Ok(())
+    }
+
+    async fn bind_token(&mut self, token: &str) -> ApiResult<()> {
         if api_keys::is_api_key(token) {
             self.bind_caller(api_keys::authenticate_key(&self.state, token, ApiKeyScope::Read).await?)?;
         } else {
@@ -158,7 +166,6 @@ impl Connection {
             }
             self.user = Some(user);
         }
-        self.subscriber.send(&ServerMessage::Authenticated);
         Ok(())
     }
 

@@ -28,7 +28,7 @@ use crate::{
     state::AppState,
     time::Timestamp,
     transaction::WriteTransaction,
-    users::{self, UserStatus},
+    users::{self, Role, UserStatus},
 };
 
 #[derive(Serialize, ToSchema)]
@@ -229,7 +229,9 @@ async fn assign_suspense_deposit(
     if (record.kind, record.status, record.user_id) != (TransferKind::Deposit, TransferStatus::Confirmed, None) {
         return Err(ApiError::conflict("deposit_not_in_suspense", format!("transfer {id} is not in suspense")));
     }
-    if users::get_user(transaction.connection(), body.user_id).await?.status == UserStatus::Deleted {
+    let user = users::get_user(transaction.connection(), body.user_id).await?;
+    // A staff account could never move the coins.
+    if user.status == UserStatus::Deleted || user.role != Role::User {
         return Err(ApiError::not_found("user", body.user_id));
     }
     record.user_id = Some(body.user_id);

@@ -5,6 +5,7 @@ use sqlx::SqliteConnection;
 use super::destination::Destination;
 use crate::{
     error::{ApiError, ApiResult},
+    http::RateLimit,
     id::Id,
     mail,
     security::{self, SECURITY_DELAY},
@@ -54,6 +55,7 @@ pub async fn announce_new_entry(
     if !security::get_status(transaction.connection(), user_id, now).await?.is_allowlist_enforced() {
         return Ok(());
     }
+    transaction.state.rate_limits.check(RateLimit::AllowlistChangePerUser, user_id)?;
     let arguments =
         vec![("network", destination.network.display_name().into()), ("address", destination.address.as_str().into())];
     mail::enqueue_template(transaction, user_id, "allowlist_address_added", &arguments).await

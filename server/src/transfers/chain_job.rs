@@ -64,7 +64,7 @@ async fn run_network(state: &AppState, network: Network) -> ApiResult<()> {
         assets: list_chain_assets(&state.catalog, network),
         underfunded_symbols: BTreeSet::new(),
     };
-    let result = synchronise(&mut run).await;
+    let result = synchronise_network(&mut run).await;
 
     let previous = state.network_monitor.get_health(network);
     let mut health = NetworkHealth { checked_at: Some(state.now()), ..previous.clone() };
@@ -86,7 +86,7 @@ async fn run_network(state: &AppState, network: Network) -> ApiResult<()> {
     }
 }
 
-async fn synchronise(run: &mut ChainRun<'_>) -> Result<(), ChainRunError> {
+async fn synchronise_network(run: &mut ChainRun<'_>) -> Result<(), ChainRunError> {
     run.gateway.check_health().await?;
     deposits::scan_deposits(run).await?;
     withdrawals::process_withdrawals(run).await?;

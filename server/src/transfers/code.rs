@@ -55,7 +55,7 @@ pub async fn issue_code(transaction: &mut WriteTransaction, record: &mut Transfe
     arguments.push(("code", code.into()));
     arguments.extend(record.payment.memo.as_deref().map(|memo| ("memo", memo.into())));
     let template = if record.payment.memo.is_some() { "transfer_code_with_memo" } else { "transfer_code" };
-    mail::enqueue_template(transaction, record.get_owner_id()?, template, &arguments).await
+    mail::enqueue_code(transaction, record.get_owner_id()?, template, &arguments).await
 }
 
 /// Whether `code` confirms the transfer. The caller counts a wrong one.

@@ -20,7 +20,7 @@ use super::{
 use crate::{
     error::ApiResult,
     id::Id,
-    ledger::HouseAccount,
+    ledger::{self, HouseAccount},
     money::{Amount, Rounding},
     state::AppState,
     transaction::WriteTransaction,
@@ -86,23 +86,21 @@ async fn list_pending_ids(executor: impl SqliteExecutor<'_>, network: Network) -
     Ok(query.fetch_all(executor).await?)
 }
 
-/// Returns the deposit's transfer id, or `None` for an amount below the ledger's precision.
+/// Returns the deposit's transfer id, or `None` for an amount that the ledger cannot hold.
 async fn apply_deposit(
     transaction: &mut WriteTransaction,
     network: Network,
     deposit: &ObservedDeposit,
 ) -> ApiResult<Option<Id>> {
     let asset = transaction.state.catalog.get_asset(&deposit.symbol)?;
+    let Some(amount) = convert_amount(transaction, deposit, asset.decimals).await? else { return Ok(None) };
     let payment = Payment {
         symbol: deposit.symbol.clone(),
         network,
         address: deposit.address.clone(),
         memo: deposit.memo.clone(),
-        amount: Amount::from_decimal(deposit.amount, asset.decimals, Rounding::Down)?,
+        amount,
     };
-    if payment.amount == Amount::ZERO {
-        return Ok(None);
-    }
     let stored = find_stored_deposit(transaction, network, deposit).await?;
     let base = match stored.clone() {
         Some(record) if record.status == TransferStatus::Confirmed => return Ok(Some(record.id)),
@@ -136,6 +134,26 @@ async fn apply_deposit(
         record.save(transaction).await?;
     }
     Ok(Some(record.id))
+}
+
+/// `None` for an amount that rounds to zero or would overflow a balance. A token's issuer can mint any amount, and an
+/// error here would fail every later scan of the network.
+async fn convert_amount(
+    transaction: &mut WriteTransaction,
+    deposit: &ObservedDeposit,
+    decimals: u32,
+) -> ApiResult<Option<Amount>> {
+    // External clearing holds the negative of the sum of all other balances, so it overflows first.
+    let clearing =
+        ledger::get_holding(transaction.connection(), HouseAccount::ExternalClearing, &deposit.symbol).await?;
+    match Amount::from_decimal(deposit.amount, decimals, Rounding::Down) {
+        Ok(Amount::ZERO) => Ok(None),
+        Ok(amount) if amount.checked_sub(clearing.available).is_ok() => Ok(Some(amount)),
+        _ => {
+            tracing::error!(tx_hash = deposit.tx_hash, symbol = deposit.symbol, "deposit exceeds the ledger's range");
+            Ok(None)
+        }
+    }
 }
 
 async fn mark_reorganised(transaction: &mut WriteTransaction, mut record: TransferRecord) -> ApiResult<()> {

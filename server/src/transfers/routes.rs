@@ -14,7 +14,7 @@ use super::{
 use crate::{
     auth::{CurrentUser, VerifiedUser},
     error::ApiResult,
-    http::{Json, Page, PageQuery, ServiceConfig},
+    http::{Json, Page, PageQuery, RateLimit, ServiceConfig},
     id::Id,
     idempotency::IdempotencyKey,
     state::AppState,
@@ -63,6 +63,8 @@ async fn create_transfer(
         return Ok(Json(transfer));
     }
     let transfer = sends::create_send(&mut transaction, user.id, body).await?;
+    // Last, so that only a send that mails a code is counted.
+    state.rate_limits.check(RateLimit::SendPerUser, user.id)?;
     request.store_result(&mut transaction, &transfer).await?;
     transaction.commit().await?;
     Ok(Json(transfer))

@@ -2,6 +2,8 @@
 
 use std::sync::Arc;
 
+use chrono::TimeDelta;
+use rust_decimal::Decimal;
 use sqlx::SqliteConnection;
 
 use super::{
@@ -23,6 +25,8 @@ use crate::{
     users,
 };
 
+const APPROVAL_WINDOW: TimeDelta = TimeDelta::hours(24);
+
 pub struct SendTarget {
     pub symbol: String,
     pub network: String,
@@ -38,6 +42,8 @@ pub struct SendPlan {
     pub fee: Amount,
     pub min_amount: Amount,
     pub available: Amount,
+    /// The value of the user's other withdrawals within [`APPROVAL_WINDOW`].
+    recent_value_usd: Decimal,
 }
 
 pub async fn plan_send(
@@ -60,6 +66,7 @@ pub async fn plan_send(
     };
     Ok(SendPlan {
         min_amount: Amount::from_decimal(terms.min_withdraw, asset.decimals, Rounding::Up)?,
+        recent_value_usd: sum_recent_withdrawals(connection, user_id, state.now()).await?,
         available: ledger::get_holding(connection, user_id, &asset.symbol).await?.available,
         asset,
         destination,
@@ -100,6 +107,20 @@ async fn find_recipient(
     Err(ApiError::unprocessable(code, detail))
 }
 
+/// Sends that await their code count too, or creating all parts before confirming any would avoid the threshold.
+async fn sum_recent_withdrawals(connection: &mut SqliteConnection, user_id: Id, now: Timestamp) -> ApiResult<Decimal> {
+    let values = sqlx::query_scalar!(
+        r#"SELECT value_usd AS "value_usd!: DecimalString" FROM transfers
+           WHERE user_id = ? AND created_at > ? AND kind = 'withdrawal' AND status != 'failed'
+             AND counterparty_id IS NULL AND value_usd IS NOT NULL"#,
+        user_id,
+        now - APPROVAL_WINDOW
+    )
+    .fetch_all(connection)
+    .await?;
+    Ok(values.into_iter().fold(Decimal::ZERO, |sum, value| sum.saturating_add(value.0)))
+}
+
 impl SendPlan {
     /// The available balance less the fee, or zero.
     pub fn get_max_amount(&self) -> ApiResult<Amount> {
@@ -129,6 +150,7 @@ impl SendPlan {
     pub fn requires_approval(&self, state: &AppState, amount: Amount) -> bool {
         let threshold = state.config.withdrawal_approval_threshold_usd;
         self.recipient_id.is_none()
-            && estimate_value_usd(state, &self.asset, amount).is_none_or(|value_usd| value_usd > threshold)
+            && estimate_value_usd(state, &self.asset, amount)
+                .is_none_or(|value_usd| value_usd.0.saturating_add(self.recent_value_usd) > threshold.0)
     }
 }

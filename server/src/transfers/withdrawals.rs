@@ -1,5 +1,6 @@
 //! Takes confirmed sends onto the chain: sign, store the hash, broadcast, and follow the outcome.
 
+use sqlx::SqliteConnection;
 use sterna_chains::{
     GatewayError,
     gateway::{WithdrawalRequest, WithdrawalStatus},
@@ -11,7 +12,7 @@ use super::{
     record::{TransferFailureReason, TransferRecord, TransferStatus, get_record},
     settlement::{fail_withdrawal, settle_withdrawal},
 };
-use crate::{error::ApiResult, id::Id, state::AppState, users};
+use crate::{error::ApiResult, id::Id, security, state::AppState, time::Timestamp, users};
 
 /// Advances each open withdrawal, oldest first. A gateway error on one does not stop the others.
 pub async fn process_withdrawals(run: &mut ChainRun<'_>) -> ApiResult<()> {
@@ -39,37 +40,70 @@ pub async fn process_withdrawals(run: &mut ChainRun<'_>) -> ApiResult<()> {
 }
 
 async fn process_withdrawal(run: &ChainRun<'_>, id: Id) -> Result<(), ChainRunError> {
-    let Some(mut record) = claim_withdrawal(run.state, id).await? else { return Ok(()) };
+    let Some(mut record) = claim_withdrawal(run, id).await? else { return Ok(()) };
     if record.tx_hash.is_none() {
         sign_withdrawal(run, &mut record).await?;
     }
-    if record.status != TransferStatus::Failed {
-        let status = run.gateway.get_withdrawal_status(&id.to_string()).await?;
-        if matches!(status, WithdrawalStatus::Pending { .. }) {
-            run.gateway.broadcast_withdrawal(&id.to_string()).await?;
-        }
-        apply_status(run.state, record, status).await?;
+    if record.status == TransferStatus::Failed {
+        return Ok(());
     }
-    Ok(())
+    let status = run.gateway.get_withdrawal_status(&id.to_string()).await?;
+    if matches!(status, WithdrawalStatus::Pending { .. }) {
+        if is_broadcast_held(run.state, &record).await? {
+            return Ok(());
+        }
+        run.gateway.broadcast_withdrawal(&id.to_string()).await?;
+    }
+    Ok(apply_status(run.state, record, status).await?)
 }
 
-/// Makes the withdrawal irrevocable, unless it was cancelled or its owner may not move money. From then on only
-/// this network's run changes the record, so the copy that is returned stays current.
-async fn claim_withdrawal(state: &AppState, id: Id) -> ApiResult<Option<TransferRecord>> {
-    let record = get_record(state.readers(), id).await?;
+/// Makes the withdrawal irrevocable, unless it was cancelled or is held. From then on only this network's run changes
+/// the record, so the copy that is returned stays current.
+async fn claim_withdrawal(run: &ChainRun<'_>, id: Id) -> Result<Option<TransferRecord>, ChainRunError> {
+    let mut record = get_record(run.state.readers(), id).await?;
+    // A crash can leave a claim without a transaction.
+    release_unsigned_claim(run, &mut record).await?;
     if record.is_irrevocable {
         return Ok(Some(record));
     }
-    let mut transaction = state.begin_write().await?;
+    let mut transaction = run.state.begin_write().await?;
+    let now = transaction.now;
     let mut record = get_record(transaction.connection(), id).await?;
-    let owner = users::get_user(transaction.connection(), record.get_owner_id()?).await?;
-    if record.status != TransferStatus::Pending || owner.check_can_move_money().is_err() {
+    if record.status != TransferStatus::Pending || is_owner_restricted(transaction.connection(), &record, now).await? {
         return Ok(None);
     }
     record.is_irrevocable = true;
     record.save(&mut transaction).await?;
     transaction.commit().await?;
     Ok(Some(record))
+}
+
+/// Lets a claimed withdrawal be cancelled or held again if the gateway has signed nothing for it.
+async fn release_unsigned_claim(run: &ChainRun<'_>, record: &mut TransferRecord) -> Result<(), ChainRunError> {
+    let may_be_unsigned = record.is_irrevocable && record.tx_hash.is_none();
+    if may_be_unsigned && !run.gateway.has_signed_withdrawal(&record.id.to_string()).await? {
+        record.is_irrevocable = false;
+        commit_record(run.state, record).await?;
+    }
+    Ok(())
+}
+
+async fn is_broadcast_held(state: &AppState, record: &TransferRecord) -> ApiResult<bool> {
+    if record.status == TransferStatus::Broadcast {
+        return Ok(false);
+    }
+    is_owner_restricted(&mut *state.readers().acquire().await?, record, state.now()).await
+}
+
+/// Whether the owner may not move money, or their withdrawals are paused.
+async fn is_owner_restricted(
+    connection: &mut SqliteConnection,
+    record: &TransferRecord,
+    now: Timestamp,
+) -> ApiResult<bool> {
+    let owner = users::get_user(&mut *connection, record.get_owner_id()?).await?;
+    let paused_until = security::get_status(connection, owner.id, now).await?.withdrawals_paused_until;
+    Ok(owner.check_can_move_money().is_err() || paused_until.is_some())
 }
 
 async fn sign_withdrawal(run: &ChainRun<'_>, record: &mut TransferRecord) -> Result<(), ChainRunError> {
@@ -87,13 +121,10 @@ async fn sign_withdrawal(run: &ChainRun<'_>, record: &mut TransferRecord) -> Res
             Ok(commit_record(run.state, record).await?)
         }
         Err(GatewayError::Rejected(reason)) => Ok(commit_failure(run.state, record, &reason).await?),
-        Err(error @ GatewayError::InsufficientFunds { .. }) => {
-            // Nothing was signed, so the withdrawal can be cancelled or held while it waits.
-            record.is_irrevocable = false;
-            commit_record(run.state, record).await?;
+        Err(error) => {
+            release_unsigned_claim(run, record).await?;
             Err(error.into())
         }
-        Err(error) => Err(error.into()),
     }
 }
 

@@ -152,6 +152,37 @@ async fn coin_without_a_price_is_small_only_below_the_minimum_send() {
     assert_eq!(get_blockers(&dust_holder).await["balances"][0]["isSmall"], true);
 }
 
+async fn halt_at_price(app: &TestApp, symbol: &str, price: &str) {
+    app.set_price(symbol, price).await;
+    app.create_admin().await.post(&format!("/admin/assets/{symbol}/halt"), json!({})).await.expect_success();
+}
+
+#[actix_web::test]
+async fn valuable_balance_of_a_halted_coin_without_a_network_is_not_small() {
+    let (app, user) = start_with_user(json!({ "balances": { "DOT": "10000" } })).await;
+    halt_at_price(&app, "DOT", "5").await;
+    donate_balances(&user, &["DOT"]).await.assert_error(422, "balance_not_small");
+}
+
+#[actix_web::test]
+async fn halted_coin_whose_network_has_no_node_can_be_small() {
+    let app = TestApp::start_with(|_, providers| providers.chains.clear()).await;
+    let user = app.create_user(json!({ "balances": { "SOL": "1" } })).await;
+    halt_at_price(&app, "SOL", "50").await;
+    assert_eq!(get_blockers(&user).await["balances"][0]["isSmall"], true);
+}
+
+#[actix_web::test]
+async fn deletion_revokes_and_disconnects_api_keys() {
+    let (_app, user) = start_with_user(json!({})).await;
+    let key = user.post("/api-keys", json!({ "name": "Bot", "scopes": ["read"] })).await.expect_success();
+    let bot = user.with_token(key["secret"].as_str().unwrap());
+    let mut socket = bot.open_socket().await;
+    user.delete("/me").await.expect_success();
+    bot.get("/balances").await.assert_error(401, "unauthorized");
+    assert_eq!(socket.receive_message().await, None);
+}
+
 #[actix_web::test]
 async fn deletion_stops_recurring_buys() {
     let (app, user) = start_with_user(json!({ "card": "declines" })).await;

@@ -16,6 +16,7 @@ mod kyc;
 mod languages;
 mod ledger;
 mod lite;
+mod mail;
 mod nft;
 mod openapi;
 mod operations;

@@ -11,6 +11,7 @@ test_on_each_node!(
     withdrawal_arrives_in_full,
     withdrawals_of_one_run_all_arrive,
     signing_a_withdrawal_again_returns_the_same_transaction,
+    gateway_reports_which_withdrawals_it_has_signed,
     withdrawal_to_the_hot_wallet_is_refunded,
     holdings_match_the_ledger,
     empty_hot_wallet_leaves_the_withdrawal_pending_and_tells_staff,
@@ -116,6 +117,15 @@ async fn signing_a_withdrawal_again_returns_the_same_transaction(mut exchange: E
 
     assert_eq!(exchange.get_transfer(&id).await["txHash"], tx_hash);
     assert_eq!(exchange.node.get_received(&recipient).await, dec!(0.4));
+}
+
+async fn gateway_reports_which_withdrawals_it_has_signed(exchange: Exchange<impl TestNode>) {
+    exchange.deposit(dec!(1)).await;
+    let (id, _) = exchange.request_native_withdrawal(dec!(0.4)).await;
+    let gateway = &exchange.app.state.providers.chains[&exchange.network];
+    assert!(!gateway.has_signed_withdrawal(&id).await.unwrap());
+    exchange.synchronise().await;
+    assert!(gateway.has_signed_withdrawal(&id).await.unwrap());
 }
 
 async fn withdrawal_to_the_hot_wallet_is_refunded(exchange: Exchange<impl TestNode>) {

@@ -164,6 +164,11 @@ impl ChainGateway for BitcoinCoreGateway {
         Ok(SignedWithdrawal { tx_hash: self.sign_or_find_withdrawal(request).await? })
     }
 
+    async fn has_signed_withdrawal(&self, withdrawal_id: &str) -> Result<bool, GatewayError> {
+        let _lock = self.lock.lock().await;
+        Ok(self.find_withdrawal(withdrawal_id).await?.is_some())
+    }
+
     async fn broadcast_withdrawal(&self, withdrawal_id: &str) -> Result<(), GatewayError> {
         // A broadcast between listing and locking outputs would make the locking fail.
         let _lock = self.lock.lock().await;

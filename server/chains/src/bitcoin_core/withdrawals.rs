@@ -32,7 +32,7 @@ struct Outpoint {
 }
 
 #[derive(Serialize, Deserialize)]
-struct StoredWithdrawal {
+pub(super) struct StoredWithdrawal {
     txid: String,
     hex: String,
     inputs: Vec<Outpoint>,
@@ -85,8 +85,7 @@ struct Spend {
 impl BitcoinCoreGateway {
     /// The caller holds the gateway's lock.
     pub(super) async fn sign_or_find_withdrawal(&self, request: &WithdrawalRequest) -> Result<String, GatewayError> {
-        let key = format_withdrawal_key(&request.id);
-        if let Some(stored) = self.store.get::<StoredWithdrawal>(&key).await? {
+        if let Some(stored) = self.find_withdrawal(&request.id).await? {
             return Ok(stored.txid);
         }
 
@@ -106,7 +105,7 @@ impl BitcoinCoreGateway {
             block_hash,
         };
         let reservation = Change::put(format_reservation_key(&request.id), &withdrawal.inputs);
-        self.store.write(vec![Change::put(key, &withdrawal), reservation]).await?;
+        self.store.write(vec![Change::put(format_withdrawal_key(&request.id), &withdrawal), reservation]).await?;
         Ok(withdrawal.txid)
     }
 
@@ -239,8 +238,12 @@ impl BitcoinCoreGateway {
         }))
     }
 
+    pub(super) async fn find_withdrawal(&self, withdrawal_id: &str) -> Result<Option<StoredWithdrawal>, GatewayError> {
+        self.store.get(&format_withdrawal_key(withdrawal_id)).await
+    }
+
     async fn load_withdrawal(&self, withdrawal_id: &str) -> Result<StoredWithdrawal, GatewayError> {
-        let withdrawal = self.store.get(&format_withdrawal_key(withdrawal_id)).await?;
+        let withdrawal = self.find_withdrawal(withdrawal_id).await?;
         withdrawal.ok_or_else(|| build_unsigned_withdrawal_error(withdrawal_id))
     }
 }

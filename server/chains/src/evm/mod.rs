@@ -106,6 +106,11 @@ impl ChainGateway for EvmGateway {
         Ok(SignedWithdrawal { tx_hash: tx_hash.to_string() })
     }
 
+    async fn has_signed_withdrawal(&self, withdrawal_id: &str) -> Result<bool, GatewayError> {
+        let _lock = self.window.lock().await;
+        Ok(self.find_withdrawal(withdrawal_id).await?.is_some())
+    }
+
     async fn broadcast_withdrawal(&self, withdrawal_id: &str) -> Result<(), GatewayError> {
         let _lock = self.window.lock().await;
         self.broadcast_open_withdrawal(withdrawal_id).await

@@ -18,7 +18,7 @@ use crate::{
 };
 
 #[derive(Serialize, Deserialize)]
-enum WithdrawalRecord {
+pub(super) enum WithdrawalRecord {
     Open { nonce: u64 },
     Settled { tx_hash: B256, failure: Option<String> },
 }
@@ -113,7 +113,7 @@ impl EvmGateway {
         Ok(transaction.get_hash())
     }
 
-    async fn find_withdrawal(&self, withdrawal_id: &str) -> Result<Option<WithdrawalRecord>, GatewayError> {
+    pub(super) async fn find_withdrawal(&self, withdrawal_id: &str) -> Result<Option<WithdrawalRecord>, GatewayError> {
         self.store.get(&format_withdrawal_key(withdrawal_id)).await
     }
 

@@ -9,7 +9,7 @@ async fn start_with_send(amount: &str) -> (TestApp, TestUser, String) {
     (app, user, id)
 }
 
-async fn review(admin: &TestUser, id: &str, decision: &str) -> Response {
+async fn review_withdrawal(admin: &TestUser, id: &str, decision: &str) -> Response {
     admin.post(&format!("/admin/withdrawals/{id}/{decision}"), json!({})).await
 }
 
@@ -38,7 +38,7 @@ async fn withdrawal_of_an_asset_without_a_price_needs_approval() {
 #[tokio::test]
 async fn approved_withdrawal_is_broadcast() {
     let (app, user, id) = start_with_send("0.5").await;
-    review(&app.create_admin().await, &id, "approve").await.expect_success();
+    review_withdrawal(&app.create_admin().await, &id, "approve").await.expect_success();
     app.run_jobs().await;
     assert_eq!(get_transfer(&user, &id).await["status"], "broadcast");
 }
@@ -46,7 +46,7 @@ async fn approved_withdrawal_is_broadcast() {
 #[tokio::test]
 async fn rejection_releases_the_funds_and_notifies_the_user() {
     let (app, user, id) = start_with_send("0.5").await;
-    review(&app.create_admin().await, &id, "reject").await.expect_success();
+    review_withdrawal(&app.create_admin().await, &id, "reject").await.expect_success();
     assert_eq!(user.get_balance("BTC").await, ["1", "0", "0"]);
     assert_eq!(list_notification_kinds(&user).await, ["withdrawal_failed"]);
 }
@@ -54,19 +54,49 @@ async fn rejection_releases_the_funds_and_notifies_the_user() {
 #[tokio::test]
 async fn broadcast_withdrawal_cannot_be_rejected() {
     let (app, _user, id) = start_with_send("0.1").await;
-    review(&app.create_admin().await, &id, "reject").await.assert_error(409, "transfer_not_cancellable");
+    review_withdrawal(&app.create_admin().await, &id, "reject").await.assert_error(409, "transfer_not_cancellable");
 }
 
 #[tokio::test]
 async fn cancelled_withdrawal_cannot_be_approved() {
     let (app, user, id) = start_with_send("0.5").await;
     cancel_transfer(&user, &id).await.expect_success();
-    review(&app.create_admin().await, &id, "approve").await.assert_error(409, "withdrawal_not_awaiting_approval");
+    review_withdrawal(&app.create_admin().await, &id, "approve")
+        .await
+        .assert_error(409, "withdrawal_not_awaiting_approval");
 }
 
 #[tokio::test]
 async fn admin_cannot_approve_their_own_withdrawal() {
     let (app, admin, id) = start_with_send("0.5").await;
     app.execute_sql("UPDATE users SET role = 'admin', two_factor_enabled = TRUE").await;
-    review(&admin, &id, "approve").await.assert_error(403, "approval_of_own_withdrawal");
+    review_withdrawal(&admin, &id, "approve").await.assert_error(403, "approval_of_own_withdrawal");
+}
+
+async fn read_requires_approval(user: &TestUser, amount: &str) -> Value {
+    user.post("/transfers/preview", build_bitcoin_send(amount)).await.expect_success()["requiresApproval"].clone()
+}
+
+#[tokio::test]
+async fn withdrawal_that_takes_the_daily_total_above_the_threshold_waits() {
+    let (app, user, _id) = start_with_send("0.06").await;
+    let id = create_confirmed_send(&app, &user, build_bitcoin_send("0.06")).await;
+    app.run_jobs().await;
+    assert_eq!(get_transfer(&user, &id).await["holdReason"], "staff_approval");
+}
+
+#[tokio::test]
+async fn send_counts_towards_the_daily_total_until_it_is_cancelled() {
+    let (_app, user, _id) = start_with_send("0.01").await;
+    let id = user.post("/transfers", build_bitcoin_send("0.05")).await.expect_id();
+    assert_eq!(read_requires_approval(&user, "0.05").await, true);
+    cancel_transfer(&user, &id).await.expect_success();
+    assert_eq!(read_requires_approval(&user, "0.05").await, false);
+}
+
+#[tokio::test]
+async fn withdrawal_leaves_the_daily_total_after_24_hours() {
+    let (app, user, _id) = start_with_send("0.1").await;
+    app.advance_time(chrono::TimeDelta::hours(24)).await;
+    assert_eq!(read_requires_approval(&user, "0.1").await, false);
 }

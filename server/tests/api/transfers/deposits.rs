@@ -128,3 +128,24 @@ async fn deposit_of_a_user_deleted_before_its_confirmation_goes_to_suspense() {
     process_output(&app, Network::Bitcoin, output).await;
     assert_eq!(app.create_admin().await.list("/admin/suspense-deposits").await[0]["amount"], "0.5");
 }
+
+#[tokio::test]
+async fn deposit_in_suspense_cannot_be_assigned_to_staff() {
+    let (app, _user, output) = prepare_deposit("XRP", Network::Xrp, "25").await;
+    process_output(&app, Network::Xrp, FakeOutput { memo: None, ..output }).await;
+    let admin = app.create_admin().await;
+    let id = admin.list("/admin/suspense-deposits").await[0]["id"].as_str().unwrap().to_owned();
+    let path = format!("/admin/suspense-deposits/{id}/assign");
+    admin.post(&path, json!({ "userId": admin.account.user_id })).await.assert_error(404, "not_found");
+}
+
+#[tokio::test]
+async fn deposit_beyond_the_ledgers_range_does_not_block_later_ones() {
+    // The second amount fits an `i64` by itself, but not together with the treasury's USDT.
+    for excessive_amount in ["10000000000000", "9223372036854"] {
+        let (app, user, output) = prepare_deposit("USDT", Network::Ethereum, excessive_amount).await;
+        process_output(&app, Network::Ethereum, output.clone()).await;
+        process_output(&app, Network::Ethereum, FakeOutput { output_index: 1, amount: 5.into(), ..output }).await;
+        assert_eq!(user.get_balance("USDT").await[0], "5");
+    }
+}

@@ -3,6 +3,7 @@ use sterna_fakes::ChainFault;
 use sterna_server::{
     ledger::{self, HouseAccount},
     money::Amount,
+    security,
     transfers::process_network,
 };
 
@@ -40,7 +41,8 @@ async fn recipient_gets_the_amount_and_the_house_gets_the_fee() {
     let withdrawal = app.fakes.chains.list_withdrawals(Network::Bitcoin).remove(0);
     assert_eq!((withdrawal.address.as_str(), withdrawal.amount), (BITCOIN_ADDRESS, rust_decimal::dec!(0.1)));
     let fees = ledger::get_holding(app.state.readers(), HouseAccount::Fees, "BTC").await.unwrap();
-    assert_eq!(fees.available, Amount(5000));
+    let fund = ledger::get_holding(app.state.readers(), HouseAccount::ProtectionFund, "BTC").await.unwrap();
+    assert_eq!([fees.available, fund.available], [Amount(4500), Amount(500)]);
 }
 
 #[tokio::test]
@@ -146,4 +148,51 @@ async fn withdrawal_that_waits_for_the_hot_wallet_can_be_cancelled() {
     app.run_jobs().await;
     cancel_transfer(&user, &id).await.expect_success();
     assert_eq!(user.get_balance("BTC").await, ["1", "0", "0"]);
+}
+
+#[tokio::test]
+async fn withdrawal_that_the_node_failed_to_sign_can_be_cancelled() {
+    let (app, user, id) = start_with_pending_withdrawal(Some(ChainFault::TimeoutBeforeSigning)).await;
+    app.run_jobs().await;
+    cancel_transfer(&user, &id).await.expect_success();
+    assert_eq!(user.get_balance("BTC").await, ["1", "0", "0"]);
+}
+
+#[tokio::test]
+async fn freeze_holds_a_withdrawal_that_a_crash_left_unsigned() {
+    let (app, _user, _id) = start_with_pending_withdrawal(None).await;
+    app.execute_sql("UPDATE transfers SET is_irrevocable = TRUE; UPDATE users SET status = 'frozen'").await;
+    app.run_jobs().await;
+    assert!(list_broadcast_counts(&app).is_empty());
+}
+
+#[tokio::test]
+async fn freeze_holds_a_signed_withdrawal_until_the_account_is_unfrozen() {
+    let (app, _user, _id) = start_with_pending_withdrawal(Some(ChainFault::TimeoutAfterSigning)).await;
+    app.run_jobs().await;
+    app.execute_sql("UPDATE users SET status = 'frozen'").await;
+    app.run_jobs().await;
+    assert_eq!(list_broadcast_counts(&app), [0]);
+    app.execute_sql("UPDATE users SET status = 'active'").await;
+    app.run_jobs().await;
+    assert_eq!(list_broadcast_counts(&app), [1]);
+}
+
+#[tokio::test]
+async fn withdrawal_that_reached_the_node_before_a_freeze_is_settled() {
+    let (app, user, id) = start_with_pending_withdrawal(Some(ChainFault::TimeoutAfterBroadcast)).await;
+    app.run_jobs().await;
+    app.execute_sql("UPDATE users SET status = 'frozen'").await;
+    mine_withdrawals(&app).await;
+    assert_eq!(get_transfer(&user, &id).await["status"], "confirmed");
+}
+
+#[tokio::test]
+async fn pause_holds_a_pending_withdrawal() {
+    let (app, user, _id) = start_with_pending_withdrawal(None).await;
+    let mut transaction = app.state.begin_write().await.unwrap();
+    security::pause_withdrawals(&mut transaction, user.account.user_id).await.unwrap();
+    transaction.commit().await.unwrap();
+    app.run_jobs().await;
+    assert!(list_broadcast_counts(&app).is_empty());
 }

@@ -111,6 +111,7 @@ impl ChainGateway for FakeChainGateway {
         let symbol = request.asset.symbol.clone();
         match fault {
             Some(ChainFault::EmptyHotWallet) => return Err(GatewayError::InsufficientFunds { symbol }),
+            Some(ChainFault::TimeoutBeforeSigning) => return Err(build_timeout_error()),
             Some(ChainFault::RejectWithdrawals) => {
                 return Err(GatewayError::Rejected("the recipient reverts".to_owned()));
             }
@@ -132,6 +133,10 @@ impl ChainGateway for FakeChainGateway {
             Some(ChainFault::TimeoutAfterSigning) => Err(build_timeout_error()),
             _ => Ok(SignedWithdrawal { tx_hash }),
         }
+    }
+
+    async fn has_signed_withdrawal(&self, withdrawal_id: &str) -> Result<bool, GatewayError> {
+        Ok(self.find_withdrawal(withdrawal_id).is_some())
     }
 
     async fn broadcast_withdrawal(&self, withdrawal_id: &str) -> Result<(), GatewayError> {

@@ -57,6 +57,8 @@ pub enum ChainFault {
     TimeoutAfterSigning,
     /// The node accepts the transaction, and the answer is lost.
     TimeoutAfterBroadcast,
+    /// The node fails while the transaction is being built, so nothing is stored.
+    TimeoutBeforeSigning,
     RejectWithdrawals,
     RevertWithdrawals,
 }
