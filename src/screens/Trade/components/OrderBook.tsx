@@ -81,17 +81,25 @@ export const OrderBook = memo(function OrderBook({
       aria-busy={isStale}
       className={isStale ? 'opacity-50' : 'opacity-100'}
     >
-      <View className="flex-row justify-between gap-1 pb-1">
-        <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
-          {t('trade.price')}
-        </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
-          {t('trade.amount')}
-        </Text>
-      </View>
+      <ColumnLabels />
       {renderSide('asks')}
       <LastPrice symbol={rules.symbol} marketFormat={marketFormat} onSelectPrice={onSelectPrice} />
       {renderSide('bids')}
+    </View>
+  );
+});
+
+const ColumnLabels = memo(function ColumnLabels() {
+  const { t } = useTranslation();
+
+  return (
+    <View className="flex-row justify-between gap-1 pb-1">
+      <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+        {t('trade.price')}
+      </Text>
+      <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+        {t('trade.amount')}
+      </Text>
     </View>
   );
 });
