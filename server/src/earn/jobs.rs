@@ -18,7 +18,7 @@ use crate::{
     transaction::WriteTransaction,
 };
 
-const ACCRUAL_BATCH_SIZE: i64 = 100;
+const ACCRUAL_BATCH_SIZE: i64 = 50;
 /// Smaller, because a release or a notification takes several statements.
 const NOTIFICATION_BATCH_SIZE: usize = 20;
 

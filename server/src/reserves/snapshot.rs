@@ -22,7 +22,7 @@ use crate::{
     transfers,
 };
 
-const ROWS_PER_TRANSACTION: usize = 1000;
+const ROWS_PER_TRANSACTION: usize = 500;
 const NODE_TIMEOUT: Duration = Duration::from_secs(120);
 
 struct Leaf {
