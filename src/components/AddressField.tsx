@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDeviceServices } from '@/core/device';
 import type { TransferNetwork } from '@/core/query/transfers';
-import { addressStyles } from './AddressText';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { TextField, type TextFieldProps } from './TextField';
@@ -42,7 +41,6 @@ export function AddressField({ onScan, ...props }: AddressFieldProps) {
       textAlignVertical="top"
       placeholder={t('transfer.addressPlaceholder')}
       inputClassName="min-h-[84px] font-medium"
-      style={addressStyles.literal}
       trailing={
         <View className="-mr-3 flex-row items-center self-start">
           {props.value === '' && (

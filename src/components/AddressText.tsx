@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { Text, type TextProps } from './Text';
 
 const EMPHASIZED_GROUP_COUNT = 2;
@@ -22,11 +21,11 @@ export function AddressText({ address, emphasizeEnds = false, ...props }: Addres
   const tail = groups.slice(-EMPHASIZED_GROUP_COUNT).join(' ');
 
   return (
-    <Text weight="semibold" style={addressStyles.literal} {...props}>
+    <Text weight="semibold" {...props}>
       {emphasizeEnds && middle ? (
         <>
           {`${head} `}
-          <Text variant={props.variant} weight="medium" tone="muted" style={addressStyles.literal}>
+          <Text variant={props.variant} weight="medium" tone="muted">
             {middle}
           </Text>
           {` ${tail}`}
@@ -37,8 +36,3 @@ export function AddressText({ address, emphasizeEnds = false, ...props }: Addres
     </Text>
   );
 }
-
-// Inter's contextual alternates would draw the `x` of `0x1` as a multiplication sign.
-export const addressStyles = StyleSheet.create({
-  literal: { fontVariant: ['tabular-nums', 'no-contextual'] },
-});
