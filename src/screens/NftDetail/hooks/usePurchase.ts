@@ -41,7 +41,7 @@ export function usePurchase(nftId: string) {
     offer,
     step,
     isPending: buyNft.isPending,
-    errorMessage,
+    errorMessage: isListingChanged(buyNft.error) ? undefined : errorMessage,
     /** Why the confirmation closed by itself. */
     listingChange: isListingChanged(buyNft.error) ? errorMessage : undefined,
     start,
