@@ -25,8 +25,8 @@ export function FittedText({
   ...props
 }: FittedTextProps) {
   const { colors } = useTheme();
-  const window = useWindowDimensions();
-  const [width, setWidth] = useState(window.width - 2 * sizes.gutter);
+  const windowSize = useWindowDimensions();
+  const [width, setWidth] = useState(windowSize.width - 2 * sizes.gutter);
   const { fontSize, letterSpacing } = typeScale[variant];
   const scale = Math.min(1, width / (children.length * CHARACTER_WIDTH_RATIO * fontSize));
 

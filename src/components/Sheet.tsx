@@ -60,7 +60,7 @@ function MountedSheet({
   // Undefined for a sheet inside another sheet.
   const navigation = useContext(NavigationContext);
   const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const modal = useRef<BottomSheetModal>(null);
   const isOpen = useRef(false);
@@ -108,7 +108,7 @@ function MountedSheet({
       topInset={insets.top + TOP_MARGIN}
       snapPoints={list ? FULL_HEIGHT : undefined}
       enableDynamicSizing={!list}
-      maxDynamicContentSize={window.height - insets.top - TOP_MARGIN}
+      maxDynamicContentSize={windowSize.height - insets.top - TOP_MARGIN}
       enablePanDownToClose={dismissible}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
