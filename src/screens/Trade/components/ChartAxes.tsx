@@ -67,12 +67,22 @@ export const ChartAxes = memo(function ChartAxes(props: ChartAxesProps) {
     if (history.length - oldestIndex < PREFETCH_CANDLE_COUNT) reportHistoryEnd();
   }, [history.length, oldestIndex]);
 
-  function formatTime(index: number | undefined = 0): string {
-    const timeMs = (index === 0 ? fetchedCandle : history[index - 1])?.openTimeMs;
+  function getOpenTimeMs(position: number): number | undefined {
+    const index = values?.indexes[position];
+    if (index === undefined) return undefined;
+    return (index === 0 ? fetchedCandle : history[index - 1])?.openTimeMs;
+  }
+
+  /** An old candle shows its date, unless the label before it is of the same day. */
+  function formatTimeLabel(position: number): string {
+    const timeMs = getOpenTimeMs(position);
     if (timeMs === undefined) return '';
+    const date = format.shortDate(timeMs);
+    if (interval === '1d') return date;
+    const previousTimeMs = getOpenTimeMs(position - 1);
+    const repeatsDate = previousTimeMs !== undefined && format.shortDate(previousTimeMs) === date;
     const isRecent = fetchedCandle.openTimeMs - timeMs < DAY_MS;
-    const showsTime = interval === '1m' || (isRecent && interval !== '1d');
-    return showsTime ? format.time(timeMs) : format.shortDate(timeMs);
+    return interval === '1m' || isRecent || repeatsDate ? format.time(timeMs) : date;
   }
 
   if (!values) return null;
@@ -102,7 +112,7 @@ export const ChartAxes = memo(function ChartAxes(props: ChartAxesProps) {
             maxFontSizeMultiplier={1}
             className="flex-1 text-center"
           >
-            {formatTime(values.indexes[position])}
+            {formatTimeLabel(position)}
           </Text>
         ))}
       </View>
