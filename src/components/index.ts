@@ -19,6 +19,7 @@ export * from './CopyableText';
 export * from './CopyRow';
 export * from './CountBadge';
 export * from './DetailRow';
+export * from './DiscardGuard';
 export * from './EmptyState';
 export * from './ErrorState';
 export * from './FeatureList';

@@ -22,7 +22,7 @@ export function useServerForm<Values extends FieldValues>({
     resolver: zodResolver(schema),
     defaultValues,
   });
-  const { isSubmitting, errors } = formState;
+  const { isDirty, isSubmitting, isSubmitSuccessful, errors } = formState;
 
   function showError(error: unknown) {
     const field = error instanceof ApiError ? fieldsByErrorCode[error.code ?? ''] : undefined;
@@ -35,5 +35,13 @@ export function useServerForm<Values extends FieldValues>({
     }
   }
 
-  return { control, setFocus, reset, submit, isSubmitting, errorMessage: errors.root?.message };
+  return {
+    control,
+    setFocus,
+    reset,
+    submit,
+    isSubmitting,
+    hasUnsavedInput: isDirty && !isSubmitting && !isSubmitSuccessful,
+    errorMessage: errors.root?.message,
+  };
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
   Banner,
+  DiscardGuard,
   FormFooter,
   FormPasswordField,
   FormSecondFactorField,
@@ -65,6 +66,7 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePass
         onSubmitEditing={hasSecondFactor ? undefined : form.submit}
       />
       {hasSecondFactor && <FormSecondFactorField control={form.control} name="totpCode" />}
+      <DiscardGuard hasUnsavedInput={form.hasUnsavedInput} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/components';
+import { DiscardGuard } from '@/components';
 import type { Photo } from '@/core/device';
 import type { Kyc } from '@/core/query/kyc';
 import { toIsoDate } from '../dateOfBirth';
@@ -16,9 +16,8 @@ export function VerificationSteps({ kyc }: { kyc: Kyc }) {
   const form = useDetailsForm(kyc);
   const [idPhoto, setIdPhoto] = useState<Photo | null>(null);
   const [selfie, setSelfie] = useState<Photo | null>(null);
-  const { step, goToNextStep, isExitRequested, cancelExit, confirmExit } = useSteps(
-    form.formState.isDirty || idPhoto !== null,
-  );
+  const { step, goToNextStep } = useSteps();
+  const hasDraft = form.formState.isDirty || idPhoto !== null;
   const { legalName, dateOfBirth } = form.getValues();
 
   return (
@@ -41,15 +40,10 @@ export function VerificationSteps({ kyc }: { kyc: Kyc }) {
           }}
         />
       )}
-      <ConfirmSheet
-        visible={isExitRequested}
+      <DiscardGuard
+        hasUnsavedInput={step === 'intro' && hasDraft}
         title={t('verification.discard.title')}
         message={t('verification.discard.message')}
-        confirmLabel={t('verification.discard.confirm')}
-        cancelLabel={t('verification.discard.cancel')}
-        destructive
-        onConfirm={confirmExit}
-        onClose={cancelExit}
       />
     </>
   );

@@ -1,29 +1,15 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 export const STEPS = ['intro', 'details', 'idPhoto', 'selfie', 'review'] as const;
 
 export type Step = (typeof STEPS)[number];
 
-/** Makes every back action return one step, and asks before the first step discards a draft. */
-export function useSteps(hasDraft: boolean) {
-  const navigation = useNavigation();
+/** After the first step, every back action returns one step. */
+export function useSteps() {
   const [stepIndex, setStepIndex] = useState(0);
-  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(stepIndex > 0 || hasDraft, ({ data }) => {
-    if (stepIndex > 0) {
-      setStepIndex(stepIndex - 1);
-    } else {
-      setExitAction(data.action);
-    }
-  });
+  usePreventRemove(stepIndex > 0, () => setStepIndex(stepIndex - 1));
 
-  return {
-    step: STEPS[stepIndex],
-    goToNextStep: () => setStepIndex(stepIndex + 1),
-    isExitRequested: exitAction !== null,
-    cancelExit: () => setExitAction(null),
-    confirmExit: () => exitAction && navigation.dispatch(exitAction),
-  };
+  return { step: STEPS[stepIndex], goToNextStep: () => setStepIndex(stepIndex + 1) };
 }
