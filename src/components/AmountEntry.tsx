@@ -1,4 +1,3 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import type { ComponentProps, ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { joinClasses } from '@/utils';
@@ -6,7 +5,7 @@ import { Button, type ButtonProps } from './Button';
 import { Card } from './Card';
 import { Chip, ChipRow } from './Chips';
 import { FittedText } from './FittedText';
-import { Icon } from './Icon';
+import { Icon, type IconComponent } from './Icon';
 import { Keypad } from './Keypad';
 import { Screen } from './Screen';
 import { Text } from './Text';
@@ -22,9 +21,9 @@ interface AmountEntryProps {
   title: string;
   /** The typed amount, formatted with its unit. */
   amountText: string;
-  /** The line under the amount. With `switchUnit` it is a button. */
+  /** The line under the amount. With `captionAction` it is a button. */
   caption: string;
-  switchUnit?: { label: string; onPress: () => void };
+  captionAction?: { icon: IconComponent; label: string; onPress: () => void };
   /** Why the amount cannot be used. */
   error?: string;
   presets: readonly AmountPreset[];
@@ -39,7 +38,7 @@ export function AmountEntry({
   title,
   amountText,
   caption,
-  switchUnit,
+  captionAction,
   error,
   presets,
   keypad,
@@ -69,17 +68,17 @@ export function AmountEntry({
           {amountText}
         </FittedText>
         <Pressable
-          role={switchUnit ? 'button' : undefined}
-          aria-label={switchUnit?.label}
-          disabled={!switchUnit}
+          role={captionAction ? 'button' : undefined}
+          aria-label={captionAction?.label}
+          disabled={!captionAction}
           hitSlop={8}
-          onPress={switchUnit?.onPress}
+          onPress={captionAction?.onPress}
           className={joinClasses(
             'flex-row items-center gap-1.5 active:opacity-60',
             isCompact ? 'min-h-7' : 'min-h-9',
           )}
         >
-          {switchUnit && <Icon icon={ArrowUpDown} size={16} tone="muted" />}
+          {captionAction && <Icon icon={captionAction.icon} size={16} tone="muted" />}
           <Text
             role={error ? 'alert' : undefined}
             variant="label"

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { joinClasses } from '@/utils';
 import { Button, type ButtonProps } from './Button';
 import { tintClasses } from './IconBadge';
@@ -11,11 +12,18 @@ export function Chip(props: Omit<ButtonProps, 'variant' | 'size'>) {
   return <Button variant="secondary" size="small" {...props} />;
 }
 
+interface ChipRowProps {
+  ref?: Ref<ScrollView>;
+  className?: string;
+  children: ReactNode;
+}
+
 /** A row of chips that scrolls sideways, through the screen's gutter. */
-export function ChipRow({ children, className }: { children: ReactNode; className?: string }) {
+export function ChipRow({ ref, className, children }: ChipRowProps) {
   return (
     <View className={joinClasses('-mx-gutter', className)}>
       <ScrollView
+        ref={ref}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -32,7 +40,7 @@ interface ChipsProps<Value extends string> extends SelectionProps<Value> {
   fill?: boolean;
 }
 
-/** A single choice among filters or chart ranges. */
+/** A single choice among filters or chart ranges. The row scrolls to show the selected chip. */
 export function Chips<Value extends string>({
   options,
   value,
@@ -40,8 +48,19 @@ export function Chips<Value extends string>({
   fill = false,
   className,
 }: ChipsProps<Value>) {
+  const row = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+  const animated = !useReducedMotion();
+  const [centers, setCenters] = useState<Partial<Record<Value, number>>>({});
+  const selectedCenter = value === undefined ? undefined : centers[value];
+
+  useEffect(() => {
+    if (selectedCenter === undefined) return;
+    row.current?.scrollTo({ x: Math.max(selectedCenter - windowWidth / 2, 0), animated });
+  }, [selectedCenter, windowWidth, animated]);
+
   return (
-    <ChipRow className={className}>
+    <ChipRow ref={row} className={className}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -50,6 +69,9 @@ export function Chips<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             hitSlop={6}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setCenters((known) => ({ ...known, [option.value]: layout.x + layout.width / 2 }))
+            }
             onPress={() => onChange(option.value)}
             className={joinClasses(
               'min-h-8 items-center justify-center rounded-full px-3 active:opacity-60',

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Big from 'big.js';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -45,7 +44,7 @@ export function FundingRow({ source, title, cardDescription, allowCash = false }
     value: CASH_SYMBOL,
     label: t('components.funding.cash'),
     description: t('components.funding.available', {
-      amount: format.fiat(cash.round(2, Big.roundDown)),
+      amount: format.balance(cash),
     }),
     leading: <CoinLogo symbol={CASH_SYMBOL} size={ICON_SIZE} />,
   };

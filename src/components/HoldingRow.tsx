@@ -40,13 +40,13 @@ export function HoldingRow({ balance, onPress }: HoldingRowProps) {
 }
 
 function HoldingValue({ balance }: { balance: Balance }) {
-  const { formatFiat } = useDisplayFiat();
+  const { formatBalance } = useDisplayFiat();
   const mask = useBalanceMask();
   const usdValue = useUsdValue(balance.symbol, getTotalAmount(balance));
 
   return (
     <Text weight="semibold" tone={useIsPriceGreyed(balance.symbol) ? 'muted' : 'text'}>
-      {mask(formatFiat(usdValue))}
+      {mask(formatBalance(usdValue))}
     </Text>
   );
 }

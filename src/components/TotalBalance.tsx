@@ -3,7 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useBalanceMask, useDisplayFiat, useTotalUsdValue } from '@/core/money';
-import type { Balance } from '@/core/query/balances';
+import { type Balance, getTotalAmount } from '@/core/query/balances';
 import { setPreferences, useIsOffline, usePreferences } from '@/stores';
 import { FittedText } from './FittedText';
 import { Icon } from './Icon';
@@ -19,9 +19,9 @@ interface TotalBalanceProps {
 /** The live value of all balances, under a label that hides and shows every balance. */
 export function TotalBalance({ balances, pastValue, centered = false }: TotalBalanceProps) {
   const { t } = useTranslation();
-  const { formatFiat } = useDisplayFiat();
+  const { formatBalance } = useDisplayFiat();
   const mask = useBalanceMask();
-  const liveValue = useTotalUsdValue(balances);
+  const liveValue = useTotalUsdValue(balances, getTotalAmount);
   const isOffline = useIsOffline();
   const isHidden = usePreferences((state) => state.isBalanceHidden);
 
@@ -44,7 +44,7 @@ export function TotalBalance({ balances, pastValue, centered = false }: TotalBal
         tone={isOffline ? 'muted' : 'text'}
         className={centered ? 'text-center' : 'text-left'}
       >
-        {mask(formatFiat(pastValue ?? liveValue))}
+        {mask(formatBalance(pastValue ?? liveValue))}
       </FittedText>
     </View>
   );

@@ -34,6 +34,15 @@ describe('fiat', () => {
   });
 });
 
+describe('balance', () => {
+  it.each([
+    ['USD', '$9.99'],
+    ['KRW', '₩9'],
+  ])('rounds down to the minor unit of %s', (currency, expected) => {
+    expect(format.balance('9.999', currency)).toBe(expected);
+  });
+});
+
 describe('price', () => {
   it.each([
     ['67412.084', '$67,412.08'],

@@ -9,3 +9,4 @@ export * from './search';
 export * from './useAmountParser';
 export * from './useFormatter';
 export * from './useIsNarrowWindow';
+export * from './useIsShortWindow';

@@ -113,6 +113,13 @@ export function createNumberFormatter(locale: string) {
       return formatDecimal(value, { minDecimals, maxDecimals: decimals, pattern, signed });
     },
 
+    /** `$9.99` for 9.999. It rounds down, so that all of the shown amount can be spent. */
+    balance(value: Numeric, currency = 'USD') {
+      const { pattern, decimals } = getCurrency(currency);
+      const rounded = toBig(value)?.round(decimals, Big.roundDown);
+      return formatDecimal(rounded, { minDecimals: decimals, maxDecimals: decimals, pattern });
+    },
+
     /** `$67,412.08`, `$2.1843`, `$0.00000941` */
     price(value: Numeric, currency = 'USD', { signed }: SignOptions = {}) {
       const price = toBig(value);

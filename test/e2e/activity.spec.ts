@@ -78,3 +78,10 @@ test('scrolling loads older pages', async ({ app, page, server }) => {
     expect(await app.getText('Bought Bitcoin').count()).toBe(1);
   }).toPass({ intervals: [200] });
 });
+
+test('the chip of the opened category is scrolled into view', async ({ app }) => {
+  await app.openAsNewUser();
+  await app.navigate('Activity', { category: 'alert' });
+
+  await expect(app.getRadio('Alerts')).toBeInViewport({ ratio: 1 });
+});

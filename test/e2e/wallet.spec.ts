@@ -23,3 +23,20 @@ test('small balances can be hidden', async ({ app }) => {
   await expect(app.getButton(/^Tether/)).toHaveCount(0);
   await expect(app.getButton(/^Bitcoin 0.1 BTC/)).toBeVisible();
 });
+
+test('cash is shown without the cent that cannot be spent', async ({ app, page }) => {
+  await app.openAsNewUser({ balances: { USD: '25.009' } });
+  await app.navigate('Tabs', { screen: 'Wallet' });
+  await page.getByRole('tab', { name: 'Cash' }).click();
+
+  await expect(page.getByTestId('total-available')).toContainText('$25.00');
+  await expect(app.getText('$25.01')).toHaveCount(0);
+});
+
+test('a fraction of a cent cannot be cashed out', async ({ app, page }) => {
+  await app.openAsNewUser({ balances: { USD: '0.009' } });
+  await app.navigate('Tabs', { screen: 'Wallet' });
+  await page.getByRole('tab', { name: 'Cash' }).click();
+
+  await expect(app.getButton('Cash out')).toBeDisabled();
+});

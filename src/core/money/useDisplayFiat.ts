@@ -24,6 +24,7 @@ export function useDisplayFiat() {
       toUsd: (amount: Big.BigSource) => Big(amount).div(fxRate ?? 1),
       formatFiat: (usd: UsdAmount, options?: { signed?: boolean; trim?: boolean }) =>
         format.fiat(convert(usd), currency, options),
+      formatBalance: (usd: UsdAmount) => format.balance(convert(usd), currency),
       formatPrice: (usd: UsdAmount, options?: { signed?: boolean }) =>
         format.price(convert(usd), currency, options),
     };

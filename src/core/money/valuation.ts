@@ -23,15 +23,15 @@ export function useUsdValue(symbol: string, amount: Big.BigSource): string | und
   return useVisiblePrices(({ prices }) => getUsdValue(prices, symbol, amount)?.toFixed());
 }
 
-/** The live USD value of `balances`, or undefined until prices have loaded. */
-export function useTotalUsdValue(
-  balances: readonly Balance[],
-  getAmount: (balance: Balance) => Big.BigSource = getTotalAmount,
+/** The live USD value of `holdings`, or undefined until prices have loaded. */
+export function useTotalUsdValue<Holding extends { symbol: string }>(
+  holdings: readonly Holding[],
+  getAmount: (holding: Holding) => Big.BigSource,
 ): string | undefined {
   return useVisiblePrices(({ prices, asOf }) => {
-    if (asOf === null && balances.some(({ symbol }) => symbol !== CASH_SYMBOL)) return undefined;
-    const values = balances.map((balance) =>
-      getUsdValue(prices, balance.symbol, getAmount(balance)),
+    if (asOf === null && holdings.some(({ symbol }) => symbol !== CASH_SYMBOL)) return undefined;
+    const values = holdings.map((holding) =>
+      getUsdValue(prices, holding.symbol, getAmount(holding)),
     );
     return values.reduce<Big>((sum, value) => sum.plus(value ?? 0), Big(0)).toFixed();
   });

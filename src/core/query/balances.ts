@@ -6,6 +6,7 @@ export type Balance = Schemas['Balance'];
 
 /** The symbol of the balance in which trades settle. */
 export const CASH_SYMBOL = 'USD';
+export const CENT_DECIMALS = 2;
 
 export const balancesQuery = queryOptions({
   queryKey: ['balances'],
@@ -25,8 +26,17 @@ export function useBalance(symbol: string): Balance | undefined {
   }).data;
 }
 
+export function getAvailableAmount(balances: readonly Balance[] | undefined, symbol: string): Big {
+  return Big(balances?.find((balance) => balance.symbol === symbol)?.available ?? 0);
+}
+
 export function useAvailableAmount(symbol: string): Big {
   return Big(useBalance(symbol)?.available ?? 0);
+}
+
+/** The available cash in whole cents. Trades leave fractions of a cent, which cannot be typed. */
+export function useSpendableCash(): Big {
+  return useAvailableAmount(CASH_SYMBOL).round(CENT_DECIMALS, Big.roundDown);
 }
 
 export function getTotalAmount({ available, locked, earning }: Balance): Big {

@@ -10,7 +10,7 @@ import { useFormatter } from '@/utils';
 export function HoldingCard({ symbol }: { symbol: string }) {
   const { t } = useTranslation();
   const format = useFormatter();
-  const { formatFiat, formatPrice } = useDisplayFiat();
+  const { formatBalance, formatFiat, formatPrice } = useDisplayFiat();
   const mask = useBalanceMask();
   const balance = useBalance(symbol);
   const amount = balance ? getTotalAmount(balance) : Big(0);
@@ -29,7 +29,7 @@ export function HoldingCard({ symbol }: { symbol: string }) {
             {t('asset.youOwn')}
           </Text>
           <Text variant="title" tone={isGreyed ? 'muted' : 'text'}>
-            {mask(formatFiat(usdValue))}
+            {mask(formatBalance(usdValue))}
           </Text>
         </View>
         <Text tone="muted">{mask(format.coin(amount, symbol))}</Text>

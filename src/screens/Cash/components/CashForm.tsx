@@ -1,16 +1,14 @@
-import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AmountEntry, ConfirmSheet, FundingRow } from '@/components';
 import { describeMoneyError, useFundingSource, useMoneyActions } from '@/core/money';
-import { CASH_SYMBOL, useAvailableAmount } from '@/core/query/balances';
+import { CENT_DECIMALS, useSpendableCash } from '@/core/query/balances';
 import { type CashDirection, useMoveCash } from '@/core/query/cash';
 import { useConfig } from '@/core/query/config';
 import { useUser } from '@/core/query/user';
 import { toKeypadAmount, useFormatter } from '@/utils';
 import { CashBreakdown } from './CashBreakdown';
 
-const CENT_DECIMALS = 2;
 const PRESET_AMOUNTS = ['50', '100', '250', '500'];
 
 interface CashFormProps {
@@ -24,7 +22,7 @@ export function CashForm({ direction, onSent }: CashFormProps) {
   const { isEnabled } = useMoneyActions();
   const source = useFundingSource();
   const moveCash = useMoveCash(direction);
-  const cash = useAvailableAmount(CASH_SYMBOL).round(CENT_DECIMALS, Big.roundDown);
+  const cash = useSpendableCash();
   const cardRate = useUser().data?.feeSchedule?.cardRate;
   const config = useConfig().data;
   const [text, setText] = useState('');

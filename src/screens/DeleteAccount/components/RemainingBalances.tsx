@@ -16,7 +16,7 @@ export function RemainingBalances({ balances }: { balances: Balance[] }) {
   const smallBalances = balances.filter((balance) => balance.isSmall);
   // A small cash balance is written like a coin, because less than one cent would read as zero.
   const formatBalance = ({ available, symbol, isSmall }: Balance) =>
-    symbol === 'USD' && !isSmall ? format.fiat(available) : format.coin(available, symbol);
+    symbol === 'USD' && !isSmall ? format.balance(available) : format.coin(available, symbol);
 
   function openBalanceScreen({ symbol }: Balance) {
     if (symbol === 'USD') {

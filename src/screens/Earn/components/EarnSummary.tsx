@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Card, Divider, FittedText, IconBadge, Text } from '@/components';
-import { getUsdValue, useBalanceMask, useDisplayFiat } from '@/core/money';
+import { useBalanceMask, useDisplayFiat, useTotalUsdValue } from '@/core/money';
 import type { EarnInterestTotal, EarnPosition, EarnProduct } from '@/core/query/earn';
-import { useIsOffline, usePriceStore } from '@/stores';
+import { useIsOffline } from '@/stores';
 import { useTheme } from '@/theme';
 import { useFormatter } from '@/utils';
 
@@ -25,14 +25,16 @@ export function EarnSummary({ products, positions, totals }: EarnSummaryProps) {
 
 function Figures({ positions, totals }: Omit<EarnSummaryProps, 'products'>) {
   const { t } = useTranslation();
-  const { formatFiat } = useDisplayFiat();
+  const { formatBalance, formatFiat } = useDisplayFiat();
   const mask = useBalanceMask();
   const isOffline = useIsOffline();
   const earningPositions = positions.filter((position) => position.nextInterestAt !== null);
-  const principal = useUsdSum(earningPositions, 'amount');
+  const principal = useTotalUsdValue(earningPositions, ({ amount }) => amount);
+  const lastDayInterest = useTotalUsdValue(totals, ({ lastDay }) => lastDay);
+  const totalInterest = useTotalUsdValue(totals, ({ total }) => total);
   const interestFigures = [
-    { label: t('earn.summary.lastDay'), usd: useUsdSum(totals, 'lastDay') },
-    { label: t('earn.summary.totalInterest'), usd: useUsdSum(totals, 'total') },
+    { label: t('earn.summary.lastDay'), usd: lastDayInterest },
+    { label: t('earn.summary.totalInterest'), usd: totalInterest },
   ];
 
   return (
@@ -41,7 +43,7 @@ function Figures({ positions, totals }: Omit<EarnSummaryProps, 'products'>) {
         {t('earn.summary.earningNow')}
       </Text>
       <FittedText tone={isOffline ? 'muted' : 'text'} className="mt-1">
-        {mask(formatFiat(principal))}
+        {mask(formatBalance(principal))}
       </FittedText>
       <Divider className="my-3" />
       <View className="flex-row gap-3">
@@ -99,16 +101,4 @@ function GradientCard({ children }: { children: ReactNode }) {
       <View className="p-5">{children}</View>
     </Card>
   );
-}
-
-/** The live USD value of the coin amounts in `field`, or undefined until prices have loaded. */
-function useUsdSum<Field extends string>(
-  items: Record<Field | 'symbol', string>[],
-  field: Field,
-): string | undefined {
-  return usePriceStore(({ prices, asOf }) => {
-    if (asOf === null) return undefined;
-    const values = items.map((item) => getUsdValue(prices, item.symbol, item[field]));
-    return values.reduce<Big>((sum, value) => sum.plus(value ?? 0), Big(0)).toFixed();
-  });
 }

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AmountPreset } from '@/components';
@@ -94,7 +95,8 @@ export function useOrderAmount({ side, asset, feeRate, isPaidByCard }: OrderAmou
         : `${format.typedAmount(text)} ${symbol}`,
       caption: `≈ ${isFiat ? format.coin(amounts?.coin, symbol) : fiat.formatFiat(amounts?.usd)}`,
       error: problem && describeProblem(),
-      switchUnit: {
+      captionAction: {
+        icon: ArrowUpDown,
         label: t('liteOrder.switchUnit', { unit: isFiat ? symbol : fiat.currency }),
         onPress: switchUnit,
       },

@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { Card, CoinLogo, FittedText, IconBadge, ListRow, Text } from '@/components';
 import type { Schemas } from '@/core/api';
 import { useDisplayFiat, useTotalUsdValue } from '@/core/money';
+import { getTotalAmount } from '@/core/query/balances';
 import { useFormatter } from '@/utils';
 
 export function FundBalance({ fund }: { fund: Schemas['ProtectionFund'] }) {
   const { t } = useTranslation();
   const format = useFormatter();
   const { formatFiat } = useDisplayFiat();
-  const totalUsd = useTotalUsdValue(fund.balances);
+  const totalUsd = useTotalUsdValue(fund.balances, getTotalAmount);
 
   return (
     <>

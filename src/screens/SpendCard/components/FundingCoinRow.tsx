@@ -19,7 +19,7 @@ export function FundingCoinRow({ symbol, disabled, onSelect }: FundingCoinRowPro
   const { t } = useTranslation();
   const format = useFormatter();
   const mask = useBalanceMask();
-  const { formatFiat } = useDisplayFiat();
+  const { formatBalance } = useDisplayFiat();
   const balances = useHeldBalances().data;
   const usdValue = useUsdValue(symbol, useAvailableAmount(symbol));
   const [isPickerVisible, setIsPickerVisible] = useState(false);
@@ -38,7 +38,7 @@ export function FundingCoinRow({ symbol, disabled, onSelect }: FundingCoinRowPro
         chevron
         leading={<CoinLogo symbol={symbol} size={32} />}
         title={t('spendCard.funding.paysWith', { symbol })}
-        subtitle={describeAvailable(formatFiat(balances && usdValue))}
+        subtitle={describeAvailable(formatBalance(balances && usdValue))}
         disabled={disabled}
         onPress={() => setIsPickerVisible(true)}
       />

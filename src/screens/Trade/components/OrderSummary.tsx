@@ -1,4 +1,3 @@
-import Big from 'big.js';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -58,7 +57,7 @@ export function OrderSummary({ symbol, draft, getContext }: OrderSummaryProps) {
   const { fee, feeRate, total } = estimateOrder(draft, context);
   const available =
     draft.side === 'buy'
-      ? format.fiat(context.available.round(2, Big.roundDown))
+      ? format.balance(context.available)
       : format.coin(context.available, symbol);
 
   return (

@@ -24,7 +24,7 @@ interface PartTotalProps {
 
 function PartTotal({ balances, part }: PartTotalProps) {
   const { t } = useTranslation();
-  const { formatFiat } = useDisplayFiat();
+  const { formatBalance } = useDisplayFiat();
   const mask = useBalanceMask();
   const isOffline = useIsOffline();
   const usdValue = useTotalUsdValue(balances, (balance) => balance[part]);
@@ -35,7 +35,7 @@ function PartTotal({ balances, part }: PartTotalProps) {
         {t(`wallet.parts.${part}`)}
       </Text>
       <Text weight="semibold" tone={isOffline ? 'muted' : 'text'}>
-        {mask(formatFiat(usdValue))}
+        {mask(formatBalance(usdValue))}
       </Text>
     </View>
   );

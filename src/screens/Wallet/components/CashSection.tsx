@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import Big from 'big.js';
 import BanknoteArrowDown from 'lucide-react-native/icons/banknote-arrow-down';
 import BanknoteArrowUp from 'lucide-react-native/icons/banknote-arrow-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, DetailRow, HoldingRow } from '@/components';
 import { useBalanceMask } from '@/core/money';
-import { type Balance, CASH_SYMBOL, useBalance } from '@/core/query/balances';
+import { type Balance, CASH_SYMBOL, useBalance, useSpendableCash } from '@/core/query/balances';
 import { useIsOffline } from '@/stores';
 import { useFormatter } from '@/utils';
 
@@ -25,6 +24,7 @@ export function CashSection() {
   const mask = useBalanceMask();
   const isOffline = useIsOffline();
   const balance = useBalance(CASH_SYMBOL) ?? ZERO_BALANCE;
+  const hasCash = useSpendableCash().gt(0);
 
   return (
     <View className="mb-5">
@@ -33,7 +33,7 @@ export function CashSection() {
         <DetailRow
           key={part}
           label={t(`wallet.parts.${part}`)}
-          value={mask(format.fiat(balance[part], CASH_SYMBOL))}
+          value={mask(format.balance(balance[part]))}
         />
       ))}
       <View className="mt-3 flex-row gap-2">
@@ -49,7 +49,7 @@ export function CashSection() {
           variant="secondary"
           icon={BanknoteArrowUp}
           label={t('cash.withdrawal.title')}
-          disabled={isOffline || Big(balance.available).eq(0)}
+          disabled={isOffline || !hasCash}
           onPress={() => navigation.navigate('Cash', { direction: 'withdrawal' })}
           className="flex-1"
         />
