@@ -1,4 +1,11 @@
-const { fontFamilies, palettes, radii, sizes, typeScale } = require('./src/theme/tokens');
+const {
+  fontFamilies,
+  palettes,
+  radii,
+  sizes,
+  tintOpacity,
+  typeScale,
+} = require('./src/theme/tokens');
 
 const mapValues = (object, transform) =>
   Object.fromEntries(Object.entries(object).map(([name, value]) => [name, transform(value, name)]));
@@ -19,6 +26,7 @@ module.exports = {
         toPixels(fontSize),
         mapValues(metrics, toPixels),
       ]),
+      opacity: { tint: String(tintOpacity) },
       borderRadius: mapValues(radii, toPixels),
       spacing: mapValues(sizes, toPixels),
     },

@@ -8,7 +8,7 @@ const variants = {
   primary: { className: 'bg-brand', tone: 'on-brand' },
   secondary: { className: 'bg-raised', tone: 'text' },
   ghost: { className: '', tone: 'brand' },
-  danger: { className: 'bg-down/[0.12]', tone: 'down' },
+  danger: { className: 'bg-down/tint', tone: 'down' },
   up: { className: 'bg-up', tone: 'on-brand' },
   down: { className: 'bg-down', tone: 'on-brand' },
 } as const;

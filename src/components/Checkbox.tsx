@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import { Pressable, View } from 'react-native';
 import { joinClasses } from '@/utils';
+import { FieldFrame } from './FieldFrame';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { FieldFrame } from './TextField';
 
 interface CheckboxProps {
   label: string;

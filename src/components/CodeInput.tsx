@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { joinClasses } from '@/utils';
+import { FieldFrame, getFieldBorderClass } from './FieldFrame';
 import { Text } from './Text';
-import { FieldFrame, getFieldBorderClass } from './TextField';
 
 interface CodeInputProps {
   /** The field's name for a screen reader. */

@@ -1,9 +1,9 @@
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCopyText } from './CopyableText';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useCopyText } from './useCopyText';
 
 interface CopyRowProps {
   label: string;

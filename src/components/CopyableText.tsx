@@ -1,24 +1,10 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDeviceServices } from '@/core/device';
+import { FieldFrame } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { FieldFrame } from './TextField';
-import { useToast } from './Toast';
-
-/** Returns a function that copies a text and confirms it with a toast. */
-export function useCopyText(): (text: string) => void {
-  const { t } = useTranslation();
-  const { clipboard, haptics } = useDeviceServices();
-  const toast = useToast();
-
-  return (text) => {
-    clipboard.setText(text);
-    haptics.trigger('success');
-    toast.showSuccess(t('components.copied'));
-  };
-}
+import { useCopyText } from './useCopyText';
 
 interface CopyableTextProps {
   label: string;

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { TextSlot } from './ListRow';
-import { Text, type Tone } from './Text';
+import { Text, TextSlot, type Tone } from './Text';
 
 interface DetailRowProps {
   label: string;

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { CODE_LENGTH } from '@/core/credentialSchemas';
 import { Button } from './Button';
 import { CodeInput } from './CodeInput';
+import { FieldFrame } from './FieldFrame';
 import { FormTextField } from './FormTextField';
-import { FieldFrame } from './TextField';
 
 export interface CodeFieldProps<Values extends FieldValues> {
   control: Control<Values>;

@@ -6,10 +6,10 @@ import { Icon, type IconComponent } from './Icon';
 export const tintClasses = {
   text: 'bg-raised',
   muted: 'bg-raised',
-  brand: 'bg-brand/[0.12]',
-  up: 'bg-up/[0.12]',
-  down: 'bg-down/[0.12]',
-  warning: 'bg-warning/[0.12]',
+  brand: 'bg-brand/tint',
+  up: 'bg-up/tint',
+  down: 'bg-down/tint',
+  warning: 'bg-warning/tint',
 };
 
 export type TintTone = keyof typeof tintClasses;

@@ -3,12 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View, type ViewProps } from 'react-native';
 import { joinClasses } from '@/utils';
 import { Icon } from './Icon';
-import { Text, type TextProps, type Tone } from './Text';
-
-/** Wraps a string in `Text`, and renders any other node as it is. */
-export function TextSlot({ children, ...props }: TextProps) {
-  return typeof children === 'string' ? <Text {...props}>{children}</Text> : children;
-}
+import { TextSlot, type Tone } from './Text';
 
 export interface ListRowProps extends Omit<ViewProps, 'children' | 'style'> {
   title: ReactNode;

@@ -16,7 +16,7 @@ const marks = {
 export type OutcomeStatus = keyof typeof marks;
 
 /** The large check mark, clock or cross, which springs in when it mounts. */
-export function OutcomeMark({ status }: { status: OutcomeStatus }) {
+function OutcomeMark({ status }: { status: OutcomeStatus }) {
   const scale = useSharedValue(0.5);
   const springStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.value }] }));
 

@@ -1,16 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTheme } from '@/theme';
 import { joinClasses } from '@/utils';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
+import { useRefreshControl } from './useRefreshControl';
 
 const FOCUSED_FIELD_MARGIN = 32;
 
@@ -21,7 +21,7 @@ interface ScreenProps {
   headerRight?: ReactNode;
   /** Replaces the standard header. `null` removes it. */
   header?: ReactNode;
-  /** Replaces the action of the header's back button and of Android's. */
+  /** Replaces the action of the header's back button and of Android's, and disables the iOS swipe. */
   onBack?: () => void;
   /** The main action, pinned above the keyboard and the safe area. */
   footer?: ReactNode;
@@ -110,26 +110,6 @@ export function Screen({
         </KeyboardAvoidingView>
       )}
     </View>
-  );
-}
-
-/** Returns a themed `refreshControl` for a scroll view or a list. */
-export function useRefreshControl(onRefresh: (() => Promise<unknown>) | undefined) {
-  const { colors } = useTheme();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  if (!onRefresh) return undefined;
-
-  return (
-    <RefreshControl
-      refreshing={isRefreshing}
-      tintColor={colors.muted}
-      colors={[colors.brand]}
-      progressBackgroundColor={colors.surface}
-      onRefresh={() => {
-        setIsRefreshing(true);
-        onRefresh().finally(() => setIsRefreshing(false));
-      }}
-    />
   );
 }
 

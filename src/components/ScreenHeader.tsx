@@ -1,11 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useBackButton } from '@/utils/useBackButton';
 import { IconButton } from './IconButton';
-import { TextSlot } from './ListRow';
+import { TextSlot } from './Text';
 
 interface ScreenHeaderProps {
   title?: ReactNode;
@@ -18,7 +18,15 @@ export function ScreenHeader({ title, large = false, right, onBack }: ScreenHead
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  useBackButton(isFocused && onBack !== undefined, () => onBack?.());
+  const hasBackAction = onBack !== undefined;
+  useBackButton(isFocused && hasBackAction, () => onBack?.());
+
+  // The iOS swipe cannot call `onBack`, and would remove the screen with all of its steps.
+  useEffect(() => {
+    if (!hasBackAction) return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [hasBackAction, navigation]);
 
   if (large) {
     return (

@@ -2,9 +2,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { joinClasses } from '@/utils';
+import { FieldFrame, type FieldFrameProps, getFieldBorderClass } from './FieldFrame';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { FieldFrame, type FieldFrameProps, getFieldBorderClass } from './TextField';
 
 interface SelectFieldProps extends FieldFrameProps {
   value: string | undefined;

@@ -67,4 +67,9 @@ export function Text({
   );
 }
 
+/** Wraps a string in `Text`, and renders any other node as it is. */
+export function TextSlot({ children, ...props }: TextProps) {
+  return typeof children === 'string' ? <Text {...props}>{children}</Text> : children;
+}
+
 const styles = StyleSheet.create({ tabular: { fontVariant: ['tabular-nums'] } });

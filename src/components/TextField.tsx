@@ -5,53 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useTheme } from '@/theme';
 import { joinClasses } from '@/utils';
+import { FieldFrame, type FieldFrameProps, getFieldBorderClass } from './FieldFrame';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
-
-export interface FieldFrameProps {
-  label: string;
-  /** Keeps `label` for screen readers only. */
-  hideLabel?: boolean;
-  hint?: string;
-  error?: string;
-  className?: string;
-}
-
-/** Puts a label above a control, and its error or hint below. */
-export function FieldFrame({
-  label,
-  hideLabel,
-  hint,
-  error,
-  className,
-  children,
-}: FieldFrameProps & { children: ReactNode }) {
-  return (
-    <View className={joinClasses('gap-1.5', className)}>
-      {!hideLabel && (
-        <Text variant="label" weight="medium" tone="muted">
-          {label}
-        </Text>
-      )}
-      {children}
-      {error ? (
-        <Text role="alert" variant="label" tone="down">
-          {error}
-        </Text>
-      ) : null}
-      {!error && hint ? (
-        <Text variant="label" tone="muted">
-          {hint}
-        </Text>
-      ) : null}
-    </View>
-  );
-}
-
-export function getFieldBorderClass(hasError: boolean, isFocused: boolean): string {
-  if (hasError) return 'border-down';
-  return isFocused ? 'border-brand' : 'border-raised';
-}
 
 export interface TextFieldProps extends Omit<TextInputProps, 'className'>, FieldFrameProps {
   leading?: ReactNode;

@@ -37,6 +37,9 @@ const light: Palette = {
 
 export const palettes: Record<ColorScheme, Palette> = { dark, light };
 
+/** The opacity of a colour behind text of the same colour, as in a banner or a tag. */
+export const tintOpacity = 0.1;
+
 export const fontFamilies = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',

@@ -1,5 +1,6 @@
 export * from './chartGeometry';
 export { countCalendarDaysAgo, type Timestamp } from './dateFormatter';
+export * from './firstWeekday';
 export * from './formatter';
 export * from './joinClasses';
 export * from './keypadInput';

@@ -1,7 +1,7 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
 /** Folds case and accents without a locale, so that `link` equals `LINK` under Turkish rules too. */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -41,6 +41,25 @@ test.describe('sign-up', () => {
     ]);
   });
 
+  test('asks before it discards typed input', async ({ app }) => {
+    await app.open();
+    await app.getButton('Create account').click();
+    await app.getField('E-mail').fill(createEmail());
+
+    await app.getButton('Back').click();
+
+    await expect(app.getText('Leave this screen?')).toBeVisible();
+  });
+
+  test('returns from the US notice to Welcome', async ({ app }) => {
+    await app.open();
+    await submitSignUp(app, { isUsPerson: true });
+
+    await app.getButton('Back to start').click();
+
+    await expect(app.getButton('Sign in')).toBeVisible();
+  });
+
   test('says when the e-mail address has an account', async ({ app, server }) => {
     const { email } = await server.createUser();
     await app.open();

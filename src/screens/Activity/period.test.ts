@@ -37,8 +37,13 @@ it('starts a new period on the third tap', () => {
 });
 
 it('starts the calendar on the Monday before a month that begins on a Sunday', () => {
-  const weeks = listCalendarWeeks(new Date(2027, 7, 1).getTime());
+  const weeks = listCalendarWeeks(new Date(2027, 7, 1).getTime(), 1);
   expect(weeks[0]?.[0]).toBe(new Date(2027, 6, 26).getTime());
+});
+
+it('starts the calendar on a Sunday where the week does', () => {
+  const weeks = listCalendarWeeks(getMarchDay(1), 0);
+  expect(weeks[0]?.[0]).toBe(new Date(2027, 1, 28).getTime());
 });
 
 it('names the statement after its local dates', () => {

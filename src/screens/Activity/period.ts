@@ -45,9 +45,10 @@ export function selectDay(period: Period | undefined, day: number): Period {
   return { firstDay: Math.min(period.firstDay, day), lastDay: Math.max(period.lastDay, day) };
 }
 
-/** Six weeks from a Monday, which cover any month, so the calendar's height is constant. */
-export function listCalendarWeeks(monthStart: number): number[][] {
-  const leadingDayCount = (new Date(monthStart).getDay() + 6) % DAYS_PER_WEEK;
+/** Six weeks cover any month, so the calendar's height is constant. */
+export function listCalendarWeeks(monthStart: number, firstWeekday: number): number[][] {
+  const leadingDayCount =
+    (new Date(monthStart).getDay() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return Array.from({ length: 6 }, (_, weekIndex) =>
     Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) =>
       getDayStart(monthStart, weekIndex * DAYS_PER_WEEK + dayIndex - leadingDayCount),

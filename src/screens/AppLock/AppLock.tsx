@@ -4,7 +4,7 @@ import { useIsSignedIn, usePreferences } from '@/stores';
 import { recordBackground, recordForeground, useAppLockStore } from '@/stores/appLock';
 import { AppLockScreen } from './AppLockScreen';
 
-/** Covers `children` while the app is locked. They stay mounted, so the user's place is kept. */
+/** Covers `children` while the app is locked. They stay mounted, so the navigation state is kept. */
 export function AppLock({ children }: { children: ReactNode }) {
   const isSignedIn = useIsSignedIn();
   const isEnabled = usePreferences((preferences) => preferences.appLockTimeoutMs !== null);

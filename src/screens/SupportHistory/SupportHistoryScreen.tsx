@@ -2,7 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { CountBadge, EmptyState, IconBadge, ListRow, QueryState, Screen, Text } from '@/components';
+import {
+  CountBadge,
+  EmptyState,
+  IconBadge,
+  ListRow,
+  loadNextPage,
+  NextPageFooter,
+  QueryState,
+  Screen,
+  Text,
+} from '@/components';
 import { type ChatThread, useChatThreads } from '@/core/query/support';
 import { LANGUAGE_NAMES } from '@/locales';
 import { useFormatter } from '@/utils';
@@ -20,12 +30,16 @@ export function SupportHistoryScreen() {
             keyExtractor={(thread) => thread.id}
             renderItem={({ item }) => <ThreadRow thread={item} />}
             ListEmptyComponent={
-              <EmptyState icon={MessageSquare} title={t('support.history.empty')} />
+              <EmptyState
+                icon={MessageSquare}
+                title={t('support.history.empty')}
+                className="grow"
+              />
             }
-            onEndReached={() =>
-              threads.hasNextPage && !threads.isFetching && threads.fetchNextPage()
-            }
+            ListFooterComponent={<NextPageFooter pagination={threads} />}
+            onEndReached={() => loadNextPage(threads)}
             showsVerticalScrollIndicator={false}
+            contentContainerClassName="grow"
           />
         )}
       </QueryState>

@@ -2,8 +2,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { getCountry } from 'react-native-localize';
 import { IconButton, Text } from '@/components';
-import { joinClasses, useFormatter } from '@/utils';
+import { getFirstWeekday, joinClasses, useFormatter } from '@/utils';
 import { getMonthStart, listCalendarWeeks, type Period } from '../period';
 
 interface RangeCalendarProps {
@@ -24,7 +25,7 @@ export function RangeCalendar({
 }: RangeCalendarProps) {
   const { t } = useTranslation();
   const format = useFormatter();
-  const weeks = listCalendarWeeks(monthStart);
+  const weeks = listCalendarWeeks(monthStart, getFirstWeekday(getCountry()));
   const monthName = format.month(monthStart);
   const nextMonthStart = getMonthStart(monthStart, 1);
 
@@ -103,7 +104,7 @@ function DayCell({ day, period, disabled, onPress }: DayCellProps) {
       {isSelected && (
         <View
           className={joinClasses(
-            'absolute inset-y-1 bg-brand/[0.12]',
+            'absolute inset-y-1 bg-brand/tint',
             isFirst ? 'left-1/2' : 'left-0',
             isLast ? 'right-1/2' : 'right-0',
           )}

@@ -36,7 +36,10 @@ export function ApiKeyRow({ apiKey }: { apiKey: Schemas['ApiKey'] }) {
         loading={revokeKey.isPending}
         error={revokeKey.error ? getErrorMessage(revokeKey.error) : undefined}
         onConfirm={() => revokeKey.mutate(apiKey.id)}
-        onClose={() => setIsOpen(false)}
+        onClose={() => {
+          revokeKey.reset();
+          setIsOpen(false);
+        }}
       >
         <View>
           <DetailRow label={t('apiKeys.key')} value={`${apiKey.prefix}…`} />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, CopyableText, Outcome, Screen } from '@/components';
+import { Banner, Button, CopyableText, DiscardGuard, Outcome, Screen } from '@/components';
 
 export function NewKeySecret({ secret, onDone }: { secret: string; onDone: () => void }) {
   const { t } = useTranslation();
@@ -17,6 +17,7 @@ export function NewKeySecret({ secret, onDone }: { secret: string; onDone: () =>
       />
       <CopyableText label={t('apiKeys.key')} value={secret} />
       <Banner message={t('apiKeys.created.warning')} />
+      <DiscardGuard hasUnsavedInput message={t('apiKeys.created.message')} />
     </Screen>
   );
 }

@@ -30,7 +30,10 @@ export function DeleteButton({ disabled }: { disabled: boolean }) {
         loading={deleteAccount.isPending}
         error={deleteAccount.error ? getErrorMessage(deleteAccount.error) : undefined}
         onConfirm={deleteAccount.mutate}
-        onClose={() => setIsConfirming(false)}
+        onClose={() => {
+          deleteAccount.reset();
+          setIsConfirming(false);
+        }}
       />
     </>
   );

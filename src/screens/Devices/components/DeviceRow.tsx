@@ -43,7 +43,10 @@ export function DeviceRow({ session }: { session: Schemas['DeviceSession'] }) {
         loading={revokeSession.isPending}
         error={revokeSession.error ? getErrorMessage(revokeSession.error) : undefined}
         onConfirm={() => revokeSession.mutate(session.id)}
-        onClose={() => setIsOpen(false)}
+        onClose={() => {
+          revokeSession.reset();
+          setIsOpen(false);
+        }}
       >
         <View>
           <DetailRow

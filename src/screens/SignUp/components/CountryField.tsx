@@ -13,7 +13,7 @@ interface CountryFieldProps {
 
 function CountryBadge({ countryCode }: { countryCode: string }) {
   return (
-    <View aria-hidden className="h-8 w-8 items-center justify-center rounded-full bg-brand/[0.12]">
+    <View aria-hidden className="h-8 w-8 items-center justify-center rounded-full bg-brand/tint">
       <Text variant="caption" weight="semibold" tone="brand" maxFontSizeMultiplier={1.2}>
         {countryCode}
       </Text>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { Banner, Skeleton, SkeletonGroup, Text } from '@/components';
+import { Banner, loadNextPage, Skeleton, SkeletonGroup, Text } from '@/components';
 import { getErrorMessage } from '@/core/api';
 import { type ChatMessage, type ChatThread, useChatMessages } from '@/core/query/support';
 import { useIsOffline } from '@/stores';
@@ -58,11 +58,14 @@ export function MessageList({ thread, queuedMessages = [], closedHint }: Message
           <Banner
             tone="down"
             message={getErrorMessage(query.error)}
-            action={{ label: t('support.retry'), onPress: query.refetch }}
+            action={{
+              label: t('support.retry'),
+              onPress: query.isFetchNextPageError ? query.fetchNextPage : query.refetch,
+            }}
           />
         ) : null
       }
-      onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+      onEndReached={() => loadNextPage(query)}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
