@@ -1,8 +1,11 @@
+import type { Language } from '@/locales';
+
 /** Lets browser tests reach a screen or a language directly. Exposed as `window.sternaPreview`. */
 export interface PreviewControls {
   isReady(): boolean;
   navigate(screenName: string, params?: object): void;
-  setLanguage(language: 'en' | 'ru' | 'vi' | null): void;
+  setLanguage(language: Language | null): void;
+  setFontScale(scale: number): void;
 }
 
 declare global {

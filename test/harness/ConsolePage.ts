@@ -1,8 +1,7 @@
 import path from 'node:path';
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { DevServer, TestUser } from './DevServer';
-
-const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
+import { SCREENSHOT_DIRECTORY } from './screenshots';
 
 export const DESKTOP_VIEWPORT = { width: 1360, height: 850 };
 
