@@ -1,5 +1,6 @@
 import { type AppPage, type DevServer, expect, type TestUser, test } from '../harness';
 import { createDeposit } from '../harness/transferFlows';
+import { SMALL_PHONE } from '../harness/viewports';
 
 async function buyCoin(server: DevServer, user: TestUser, symbol: string) {
   const body = { side: 'buy', symbol, fiatAmount: '20' };
@@ -84,4 +85,13 @@ test('the chip of the opened category is scrolled into view', async ({ app }) =>
   await app.navigate('Activity', { category: 'alert' });
 
   await expect(app.getRadio('Alerts')).toBeInViewport({ ratio: 1 });
+});
+
+test('Export needs no scrolling on a small phone', async ({ app, page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await app.openAsNewUser();
+  await app.navigate('Activity');
+  await app.getButton('Export a statement').click();
+
+  await expect(app.getButton('Export CSV')).toBeInViewport({ ratio: 1 });
 });

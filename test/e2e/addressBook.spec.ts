@@ -1,10 +1,13 @@
 import { type AppPage, type DevServer, expect, test } from '../harness';
-import { BITCOIN_ADDRESS } from '../harness/transferFlows';
+import { BITCOIN_ADDRESS, saveAddress } from '../harness/transferFlows';
 
 async function openSavedAddress(app: AppPage, server: DevServer) {
   const user = await app.openAsNewUser();
-  const body = { label: 'Savings', network: 'bitcoin', address: BITCOIN_ADDRESS };
-  await server.request('POST', '/address-book', { body, user });
+  await saveAddress(server, user, {
+    label: 'Savings',
+    network: 'bitcoin',
+    address: BITCOIN_ADDRESS,
+  });
   await app.navigate('AddressBook');
   await app.getButton(/^Savings/).click();
 }
@@ -36,4 +39,13 @@ test('a saved address can be removed', async ({ app, server }) => {
   await app.getButton('Remove').click();
 
   await expect(app.getText('No saved addresses')).toBeVisible();
+});
+
+test('leaving an unsaved address asks first', async ({ app }) => {
+  await app.openAsNewUser();
+  await app.navigate('SaveAddress');
+  await app.getField('Name').fill('Savings');
+  await app.getButton('Back').click();
+
+  await expect(app.getText('What you entered will be lost.')).toBeVisible();
 });

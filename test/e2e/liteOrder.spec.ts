@@ -114,6 +114,16 @@ test('Max sells the whole holding', async ({ app, page }) => {
   await expect(page.getByTestId('holding-BTC')).toHaveCount(0);
 });
 
+test('Max spends the whole cents of the cash balance', async ({ app, page }) => {
+  await app.openAsNewUser({ balances: { USD: '73.459' } });
+  await app.getButton('Buy').click();
+
+  await app.getButton('Max').click();
+  await app.getButton('Review order').click();
+
+  await expect(page.getByTestId('order-total')).toContainText('$73.45');
+});
+
 test('an amount typed in the display fiat is quoted in USD', async ({ app, page, server }) => {
   const user = await server.createUser({ card: 'succeeds' });
   await server.request('PATCH', '/me', { user, body: { fiat: 'EUR' } });

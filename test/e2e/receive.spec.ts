@@ -3,6 +3,7 @@ import {
   chooseNetwork,
   createDeposit,
   getDepositAddress,
+  pauseBitcoinNetwork,
   readQrCode,
 } from '../harness/transferFlows';
 
@@ -29,8 +30,9 @@ test('Copy puts the address on the clipboard without spaces', async ({ app, page
   await app.navigate('Receive');
   await app.getButton('Copy').click();
 
-  const clipboardText = await page.evaluate(() => window.sternaDevice.clipboardText);
-  expect(clipboardText).toBe(await getDepositAddress(server, user));
+  await expect
+    .poll(() => page.evaluate(() => window.sternaDevice.clipboardText))
+    .toBe(await getDepositAddress(server, user));
 });
 
 test('a shared XRP address includes its tag', async ({ app, page }) => {
@@ -38,8 +40,9 @@ test('a shared XRP address includes its tag', async ({ app, page }) => {
   await app.navigate('Receive', { symbol: 'XRP' });
   await app.getButton('Share').click();
 
-  const [sharedText] = await page.evaluate(() => window.sternaDevice.sharedTexts);
-  expect(sharedText).toMatch(/\nr\w+\nRequired memo or tag: \d+$/);
+  await expect
+    .poll(() => page.evaluate(() => window.sternaDevice.sharedTexts[0]))
+    .toMatch(/\nr\w+\nRequired memo or tag: \d+$/);
 });
 
 test('a coin with several networks shows an address only after a choice', async ({ app }) => {
@@ -51,17 +54,22 @@ test('a coin with several networks shows an address only after a choice', async 
   await expect(app.getText('Send only USDT on the Tron network')).toBeVisible();
 });
 
-test('a deposit shows its progress and is credited at the third confirmation', async ({
-  app,
-  page,
-  server,
-}) => {
+test('a deposit shows its progress', async ({ app, server }) => {
   const user = await app.openAsNewUser();
   await app.navigate('Receive');
   const setConfirmations = await createDeposit(server, user, '0.25');
-
   await setConfirmations(1);
   await expect(app.getText('1 of 3 confirmations')).toBeVisible();
+
+  await setConfirmations(2);
+
+  await expect(app.getText('2 of 3 confirmations')).toBeVisible();
+});
+
+test('a deposit is credited at the third confirmation', async ({ app, page, server }) => {
+  const user = await app.openAsNewUser();
+  await app.navigate('Receive');
+  const setConfirmations = await createDeposit(server, user, '0.25');
   await setConfirmations(2);
   await expect(app.getText('2 of 3 confirmations')).toBeVisible();
   await expect(page.getByTestId('holding-BTC')).toHaveCount(0);
@@ -72,11 +80,7 @@ test('a deposit shows its progress and is credited at the third confirmation', a
 });
 
 test('a paused network shows no address', async ({ app, page }) => {
-  await page.route('**/assets/BTC/networks', async (route) => {
-    const json = await (await route.fetch()).json();
-    json.items[0].status = 'paused';
-    await route.fulfill({ json });
-  });
+  await pauseBitcoinNetwork(page);
   await app.openAsNewUser();
   await app.navigate('Receive');
 

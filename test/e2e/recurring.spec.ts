@@ -1,6 +1,8 @@
+import type { Page } from '@playwright/test';
 import { type AppPage, expect, test } from '../harness';
 import { placeOrder, typeOnKeypad } from '../harness/liteOrder';
 import { advanceThroughThreeAttempts, createPlan } from '../harness/savings';
+import { SMALL_PHONE } from '../harness/viewports';
 
 async function openPlan(app: AppPage) {
   await app.navigate('Recurring');
@@ -54,13 +56,21 @@ test('the receipt starts a plan without buying again', async ({ app }) => {
   await expect(app.getText('No buys yet')).toBeVisible();
 });
 
-test('a plan can be paused and resumed', async ({ app, server }) => {
+test('a plan can be paused', async ({ app, server }) => {
   await createPlan(server, await app.openAsNewUser({ card: 'succeeds' }));
   await openPlan(app);
-
   await app.getButton('Pause').click();
+
   await expect(app.getText('Nothing is bought until you resume it.')).toBeVisible();
+});
+
+test('a paused plan can be resumed', async ({ app, server }) => {
+  const user = await app.openAsNewUser({ card: 'succeeds' });
+  const { id } = await createPlan(server, user);
+  await server.request('PATCH', `/recurring/${id}`, { user, body: { status: 'paused' } });
+  await openPlan(app);
   await app.getButton('Resume').click();
+
   await expect(app.getText('Next buy')).toBeVisible();
 });
 
@@ -88,16 +98,45 @@ test('a deleted plan leaves the list', async ({ app, server }) => {
   await expect(app.getText('Buy on a schedule')).toBeVisible();
 });
 
-test('removing a card warns first and then pauses its plan', async ({ app, page, server }) => {
-  await createPlan(server, await app.openAsNewUser({ card: 'succeeds' }));
-  await app.navigate('PaymentMethods');
-  await app.getButton(/^Visa/).click();
-  await app.getButton('Remove card').click();
-  const confirmation = page.getByRole('dialog', { name: /^Remove Visa/ });
+test.describe('removing a plan’s card', () => {
+  const getConfirmation = (page: Page) => page.getByRole('dialog', { name: /^Remove Visa/ });
 
-  await expect(confirmation).toContainText('This pauses your recurring buy of BTC.');
-  await confirmation.getByRole('button', { name: 'Remove card' }).click();
-  await expect(app.getText('No cards yet')).toBeVisible();
-  await app.navigate('Recurring');
-  await expect(app.getText('Its card was removed.')).toBeVisible();
+  test.beforeEach(async ({ app, server }) => {
+    await createPlan(server, await app.openAsNewUser({ card: 'succeeds' }));
+    await app.navigate('PaymentMethods');
+    await app.getButton(/^Visa/).click();
+    await app.getButton('Remove card').click();
+  });
+
+  test('warns first', async ({ page }) => {
+    await expect(getConfirmation(page)).toContainText('This pauses your recurring buy of BTC.');
+  });
+
+  test('pauses the plan', async ({ app, page }) => {
+    await getConfirmation(page).getByRole('button', { name: 'Remove card' }).click();
+    await expect(app.getText('No cards yet')).toBeVisible();
+    await app.navigate('Recurring');
+
+    await expect(app.getText('Its card was removed.')).toBeVisible();
+  });
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: SMALL_PHONE });
+
+  test.beforeEach(async ({ app }) => {
+    await app.openAsNewUser({ card: 'succeeds' });
+    await app.navigate('RecurringEdit', {});
+  });
+
+  test('the presets need no scrolling', async ({ app }) => {
+    await expect(app.getButton('$100')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('the caption changes the frequency', async ({ app }) => {
+    await app.getButton('Every week').click();
+    await app.getRadio('Every month').click();
+
+    await expect(app.getButton('Every month')).toBeVisible();
+  });
 });

@@ -8,8 +8,10 @@ import {
   fillSendForm,
   getDepositAddress,
   LOOKALIKE_EVM_ADDRESS,
+  saveAddress,
   submitSendForm,
 } from '../harness/transferFlows';
+import { SMALL_PHONE } from '../harness/viewports';
 
 const USDT_CONTRACT = '0xdac17f958d2ee523a2206206994597c13d831ec7';
 
@@ -146,8 +148,7 @@ test('a destination tag that is no number is refused under its field', async ({ 
 
 test('a look-alike address needs an acknowledgement', async ({ app, page, server }) => {
   const user = await openSend(app, { ETH: '1' });
-  const body = { label: 'Savings', network: 'ethereum', address: EVM_ADDRESS };
-  await server.request('POST', '/address-book', { body, user });
+  await saveAddress(server, user, { label: 'Savings', network: 'ethereum', address: EVM_ADDRESS });
   await chooseNetwork(app, 'Ethereum');
   await fillSendForm(app, LOOKALIKE_EVM_ADDRESS, '0.5');
   await app.getButton('Review send').click();
@@ -208,4 +209,37 @@ test('with two-factor authentication the code comes from the authenticator app',
 
   await enterSendCode(app, await createTotpCode(server, secret));
   await expect(app.getText('Sending 0.025 BTC')).toBeVisible();
+});
+
+test('leaving a filled form asks first', async ({ app }) => {
+  await openSend(app);
+  await app.getField('Amount').fill('0.01');
+  await app.getButton('Back').click();
+  await app.getButton('Keep going').click();
+
+  await expect(app.getField('Amount')).toHaveValue('0.01');
+});
+
+test('an address that is saved for another network is not named', async ({ app, server }) => {
+  const user = await server.createUser({ balances: { ETH: '1' } });
+  await saveAddress(server, user, { label: 'Savings', network: 'ethereum', address: EVM_ADDRESS });
+  await app.openAs(user);
+  await app.navigate('Send');
+  await chooseNetwork(app, 'Ethereum');
+  await fillSendForm(app, EVM_ADDRESS, '0.5');
+  await expect(app.getText('Saved as “Savings”')).toBeVisible();
+
+  await app.getButton(/^Ethereum network/).click();
+  await app.getRadio(/^Base/).click();
+  await app.getButton('Review send').click();
+
+  await expect(app.getButton('Continue')).toBeVisible();
+  await expect(app.getText('Saved as')).toHaveCount(0);
+});
+
+test('the code boxes need no scrolling on a small phone', async ({ app, page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await startSend(app);
+
+  await expect(app.getField('One-time code')).toBeInViewport({ ratio: 1 });
 });

@@ -1,17 +1,32 @@
 import { expect, test } from '../harness';
-import { BITCOIN_ADDRESS } from '../harness/transferFlows';
+import { createSend } from '../harness/transferFlows';
 
-test('a locked amount is shown in total and per coin', async ({ app, page, server }) => {
-  await server.setPrice('BTC', '60000');
-  const user = await app.openAsNewUser({ balances: { BTC: '0.1' } });
-  const body = { symbol: 'BTC', network: 'bitcoin', address: BITCOIN_ADDRESS, amount: '0.02' };
-  await server.request('POST', '/transfers', { body, user });
+test.describe('with a send that awaits its code', () => {
+  test.beforeEach(async ({ app, server }) => {
+    await server.setPrice('BTC', '60000');
+    await createSend(server, await app.openAsNewUser({ balances: { BTC: '0.1' } }), '0.02');
+    await app.navigate('Tabs', { screen: 'Wallet' });
+  });
+
+  test('the summary shows the locked value', async ({ page }) => {
+    await expect(page.getByTestId('total-locked')).toContainText('$1,203.00');
+  });
+
+  test('the coin’s sheet shows the available and locked amounts', async ({ app, page }) => {
+    await app.getButton(/^Bitcoin 0.1 BTC/).click();
+
+    await expect(page.getByTestId('holding-available')).toContainText('0.07995 BTC');
+    await expect(page.getByTestId('holding-locked')).toContainText('0.02005 BTC');
+  });
+});
+
+test('a coin’s sheet leads to its Earn products', async ({ app }) => {
+  await app.openAsNewUser({ balances: { USDT: '500' } });
   await app.navigate('Tabs', { screen: 'Wallet' });
-  await expect(page.getByTestId('total-locked')).toContainText('$1,203.00');
+  await app.getButton(/^Tether 500/).click();
+  await app.getButton(/^Earn USDT Flexible/).click();
 
-  await app.getButton(/^Bitcoin 0.1 BTC/).click();
-  await expect(page.getByTestId('holding-available')).toContainText('0.07995 BTC');
-  await expect(page.getByTestId('holding-locked')).toContainText('0.02005 BTC');
+  await expect(app.getText('500 USDT available')).toBeVisible();
 });
 
 test('small balances can be hidden', async ({ app }) => {

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import decodeQr from 'jsqr';
 import { PNG } from 'pngjs';
 import { type AppPage, type DevServer, expect, type TestUser } from '.';
@@ -50,4 +50,27 @@ export async function enterSendCode(app: AppPage, code: string): Promise<void> {
 export async function chooseNetwork(app: AppPage, name: string): Promise<void> {
   await app.getButton(/^Choose a network/).click();
   await app.getRadio(new RegExp(`^${name}`)).click();
+}
+
+export async function saveAddress(
+  server: DevServer,
+  user: TestUser,
+  body: { label: string; network: string; address: string },
+): Promise<void> {
+  await server.request('POST', '/address-book', { body, user });
+}
+
+/** Creates a Bitcoin send that awaits its code. */
+export function createSend(server: DevServer, user: TestUser, amount: string) {
+  const body = { symbol: 'BTC', network: 'bitcoin', address: BITCOIN_ADDRESS, amount };
+  return server.request<{ id: string }>('POST', '/transfers', { body, user });
+}
+
+/** Makes the app see the Bitcoin network as paused. Call it before the app opens. */
+export async function pauseBitcoinNetwork(page: Page): Promise<void> {
+  await page.route('**/assets/BTC/networks', async (route) => {
+    const json = await (await route.fetch()).json();
+    json.items[0].status = 'paused';
+    await route.fulfill({ json });
+  });
 }

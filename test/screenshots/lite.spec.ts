@@ -1,6 +1,6 @@
 import { expect, SEEDED_HOLDER, test } from '../harness';
 import { captureWhenShown } from '../harness/captureWhenShown';
-import { placeOrder, reviewOrder, typeOnKeypad } from '../harness/liteOrder';
+import { typeOnKeypad } from '../harness/liteOrder';
 
 test('home, markets and asset detail', async ({ app, page, context }) => {
   await app.openAs(SEEDED_HOLDER);
@@ -41,41 +41,6 @@ test('markets that failed to load', async ({ app, page }) => {
   await app.openAsNewUser();
   await app.navigate('Tabs', { screen: 'Markets' });
   await captureWhenShown(app, 'Try again', 'markets-error');
-});
-
-test('buy', async ({ app, page }) => {
-  await page.clock.install();
-  await app.openAsNewUser({ card: 'succeeds' });
-  await app.getButton('Buy').click();
-  await typeOnKeypad(app, '100');
-  await app.captureScreenshots('buy');
-
-  await app.getButton('Review order').click();
-  await captureWhenShown(app, 'Price held for', 'buy-quote');
-  await page.clock.fastForward(11_000);
-  await captureWhenShown(app, 'Refresh', 'buy-quote-expired');
-
-  await app.getButton('Refresh').click();
-  await app.getButton('Confirm').click();
-  await captureWhenShown(app, 'You bought', 'receipt');
-});
-
-test('declined purchase', async ({ app }) => {
-  await app.openAsNewUser({ card: 'declines' });
-  await placeOrder(app, 'Buy', '100');
-  await captureWhenShown(app, 'declined', 'receipt-failed');
-});
-
-test('pending purchase', async ({ app }) => {
-  await app.openAsNewUser({ card: 'pending' });
-  await placeOrder(app, 'Buy', '100');
-  await captureWhenShown(app, 'Waiting for your bank', 'receipt-pending');
-});
-
-test('sell', async ({ app }) => {
-  await app.openAsNewUser({ balances: { BTC: '0.1142' } });
-  await reviewOrder(app, 'Sell', '250');
-  await captureWhenShown(app, 'You receive', 'sell-quote');
 });
 
 test('add cash', async ({ app }) => {

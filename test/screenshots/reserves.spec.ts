@@ -1,18 +1,18 @@
-import { expect, test } from '../harness';
+import { test } from '../harness';
+import { captureWhenShown } from '../harness/captureWhenShown';
+import { openReservesAfterSnapshot, tamperWithProof } from '../harness/reservesFlows';
 
-test('reserves and protection fund', async ({ app, server }) => {
-  const user = await server.createUser({ balances: { BTC: '0.1142', ETH: '0.85', USD: '2500' } });
-  await server.advanceClock(24 * 60 * 60);
-  await app.openAs(user);
-  await app.navigate('ProtectionFund');
-  await expect(app.getText('Share of fees').first()).toBeVisible();
-  await app.captureScreenshots('protection-fund');
-
-  await app.getButton(/^Proof of reserves/).click();
-  await expect(app.getButton('Verify my balance')).toBeVisible();
-  await app.captureScreenshots('reserves');
-
+test('reserves and protection fund', async ({ app, page, server }) => {
+  await openReservesAfterSnapshot(app, server, { BTC: '0.1142', ETH: '0.85', USD: '2500' });
+  await captureWhenShown(app, 'Verify my balance', 'reserves');
   await app.getButton('Verify my balance').click();
-  await expect(app.getButton('Done')).toBeInViewport();
-  await app.captureScreenshots('reserves-verified');
+  await captureWhenShown(app, 'Your balance is included', 'reserves-verified');
+  await app.getButton('Done').click();
+  await tamperWithProof(page);
+  await app.getButton('Verify my balance').click();
+  await captureWhenShown(app, 'The proof doesn’t match', 'reserves-invalid');
+  await app.getButton('Done').click();
+
+  await app.navigate('ProtectionFund');
+  await captureWhenShown(app, 'Share of fees', 'protection-fund');
 });

@@ -14,6 +14,16 @@ export function useAddressBook() {
   });
 }
 
+/** The same address on another network, or with another memo, is another recipient. */
+export function findSavedAddress(
+  entries: readonly SavedAddress[],
+  { network, address, memo }: Pick<SavedAddress, 'network' | 'address' | 'memo'>,
+): SavedAddress | undefined {
+  return entries.find(
+    (entry) => entry.network === network && entry.address === address && entry.memo === memo,
+  );
+}
+
 function useAddressBookMutation<Variables, Result>(
   mutationFn: (variables: Variables) => Promise<Result>,
 ) {

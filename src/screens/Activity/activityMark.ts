@@ -19,7 +19,7 @@ interface ActivityMark {
   tone: TintTone;
 }
 
-const marks: Record<ActivityItem['kind'], ActivityMark> = {
+const kindMarks: Record<ActivityItem['kind'], ActivityMark> = {
   buy: { icon: Plus, tone: 'up' },
   sell: { icon: Minus, tone: 'text' },
   recurring_failed: { icon: Repeat, tone: 'down' },
@@ -48,7 +48,7 @@ export const statusTones = {
 
 export function getActivityMark({ kind, status, details }: ActivityItem): ActivityMark {
   return {
-    icon: details.variant === 'recurring' ? Repeat : marks[kind].icon,
-    tone: status === 'completed' ? marks[kind].tone : statusTones[status],
+    icon: details.variant === 'recurring' ? Repeat : kindMarks[kind].icon,
+    tone: status === 'completed' ? kindMarks[kind].tone : statusTones[status],
   };
 }

@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import Coins from 'lucide-react-native/icons/coins';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ export function LiteOrderScreen({ route, navigation }: RootScreenProps<'LiteOrde
 
   const tradableAssets = (assetsQuery.data ?? []).filter(({ tradable }) => tradable);
   const sellableAssets = balances
-    .filter(({ available }) => Number(available) > 0)
+    .filter(({ available }) => Big(available).gt(0))
     .flatMap((balance) => tradableAssets.filter((asset) => asset.symbol === balance.symbol));
   const choices = side === 'buy' ? tradableAssets : sellableAssets;
 

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { estimateOrder, findAmountProblem, getPresetAmounts } from './orderAmounts';
+import { estimateOrder, findAmountError, getPresetAmounts } from './orderAmounts';
 
 const terms = { price: '50000', feeRate: '0.01', coinDecimals: 8 };
 
@@ -15,31 +15,34 @@ describe('estimateOrder', () => {
     expect(usd.toFixed()).toBe('100');
   });
 
+  it('rounds an amount that was converted from another currency down to a cent', () => {
+    const { usd } = estimateOrder(Big('100.0076'), 'fiat', { ...terms, side: 'buy' });
+    expect(usd.toFixed()).toBe('100');
+  });
+
   it('rounds the coins of a sale up', () => {
     const { coin } = estimateOrder(Big(100), 'fiat', { ...terms, side: 'sell', price: '30000' });
     expect(coin.toFixed()).toBe('0.00333334');
   });
 });
 
-describe('findAmountProblem', () => {
+describe('findAmountError', () => {
   const limits = { minimumUsd: '10', availableCoin: Big(1), availableCash: Big(50) };
 
   it('refuses a purchase below the minimum', () => {
-    expect(findAmountProblem('buy', { usd: Big('9.99'), coin: Big(1) }, limits)).toBe(
-      'belowMinimum',
-    );
+    expect(findAmountError('buy', { usd: Big('9.99'), coin: Big(1) }, limits)).toBe('belowMinimum');
   });
 
   it('refuses a purchase above the cash balance', () => {
-    expect(findAmountProblem('buy', { usd: Big(51), coin: Big(1) }, limits)).toBe('notEnoughCash');
+    expect(findAmountError('buy', { usd: Big(51), coin: Big(1) }, limits)).toBe('notEnoughCash');
   });
 
   it('refuses a sale above the holding', () => {
-    expect(findAmountProblem('sell', { usd: Big(20), coin: Big(2) }, limits)).toBe('notEnoughCoin');
+    expect(findAmountError('sell', { usd: Big(20), coin: Big(2) }, limits)).toBe('notEnoughCoin');
   });
 
   it('accepts a sale of the whole holding', () => {
-    expect(findAmountProblem('sell', { usd: Big(20), coin: Big(1) }, limits)).toBeUndefined();
+    expect(findAmountError('sell', { usd: Big(20), coin: Big(1) }, limits)).toBeUndefined();
   });
 });
 

@@ -1,12 +1,13 @@
 import Big from 'big.js';
 import type { Schemas } from '@/core/api';
+import { CENT_DECIMALS } from '@/core/query/balances';
 
 export type Side = Schemas['Side'];
 export type AmountUnit = 'fiat' | 'coin';
 
 const PRESET_AMOUNTS = [25, 50, 100, 500];
 
-export interface OrderAmounts {
+interface OrderAmounts {
   usd: Big;
   coin: Big;
 }
@@ -18,6 +19,10 @@ interface OrderTerms {
   coinDecimals: number;
 }
 
+export function computeFee(usd: Big, feeRate: string): Big {
+  return usd.times(feeRate).round(CENT_DECIMALS);
+}
+
 /** Estimates an order from an amount in USD or in the coin. The quote has the exact figures. */
 export function estimateOrder(amount: Big, unit: AmountUnit, terms: OrderTerms): OrderAmounts {
   const { side, price, feeRate, coinDecimals } = terms;
@@ -26,16 +31,16 @@ export function estimateOrder(amount: Big, unit: AmountUnit, terms: OrderTerms):
     const value = amount.times(price);
     const usd =
       side === 'buy'
-        ? value.div(Big(1).minus(feeRate)).round(2, Big.roundUp)
-        : value.round(2, Big.roundDown);
+        ? value.div(Big(1).minus(feeRate)).round(CENT_DECIMALS, Big.roundUp)
+        : value.round(CENT_DECIMALS, Big.roundDown);
     return { usd, coin: amount };
   }
 
-  const usd = amount.round(2);
-  const fee = usd.times(feeRate).round(2);
+  // Rounding a converted amount up could exceed the balance from which it was copied.
+  const usd = amount.round(CENT_DECIMALS, Big.roundDown);
   const coin =
     side === 'buy'
-      ? usd.minus(fee).div(price).round(coinDecimals, Big.roundDown)
+      ? usd.minus(computeFee(usd, feeRate)).div(price).round(coinDecimals, Big.roundDown)
       : usd.div(price).round(coinDecimals, Big.roundUp);
   return { usd, coin };
 }
@@ -47,7 +52,7 @@ interface OrderLimits {
   availableCash: Big | undefined;
 }
 
-export function findAmountProblem(side: Side, { usd, coin }: OrderAmounts, limits: OrderLimits) {
+export function findAmountError(side: Side, { usd, coin }: OrderAmounts, limits: OrderLimits) {
   if (side === 'sell' && coin.gt(limits.availableCoin)) return 'notEnoughCoin';
   if (usd.lt(limits.minimumUsd)) return 'belowMinimum';
   if (side === 'buy' && limits.availableCash?.lt(usd)) return 'notEnoughCash';

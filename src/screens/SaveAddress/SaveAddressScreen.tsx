@@ -5,12 +5,14 @@ import {
   AssetNetworkSelector,
   Banner,
   Button,
+  DiscardGuard,
   Screen,
   TextField,
   useAssetNetworkSelection,
   useToast,
 } from '@/components';
 import { MAX_ADDRESS_LABEL_LENGTH, useSaveAddress } from '@/core/query/addressBook';
+import { getCurrentError } from '@/core/query/getCurrentError';
 import type { RootScreenProps } from '@/navigation/types';
 import { RecipientFields } from '@/screens/Send/components/RecipientFields';
 import { useRecipient } from '@/screens/Send/hooks/useRecipient';
@@ -34,8 +36,8 @@ export function SaveAddressScreen({ route, navigation }: RootScreenProps<'SaveAd
     network && label.trim() !== '' && recipient.addressText !== '' && !recipient.isChecking
       ? { label, network: network.network, ...recipient.destination }
       : undefined;
-  const isAttemptCurrent = JSON.stringify(saving.variables) === JSON.stringify(request);
-  const errors = getFieldErrors(recipient.error ?? (isAttemptCurrent ? saving.error : null));
+  const errors = getFieldErrors(recipient.error ?? getCurrentError(saving, request));
+  const hasInput = label !== '' || recipient.addressText !== (initial.address ?? '');
 
   function saveAddress() {
     if (!request) return;
@@ -71,6 +73,7 @@ export function SaveAddressScreen({ route, navigation }: RootScreenProps<'SaveAd
         onChangeText={setLabel}
       />
       {errors.form && <Banner tone="down" message={errors.form} />}
+      <DiscardGuard hasUnsavedInput={hasInput && !saving.isPending && !saving.isSuccess} />
     </Screen>
   );
 }

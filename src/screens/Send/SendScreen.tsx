@@ -64,24 +64,23 @@ export function SendScreen({ route, navigation }: RootScreenProps<'Send'>) {
       />,
     );
   }
-  if (!assetsQuery.data)
-    return renderNotice(<QueryState query={assetsQuery}>{() => null}</QueryState>);
+  // Without the balances, the form would refuse every amount.
+  const unloadedQuery = [assetsQuery, balancesQuery].find(({ data }) => !data);
+  if (unloadedQuery) {
+    return renderNotice(<QueryState<unknown> query={unloadedQuery}>{() => null}</QueryState>);
+  }
   if (initialSymbol === undefined) {
     return renderNotice(
-      <QueryState query={balancesQuery}>
-        {() => (
-          <EmptyState
-            icon={Wallet}
-            title={t('send.empty.title')}
-            message={t('send.empty.message')}
-            action={{
-              label: t('wallet.empty.action'),
-              onPress: () => navigation.replace('LiteOrder', { side: 'buy' }),
-            }}
-            className="grow"
-          />
-        )}
-      </QueryState>,
+      <EmptyState
+        icon={Wallet}
+        title={t('send.empty.title')}
+        message={t('send.empty.message')}
+        action={{
+          label: t('wallet.empty.action'),
+          onPress: () => navigation.replace('LiteOrder', { side: 'buy' }),
+        }}
+        className="grow"
+      />,
     );
   }
   return <SendForm initialSymbol={initialSymbol} />;

@@ -1,6 +1,6 @@
 import { ApiError, getErrorMessage } from '@/core/api';
 
-export type SendField = 'address' | 'memo' | 'amount' | 'form';
+type SendField = 'address' | 'memo' | 'amount' | 'form';
 
 const CODE_PATTERNS: [SendField, RegExp][] = [
   ['memo', /^memo_/],

@@ -1,18 +1,20 @@
+import { createBalance } from '@test/fakes/apiData';
 import type { Prices } from '@/core/money';
 import { getAllocation } from './allocation';
 
 const prices = { BTC: { price: '100' }, ETH: { price: '10' } } as unknown as Prices;
 
-function createBalance(symbol: string, available: string, earning = '0') {
-  return { symbol, available, earning, locked: '0', averageCost: null };
-}
-
-it('orders shares by value, and counts funds in Earn', () => {
-  const balances = [createBalance('USD', '100'), createBalance('BTC', '1', '2')];
+it('orders shares by value', () => {
+  const balances = [createBalance('USD', '100'), createBalance('BTC', '3')];
   expect(getAllocation(balances, prices)).toEqual([
     { symbol: 'BTC', share: 0.75 },
     { symbol: 'USD', share: 0.25 },
   ]);
+});
+
+it('counts funds in Earn', () => {
+  const balances = [{ ...createBalance('BTC', '0'), earning: '2' }];
+  expect(getAllocation(balances, prices)).toEqual([{ symbol: 'BTC', share: 1 }]);
 });
 
 it('groups holdings under 2% as the rest', () => {

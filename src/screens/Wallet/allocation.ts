@@ -6,7 +6,7 @@ const MAX_NAMED_SEGMENTS = 4;
 const MIN_NAMED_SHARE = 0.02;
 const MIN_VISIBLE_SHARE = 0.001;
 
-export interface AllocationSegment {
+interface AllocationSegment {
   /** Null for the sum of the remaining assets. */
   symbol: string | null;
   /** From 0 to 1. */

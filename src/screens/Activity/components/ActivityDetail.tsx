@@ -6,7 +6,8 @@ import type { ActivityItem } from '@/core/query/activity';
 import { useFormatter } from '@/utils';
 import { getActivityMark, statusTones } from '../activityMark';
 import { getActivityNote, getFailureText, isUnsuccessful } from '../activityText';
-import { useActivityHeadline, useAmountFormatter } from '../hooks/useActivityHeadline';
+import { useActivityHeadline } from '../hooks/useActivityHeadline';
+import { useAmountFormatter } from '../hooks/useAmountFormatter';
 
 /** The detail view of every kind but deposits and sends, which open the Transfer screen. */
 export function ActivityDetail({ item }: { item: ActivityItem }) {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { getCountry } from 'react-native-localize';
 import { IconButton, Text } from '@/components';
-import { getFirstWeekday, joinClasses, useFormatter } from '@/utils';
+import { getFirstWeekday, joinClasses, useFormatter, useIsShortWindow } from '@/utils';
 import { getMonthStart, listCalendarWeeks, type Period } from '../period';
 
 interface RangeCalendarProps {
@@ -25,6 +25,7 @@ export function RangeCalendar({
 }: RangeCalendarProps) {
   const { t } = useTranslation();
   const format = useFormatter();
+  const isShort = useIsShortWindow();
   const weeks = listCalendarWeeks(monthStart, getFirstWeekday(getCountry()));
   const monthName = format.month(monthStart);
   const nextMonthStart = getMonthStart(monthStart, 1);
@@ -55,7 +56,7 @@ export function RangeCalendar({
         ))}
       </View>
       {weeks.map((week) => (
-        <View key={week[0]} className="h-touch flex-row">
+        <View key={week[0]} className={joinClasses('flex-row', isShort ? 'h-10' : 'h-touch')}>
           {week.map((day) =>
             day >= monthStart && day < nextMonthStart ? (
               <DayCell
@@ -104,7 +105,7 @@ function DayCell({ day, period, disabled, onPress }: DayCellProps) {
       {isSelected && (
         <View
           className={joinClasses(
-            'absolute inset-y-1 bg-brand/tint',
+            'absolute h-9 bg-brand/tint',
             isFirst ? 'left-1/2' : 'left-0',
             isLast ? 'right-1/2' : 'right-0',
           )}

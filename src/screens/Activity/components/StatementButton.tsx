@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Sheet } from '@/components';
 import { getErrorMessage } from '@/core/api';
 import { useIsOffline } from '@/stores';
+import { useIsShortWindow } from '@/utils';
 import { useShareStatement } from '../hooks/useShareStatement';
 import type { Period } from '../period';
 import { PeriodForm } from './PeriodForm';
@@ -11,6 +12,7 @@ import { PeriodForm } from './PeriodForm';
 export function StatementButton({ initialPeriod }: { initialPeriod: Period | undefined }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isShort = useIsShortWindow();
   const sharing = useShareStatement();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -31,13 +33,14 @@ export function StatementButton({ initialPeriod }: { initialPeriod: Period | und
         visible={isOpen}
         onClose={closeSheet}
         title={t('activity.statement.title')}
-        subtitle={t('activity.statement.message')}
+        subtitle={isShort ? undefined : t('activity.statement.message')}
       >
         <PeriodForm
           initialPeriod={initialPeriod}
           submitButton={{
             label: t('activity.statement.export'),
             icon: Download,
+            disabled: isOffline,
             loading: sharing.isPending,
           }}
           error={sharing.error ? getErrorMessage(sharing.error) : undefined}

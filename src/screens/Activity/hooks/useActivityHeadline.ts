@@ -3,17 +3,8 @@ import { useBalanceMask, useDisplayFiat } from '@/core/money';
 import type { ActivityItem } from '@/core/query/activity';
 import { useAsset } from '@/core/query/assets';
 import { CASH_SYMBOL } from '@/core/query/balances';
-import { useFormatter } from '@/utils';
 import { getActivityTitle, isUnsuccessful } from '../activityText';
-
-/** Returns a formatter for an amount of a coin or of cash. */
-export function useAmountFormatter() {
-  const format = useFormatter();
-  return (amount: string, symbol: string, options?: { signed: boolean }) =>
-    symbol === CASH_SYMBOL
-      ? format.fiat(amount, CASH_SYMBOL, options)
-      : format.coin(amount, symbol, options);
-}
+import { useAmountFormatter } from './useAmountFormatter';
 
 /** The texts that a row and its detail view share. `amount` has a sign only if money moves. */
 export function useActivityHeadline(item: ActivityItem) {

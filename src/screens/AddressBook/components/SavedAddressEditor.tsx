@@ -8,6 +8,7 @@ import {
   type SavedAddress,
   useRenameAddress,
 } from '@/core/query/addressBook';
+import { useIsOffline } from '@/stores';
 
 interface SavedAddressEditorProps {
   entry: SavedAddress;
@@ -17,6 +18,7 @@ interface SavedAddressEditorProps {
 
 export function SavedAddressEditor({ entry, onSaved, onDelete }: SavedAddressEditorProps) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const renaming = useRenameAddress(entry.id);
   const [label, setLabel] = useState(entry.label);
 
@@ -42,11 +44,16 @@ export function SavedAddressEditor({ entry, onSaved, onDelete }: SavedAddressEdi
       />
       <Button
         label={t('addressBook.rename')}
-        disabled={label.trim() === '' || label.trim() === entry.label}
+        disabled={isOffline || label.trim() === '' || label.trim() === entry.label}
         loading={renaming.isPending}
         onPress={() => renaming.mutate(label, { onSuccess: onSaved })}
       />
-      <Button variant="danger" label={t('addressBook.delete.action')} onPress={onDelete} />
+      <Button
+        variant="danger"
+        label={t('addressBook.delete.action')}
+        disabled={isOffline}
+        onPress={onDelete}
+      />
     </View>
   );
 }

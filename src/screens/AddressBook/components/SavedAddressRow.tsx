@@ -1,31 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ConfirmSheet, ListRow, Sheet, shortenAddress, Text, tintClasses } from '@/components';
+import { ConfirmSheet, ListRow, Sheet } from '@/components';
 import { getErrorMessage } from '@/core/api';
 import { type SavedAddress, useDeleteAddress } from '@/core/query/addressBook';
-import { joinClasses } from '@/utils';
+import { describeSavedAddress } from '../describeSavedAddress';
+import { LabelAvatar } from './LabelAvatar';
 import { SavedAddressEditor } from './SavedAddressEditor';
-
-export function describeSavedAddress({ networkName, address }: SavedAddress): string {
-  return `${networkName} · ${shortenAddress(address)}`;
-}
-
-export function LabelAvatar({ label }: { label: string }) {
-  return (
-    <View
-      aria-hidden
-      className={joinClasses(
-        'h-10 w-10 items-center justify-center rounded-full',
-        tintClasses.brand,
-      )}
-    >
-      <Text variant="heading" tone="brand" allowFontScaling={false}>
-        {[...label][0]?.toUpperCase()}
-      </Text>
-    </View>
-  );
-}
 
 export function SavedAddressRow({ entry }: { entry: SavedAddress }) {
   const { t } = useTranslation();

@@ -8,6 +8,7 @@ import { useMoneyActions } from '@/core/money';
 import type { Asset } from '@/core/query/assets';
 import { useAvailableAmount } from '@/core/query/balances';
 import type { EarnPosition, EarnProduct } from '@/core/query/earn';
+import { describeTerm } from '@/screens/Earn/describeTerm';
 import { toKeypadAmount, useFormatter } from '@/utils';
 import { InterestPreview } from './InterestPreview';
 import { SubscribeSheet } from './SubscribeSheet';
@@ -25,7 +26,7 @@ export function SubscribeForm({ product, asset, onSubscribed }: SubscribeFormPro
   const format = useFormatter();
   const navigation = useNavigation();
   const { isEnabled } = useMoneyActions();
-  const { symbol, termDays, minAmount } = product;
+  const { symbol, minAmount } = product;
   const { decimals } = asset;
   const available = useAvailableAmount(symbol);
   const [text, setText] = useState('');
@@ -33,9 +34,9 @@ export function SubscribeForm({ product, asset, onSubscribed }: SubscribeFormPro
 
   const amount = toKeypadAmount(text);
   const availableText = format.coin(available, symbol);
-  const error = isReviewing ? undefined : findError();
+  const error = isReviewing ? undefined : getAmountError();
 
-  function findError(): string | undefined {
+  function getAmountError(): string | undefined {
     if (amount.gt(available)) return t('earn.subscribe.notEnough', { amount: availableText });
     if (amount.eq(0) || amount.gte(minAmount)) return undefined;
     return t('earn.subscribe.minimum', { amount: format.coin(minAmount, symbol) });
@@ -77,11 +78,7 @@ export function SubscribeForm({ product, asset, onSubscribed }: SubscribeFormPro
         <ListRow
           leading={<CoinLogo symbol={symbol} size={32} />}
           title={asset.name}
-          subtitle={
-            termDays === null
-              ? t('earn.product.flexible')
-              : t('earn.product.locked', { count: termDays })
-          }
+          subtitle={describeTerm(t, product)}
           value={format.percent(product.apr)}
           valueTone="up"
           subvalue={t('earn.apr')}

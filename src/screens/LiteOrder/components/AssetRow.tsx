@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssetPicker, CoinLogo, ListRow, PriceText } from '@/components';
 import type { Asset } from '@/core/query/assets';
-import { useBalances } from '@/core/query/balances';
+import { getAvailableAmount, useBalances } from '@/core/query/balances';
 import { useFormatter } from '@/utils';
 import type { Side } from '../orderAmounts';
 
@@ -20,7 +20,7 @@ export function AssetRow({ side, asset, choices, onSelect }: AssetRowProps) {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
   function describeAvailable({ symbol }: Asset): string {
-    const available = balances?.find((balance) => balance.symbol === symbol)?.available ?? 0;
+    const available = getAvailableAmount(balances, symbol);
     return t('components.funding.available', { amount: format.coin(available, symbol) });
   }
 

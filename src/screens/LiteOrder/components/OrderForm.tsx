@@ -1,21 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shallow } from 'zustand/shallow';
 import { AmountEntry, type ButtonProps, Divider, FundingRow } from '@/components';
 import { getErrorMessage } from '@/core/api';
 import { useFundingSource, useMoneyActions } from '@/core/money';
 import type { Asset } from '@/core/query/assets';
-import { CASH_SYMBOL, useAvailableAmount } from '@/core/query/balances';
+import { CASH_SYMBOL, useSpendableCash } from '@/core/query/balances';
+import { getCurrentError } from '@/core/query/getCurrentError';
 import { type QuoteRequest, type TimedQuote, useCreateQuote } from '@/core/query/quotes';
 import { useUser } from '@/core/query/user';
 import { useFormatter } from '@/utils';
+import { useAddCardAction } from '../hooks/useAddCardAction';
 import { useOrderAmount } from '../hooks/useOrderAmount';
 import type { Side } from '../orderAmounts';
 import { AssetRow } from './AssetRow';
 import { QuoteSheet } from './QuoteSheet';
-
-const ONE_CENT = '0.01';
 
 interface OrderFormProps {
   side: Side;
@@ -29,15 +27,15 @@ interface OrderFormProps {
 export function OrderForm({ side, asset, choices, onSelectAsset, onPlaced }: OrderFormProps) {
   const { t } = useTranslation();
   const format = useFormatter();
-  const navigation = useNavigation();
-  const { isEnabled, isOffline } = useMoneyActions();
+  const addCardAction = useAddCardAction();
+  const { isEnabled } = useMoneyActions();
   const fees = useUser().data?.feeSchedule;
   const source = useFundingSource(side === 'sell' ? CASH_SYMBOL : undefined);
-  const hasCash = useAvailableAmount(CASH_SYMBOL).gte(ONE_CENT);
-  const isPaidByCard = side === 'buy' && source.card !== undefined;
+  const hasCash = useSpendableCash().gt(0);
   const needsCard = side === 'buy' && !source.isLoading && source.cards.length === 0 && !hasCash;
-  const feeRate = (isPaidByCard || needsCard ? fees?.cardRate : fees?.takerRate) ?? '0';
-  const amount = useOrderAmount({ side, asset, feeRate, isPaidByCard: isPaidByCard || needsCard });
+  const isPaidByCard = needsCard || (side === 'buy' && source.card !== undefined);
+  const feeRate = (isPaidByCard ? fees?.cardRate : fees?.takerRate) ?? '0';
+  const amount = useOrderAmount({ side, asset, feeRate, isPaidByCard });
 
   const createQuote = useCreateQuote();
   const [quote, setQuote] = useState<TimedQuote>();
@@ -49,8 +47,7 @@ export function OrderForm({ side, asset, choices, onSelectAsset, onPlaced }: Ord
     paymentMethodId: source.card?.id,
     ...amount.request,
   };
-  // A refusal stays under the amount until the order is changed.
-  const quoteError = shallow(createQuote.variables, request) ? createQuote.error : null;
+  const quoteError = getCurrentError(createQuote, request);
 
   function requestQuote() {
     createQuote.mutate(request, {
@@ -62,11 +59,6 @@ export function OrderForm({ side, asset, choices, onSelectAsset, onPlaced }: Ord
     });
   }
 
-  const addCardAction: ButtonProps = {
-    label: t('liteOrder.addCardToContinue'),
-    disabled: isOffline,
-    onPress: () => navigation.navigate('AddCard'),
-  };
   const reviewAction: ButtonProps = {
     label: t('liteOrder.review'),
     disabled: !isEnabled || !amount.request || source.isLoading,

@@ -1,23 +1,18 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
-  Banner,
-  Button,
   CoinLogo,
   FittedText,
   OrderBreakdown,
-  ProgressBar,
   Sheet,
   type SheetControlProps,
   Text,
 } from '@/components';
-import { getErrorMessage, hasErrorCode, isRefusal } from '@/core/api';
 import { useDeviceServices } from '@/core/device';
 import { type TimedQuote, useConfirmQuote } from '@/core/query/quotes';
-import { useIsOffline } from '@/stores';
 import { useFormatter } from '@/utils';
-import { useCountdown } from '@/utils/useCountdown';
+import { QuoteActions } from './QuoteActions';
 
 /** An order fails when the price has moved by more than this fraction. */
 const MAX_PRICE_MOVE = '0.01';
@@ -41,7 +36,7 @@ export function QuoteSheet({
   const { haptics } = useDeviceServices();
   const confirmQuote = useConfirmQuote();
   const { side, symbol } = quote;
-  const isFirm = Number(quote.feeRate) >= Number(MAX_PRICE_MOVE);
+  const isFirm = Big(quote.feeRate).gte(MAX_PRICE_MOVE);
 
   function placeOrder() {
     confirmQuote.mutate(quote, {
@@ -80,77 +75,5 @@ export function QuoteSheet({
         onRefresh={onRefresh}
       />
     </Sheet>
-  );
-}
-
-interface QuoteActionsProps extends Pick<QuoteSheetProps, 'quote' | 'isRefreshing' | 'onRefresh'> {
-  /** Why confirming this quote failed. */
-  error: Error | null;
-  isConfirming: boolean;
-  onConfirm: () => void;
-}
-
-function QuoteActions({
-  quote,
-  error,
-  isConfirming,
-  isRefreshing,
-  onConfirm,
-  onRefresh,
-}: QuoteActionsProps) {
-  const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const countdownMs = useCountdown(quote.deadlineMs);
-  const isRefusedAsExpired = hasErrorCode(error, 'quote_expired');
-  const remainingMs = isRefusedAsExpired ? 0 : countdownMs;
-  const isExpired = remainingMs === 0 && !isConfirming;
-
-  // The order may exist, and repeating the request returns it even after the quote has expired.
-  if (error && !isRefusal(error)) {
-    return (
-      <View className="gap-3">
-        <Banner message={t('liteOrder.outcomeUnknown')} />
-        <Button label={t('components.error.retry')} disabled={isOffline} onPress={onConfirm} />
-      </View>
-    );
-  }
-
-  return (
-    <View className="gap-3">
-      {error && !isRefusedAsExpired && <Banner tone="down" message={getErrorMessage(error)} />}
-      <View className="gap-2">
-        <View className="flex-row justify-between gap-3">
-          <Text variant="label" tone={isExpired ? 'warning' : 'muted'} className="shrink">
-            {t(isExpired ? 'liteOrder.expired' : 'liteOrder.heldFor')}
-          </Text>
-          {!isExpired && (
-            <Text variant="label" weight="semibold" tone="brand">
-              {t('liteOrder.seconds', { seconds: Math.ceil(remainingMs / 1000) })}
-            </Text>
-          )}
-        </View>
-        <ProgressBar progress={remainingMs / quote.validForMs} label={t('liteOrder.heldFor')} />
-      </View>
-      <View className="flex-row gap-2">
-        <Button
-          label={t('liteOrder.confirm')}
-          variant={isExpired ? 'secondary' : 'primary'}
-          disabled={isExpired || isOffline}
-          loading={isConfirming}
-          onPress={onConfirm}
-          className="flex-1"
-        />
-        {isExpired && (
-          <Button
-            icon={RefreshCw}
-            label={t('liteOrder.refresh')}
-            disabled={isOffline}
-            loading={isRefreshing}
-            onPress={onRefresh}
-            className="flex-1"
-          />
-        )}
-      </View>
-    </View>
   );
 }

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import type { AmountPreset } from '@/components';
 import { useDisplayFiat } from '@/core/money';
 import type { Asset } from '@/core/query/assets';
-import { CASH_SYMBOL, useAvailableAmount } from '@/core/query/balances';
+import { CENT_DECIMALS, useAvailableAmount, useSpendableCash } from '@/core/query/balances';
 import { useConfig } from '@/core/query/config';
 import { usePrice } from '@/stores';
 import { toKeypadAmount, useFormatter } from '@/utils';
 import {
   type AmountUnit,
   estimateOrder,
-  findAmountProblem,
+  findAmountError,
   getPresetAmounts,
   type Side,
 } from '../orderAmounts';
@@ -36,7 +36,7 @@ export function useOrderAmount({ side, asset, feeRate, isPaidByCard }: OrderAmou
   const minimumUsd = (side === 'buy' ? config?.minPurchaseUsd : config?.minSaleUsd) ?? '0';
   const price = usePrice(symbol)?.price;
   const availableCoin = useAvailableAmount(symbol);
-  const cash = useAvailableAmount(CASH_SYMBOL);
+  const cash = useSpendableCash();
 
   const [input, setInput] = useState({ text: '', unit: 'fiat' as AmountUnit, symbol });
   // An amount of one coin means nothing for another.
@@ -52,11 +52,11 @@ export function useOrderAmount({ side, asset, feeRate, isPaidByCard }: OrderAmou
   const terms = price && { side, price, feeRate, coinDecimals };
   const amounts = terms ? estimateOrder(isFiat ? fiat.toUsd(typed) : typed, unit, terms) : null;
   const limits = { minimumUsd, availableCoin, availableCash: isPaidByCard ? undefined : cash };
-  const problem = amounts && typed.gt(0) ? findAmountProblem(side, amounts, limits) : undefined;
+  const errorKind = amounts && typed.gt(0) ? findAmountError(side, amounts, limits) : undefined;
 
-  function describeProblem() {
-    if (problem === 'notEnoughCash') return t('liteOrder.notEnoughCash');
-    if (problem === 'notEnoughCoin') {
+  function describeError() {
+    if (errorKind === 'notEnoughCash') return t('liteOrder.notEnoughCash');
+    if (errorKind === 'notEnoughCoin') {
       return t('liteOrder.notEnoughCoin', { amount: format.coin(availableCoin, symbol) });
     }
     const minimum = fiat.fromUsd(minimumUsd).round(fiat.decimals, Big.roundUp);
@@ -68,13 +68,19 @@ export function useOrderAmount({ side, asset, feeRate, isPaidByCard }: OrderAmou
     setAmount(other?.gt(0) ? other.toFixed() : '', isFiat ? 'coin' : 'fiat');
   }
 
-  function getPresets(): AmountPreset[] {
-    if (side === 'buy') {
-      return getPresetAmounts(fiat.fromUsd(1).toNumber()).map((amount) => ({
-        label: format.fiat(amount, fiat.currency, { trim: true }),
-        onPress: () => setAmount(amount, 'fiat'),
-      }));
-    }
+  function getBuyPresets(): AmountPreset[] {
+    const presets = getPresetAmounts(fiat.fromUsd(1).toNumber()).map((amount) => ({
+      label: format.fiat(amount, fiat.currency, { trim: true }),
+      onPress: () => setAmount(amount, 'fiat'),
+    }));
+    if (isPaidByCard) return presets;
+
+    const maxAmount = fiat.fromUsd(cash).round(fiat.decimals, Big.roundDown).toFixed();
+    const maxPreset = { label: t('components.max'), onPress: () => setAmount(maxAmount, 'fiat') };
+    return [...presets.slice(0, -1), maxPreset];
+  }
+
+  function getSellPresets(): AmountPreset[] {
     return SELL_SHARES.map((share) => ({
       label: share === '1' ? t('components.max') : format.rate(share),
       onPress: () =>
@@ -83,8 +89,10 @@ export function useOrderAmount({ side, asset, feeRate, isPaidByCard }: OrderAmou
   }
 
   function getRequest() {
-    if (!amounts || typed.eq(0) || problem) return undefined;
-    return isFiat ? { fiatAmount: amounts.usd.toFixed(2) } : { coinAmount: typed.toFixed() };
+    if (!amounts || typed.eq(0) || errorKind) return undefined;
+    return isFiat
+      ? { fiatAmount: amounts.usd.toFixed(CENT_DECIMALS) }
+      : { coinAmount: typed.toFixed() };
   }
 
   return {
@@ -94,13 +102,13 @@ export function useOrderAmount({ side, asset, feeRate, isPaidByCard }: OrderAmou
         ? format.typedAmount(text, fiat.currency)
         : `${format.typedAmount(text)} ${symbol}`,
       caption: `≈ ${isFiat ? format.coin(amounts?.coin, symbol) : fiat.formatFiat(amounts?.usd)}`,
-      error: problem && describeProblem(),
+      error: errorKind && describeError(),
       captionAction: {
         icon: ArrowUpDown,
         label: t('liteOrder.switchUnit', { unit: isFiat ? symbol : fiat.currency }),
         onPress: switchUnit,
       },
-      presets: getPresets(),
+      presets: side === 'buy' ? getBuyPresets() : getSellPresets(),
       keypad: { value: text, onChange: setAmount, decimals: isFiat ? fiat.decimals : coinDecimals },
     },
   };

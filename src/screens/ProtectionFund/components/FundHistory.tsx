@@ -1,7 +1,14 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, CoinLogo, EmptyState, ListRow, QueryState, SectionHeader } from '@/components';
+import {
+  CoinLogo,
+  EmptyState,
+  ListRow,
+  NextPageFooter,
+  QueryState,
+  SectionHeader,
+} from '@/components';
 import { useFundHistory } from '@/core/query/reserves';
 import { useFormatter } from '@/utils';
 
@@ -36,15 +43,7 @@ export function FundHistory() {
           ))
         }
       </QueryState>
-      {historyQuery.hasNextPage && (
-        <Button
-          label={t('reserves.fund.showMore')}
-          variant="secondary"
-          className="mt-2"
-          loading={historyQuery.isFetchingNextPage}
-          onPress={historyQuery.fetchNextPage}
-        />
-      )}
+      <NextPageFooter pagination={historyQuery} />
     </View>
   );
 }

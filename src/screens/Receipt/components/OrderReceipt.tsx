@@ -3,7 +3,7 @@ import { Card, DetailRow, OrderBreakdown, Outcome } from '@/components';
 import type { Schemas } from '@/core/api';
 import { useAsset } from '@/core/query/assets';
 import { useFormatter } from '@/utils';
-import { HabitCard } from './HabitCard';
+import { RecurringBuyOffer } from './RecurringBuyOffer';
 
 export function OrderReceipt({ order }: { order: Schemas['Order'] }) {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function OrderReceipt({ order }: { order: Schemas['Order'] }) {
         <Card padding="details">
           <OrderBreakdown {...order} price={order.avgPrice} />
         </Card>
-        <HabitCard order={order} />
+        <RecurringBuyOffer order={order} />
       </>
     );
   }

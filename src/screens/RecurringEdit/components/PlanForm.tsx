@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import Big from 'big.js';
+import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -8,20 +7,23 @@ import {
   CoinLogo,
   Divider,
   FundingRow,
+  IconBadge,
   ListRow,
 } from '@/components';
 import { useFundingSource, useMoneyActions } from '@/core/money';
 import type { Asset } from '@/core/query/assets';
+import { CENT_DECIMALS } from '@/core/query/balances';
 import { useConfig } from '@/core/query/config';
 import type { Frequency, Plan } from '@/core/query/recurring';
 import { useUser } from '@/core/query/user';
 import { AssetRow } from '@/screens/LiteOrder/components/AssetRow';
+import { useAddCardAction } from '@/screens/LiteOrder/hooks/useAddCardAction';
+import { computeFee, estimateOrder } from '@/screens/LiteOrder/orderAmounts';
 import { usePrice } from '@/stores';
-import { toKeypadAmount, useFormatter } from '@/utils';
-import { FrequencyRow } from './FrequencyRow';
+import { toKeypadAmount, useFormatter, useIsShortWindow } from '@/utils';
+import { FrequencySheet } from './FrequencySheet';
 import { PlanReviewSheet } from './PlanReviewSheet';
 
-const CENT_DECIMALS = 2;
 const PRESET_AMOUNTS = ['10', '25', '50', '100'];
 
 interface PlanFormProps {
@@ -38,31 +40,35 @@ interface PlanFormProps {
 export function PlanForm({ plan, asset, choices, initialAmount, ...props }: PlanFormProps) {
   const { t } = useTranslation();
   const format = useFormatter();
-  const navigation = useNavigation();
+  const isShort = useIsShortWindow();
+  const addCardAction = useAddCardAction();
   const { isEnabled } = useMoneyActions();
   const source = useFundingSource(plan?.paymentMethodId);
   const feeRate = useUser().data?.feeSchedule.cardRate ?? '0';
-  const config = useConfig().data;
+  const minimum = useConfig().data?.minPurchaseUsd ?? '0';
   const price = usePrice(asset.symbol)?.price;
   const [text, setText] = useState(initialAmount);
   const [frequency, setFrequency] = useState<Frequency>(plan?.frequency ?? 'weekly');
-  const [isReviewing, setIsReviewing] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'frequency' | 'review'>();
+  const closeSheet = () => setOpenSheet(undefined);
 
   const amount = toKeypadAmount(text);
-  const fee = amount.times(feeRate).round(CENT_DECIMALS);
-  const coins = price && amount.minus(fee).div(price).round(asset.decimals, Big.roundDown);
-  const minimum = config?.minPurchaseUsd ?? '0';
+  const coinAmount =
+    price &&
+    estimateOrder(amount, 'fiat', { side: 'buy', price, feeRate, coinDecimals: asset.decimals })
+      .coin;
+  const estimate = t('recurring.form.estimate', { amount: format.coin(coinAmount, asset.symbol) });
   const isTooSmall = amount.gt(0) && amount.lt(minimum);
 
-  const addCardAction: ButtonProps = {
-    label: t('liteOrder.addCardToContinue'),
-    disabled: !isEnabled || config?.features.cardPayments === false,
-    onPress: () => navigation.navigate('AddCard'),
+  const frequencyAction = {
+    icon: Repeat,
+    label: t(`recurring.frequency.${frequency}`),
+    onPress: () => setOpenSheet('frequency'),
   };
   const reviewAction: ButtonProps = {
     label: t('recurring.form.review'),
     disabled: !isEnabled || !source.card || amount.eq(0) || isTooSmall,
-    onPress: () => setIsReviewing(true),
+    onPress: () => setOpenSheet('review'),
   };
 
   return (
@@ -70,7 +76,9 @@ export function PlanForm({ plan, asset, choices, initialAmount, ...props }: Plan
       <AmountEntry
         title={t(plan ? 'recurring.form.editTitle' : 'recurring.add')}
         amountText={format.typedAmount(text, 'USD')}
-        caption={t('recurring.form.estimate', { amount: format.coin(coins, asset.symbol) })}
+        // A short window has no room for the frequency's row, so the caption takes its place.
+        caption={isShort ? frequencyAction.label : estimate}
+        captionAction={isShort ? frequencyAction : undefined}
         error={
           isTooSmall
             ? t('liteOrder.minimum', { amount: format.fiat(minimum, 'USD', { trim: true }) })
@@ -89,25 +97,40 @@ export function PlanForm({ plan, asset, choices, initialAmount, ...props }: Plan
           <AssetRow side="buy" asset={asset} choices={choices} onSelect={props.onSelectAsset} />
         )}
         <Divider />
-        <FrequencyRow value={frequency} onChange={setFrequency} />
-        <Divider />
+        {!isShort && (
+          <>
+            <ListRow
+              chevron
+              leading={<IconBadge icon={Repeat} size={32} />}
+              title={frequencyAction.label}
+              onPress={frequencyAction.onPress}
+            />
+            <Divider />
+          </>
+        )}
         <FundingRow
           source={source}
           title={t('liteOrder.buy.source')}
           cardDescription={t('liteOrder.feeRate', { rate: format.rate(feeRate) })}
         />
       </AmountEntry>
+      <FrequencySheet
+        visible={openSheet === 'frequency'}
+        onClose={closeSheet}
+        value={frequency}
+        onSelect={setFrequency}
+      />
       {source.card && (
         <PlanReviewSheet
-          visible={isReviewing}
-          onClose={() => setIsReviewing(false)}
+          visible={openSheet === 'review'}
+          onClose={closeSheet}
           plan={plan}
           draft={{
             symbol: asset.symbol,
             fiatAmount: amount.toFixed(),
             frequency,
             card: source.card,
-            fee,
+            fee: computeFee(amount, feeRate),
             feeRate,
           }}
           initialBuyNow={props.initialBuyNow}

@@ -4,9 +4,9 @@ import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   IconBadge,
   ListRow,
+  NextPageFooter,
   QueryState,
   SectionHeader,
   SkeletonRows,
@@ -35,16 +35,7 @@ export function PlanRuns({ plan }: { plan: Plan }) {
       >
         {(runs) => runs.map((run) => <RunRow key={run.id} run={run} symbol={plan.symbol} />)}
       </QueryState>
-      {runsQuery.hasNextPage && (
-        <Button
-          variant="ghost"
-          label={t(
-            runsQuery.isFetchNextPageError ? 'components.error.retry' : 'recurring.runs.more',
-          )}
-          loading={runsQuery.isFetchingNextPage}
-          onPress={runsQuery.fetchNextPage}
-        />
-      )}
+      <NextPageFooter pagination={runsQuery} />
     </>
   );
 }

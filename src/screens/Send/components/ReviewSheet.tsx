@@ -21,6 +21,7 @@ import {
   useCreateTransfer,
 } from '@/core/query/transfers';
 import type { RootScreenProps } from '@/navigation/types';
+import { useIsOffline } from '@/stores';
 import { useFormatter } from '@/utils';
 
 export interface ReviewedSend {
@@ -37,6 +38,7 @@ export function ReviewSheet({
   const { t } = useTranslation();
   const navigation = useNavigation<RootScreenProps<'Send'>['navigation']>();
   const format = useFormatter();
+  const isOffline = useIsOffline();
   const creation = useCreateTransfer();
   const [isAddressChecked, setIsAddressChecked] = useState(false);
   const { request, network, preview } = send;
@@ -52,8 +54,8 @@ export function ReviewSheet({
   function createTransfer() {
     creation.mutate(request, {
       onSuccess({ id }) {
-        onClose();
         navigation.replace('Transfer', { id });
+        onClose();
       },
     });
   }
@@ -89,7 +91,7 @@ export function ReviewSheet({
         {creation.error && <Banner tone="down" message={describeMoneyError(creation.error)} />}
         <Button
           label={t('send.continue')}
-          disabled={preview.similarAddress !== null && !isAddressChecked}
+          disabled={isOffline || (preview.similarAddress !== null && !isAddressChecked)}
           loading={creation.isPending || creation.isSuccess}
           onPress={createTransfer}
         />

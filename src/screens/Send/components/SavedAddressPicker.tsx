@@ -12,10 +12,8 @@ import {
   Text,
 } from '@/components';
 import { useAddressBook } from '@/core/query/addressBook';
-import {
-  describeSavedAddress,
-  LabelAvatar,
-} from '@/screens/AddressBook/components/SavedAddressRow';
+import { LabelAvatar } from '@/screens/AddressBook/components/LabelAvatar';
+import { describeSavedAddress } from '@/screens/AddressBook/describeSavedAddress';
 import type { Recipient } from '../hooks/useRecipient';
 
 interface SavedAddressPickerProps {

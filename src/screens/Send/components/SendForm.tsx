@@ -1,21 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import Big from 'big.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import {
   AmountField,
   AssetNetworkSelector,
   Banner,
   Button,
-  DetailRow,
-  NetworkFeeRow,
+  DiscardGuard,
   Screen,
 } from '@/components';
 import { hasErrorCode } from '@/core/api';
-import { useDisplayFiat, useUsdValue } from '@/core/money';
-import { useAddressBook } from '@/core/query/addressBook';
-import { useBalances } from '@/core/query/balances';
+import { findSavedAddress, useAddressBook } from '@/core/query/addressBook';
+import { getAvailableAmount, useBalances } from '@/core/query/balances';
 import { useIsOffline } from '@/stores';
 import { useFormatter } from '@/utils';
 import { useSendForm } from '../hooks/useSendForm';
@@ -23,6 +20,7 @@ import { getFieldErrors } from '../sendErrors';
 import { RecipientFields } from './RecipientFields';
 import { type ReviewedSend, ReviewSheet } from './ReviewSheet';
 import { SavedAddressPicker } from './SavedAddressPicker';
+import { SendCost } from './SendCost';
 
 export function SendForm({ initialSymbol }: { initialSymbol: string }) {
   const { t } = useTranslation();
@@ -36,12 +34,12 @@ export function SendForm({ initialSymbol }: { initialSymbol: string }) {
   const [reviewedSend, setReviewedSend] = useState<ReviewedSend>();
   const [isReviewOpen, setIsReviewOpen] = useState(false);
   const errors = getFieldErrors(error);
-  const savedLabel = useAddressBook().data?.find(
-    ({ address, memo }) => address === preview?.address && memo === preview.memo,
-  )?.label;
-
-  const getAvailable = (coin: string) =>
-    Big(balances?.find((balance) => balance.symbol === coin)?.available ?? 0);
+  const addressBook = useAddressBook().data ?? [];
+  const savedLabel =
+    network &&
+    preview &&
+    findSavedAddress(addressBook, { ...preview, network: network.network })?.label;
+  const hasInput = recipient.addressText !== '' || amount.text !== '';
 
   function openReview() {
     if (!request || !network) return;
@@ -80,16 +78,16 @@ export function SendForm({ initialSymbol }: { initialSymbol: string }) {
     >
       <AssetNetworkSelector
         selection={selection}
-        filterAsset={(entry) => getAvailable(entry.symbol).gt(0)}
+        filterAsset={(entry) => getAvailableAmount(balances, entry.symbol).gt(0)}
         describeAsset={(entry) =>
           t('components.funding.available', {
-            amount: format.coin(getAvailable(entry.symbol), entry.symbol),
+            amount: format.coin(getAvailableAmount(balances, entry.symbol), entry.symbol),
           })
         }
         describeNetwork={(entry) =>
           t('send.networkTerms', {
             fee: format.coin(entry.withdrawFee, symbol),
-            minimum: format.typedAmount(Big(entry.minWithdraw).toFixed()),
+            minimum: format.number(entry.minWithdraw),
           })
         }
       />
@@ -127,25 +125,7 @@ export function SendForm({ initialSymbol }: { initialSymbol: string }) {
           send={reviewedSend}
         />
       )}
+      <DiscardGuard hasUnsavedInput={hasInput && !isReviewOpen} />
     </Screen>
-  );
-}
-
-function SendCost({ symbol, amount, fee }: { symbol: string; amount?: string; fee: string }) {
-  const { t } = useTranslation();
-  const format = useFormatter();
-  const { formatFiat } = useDisplayFiat();
-  const usdValue = useUsdValue(symbol, amount ?? 0);
-
-  return (
-    <View className="-mt-1">
-      {amount && usdValue && (
-        <DetailRow label={t('activity.detail.value')} value={`≈ ${formatFiat(usdValue)}`} />
-      )}
-      <NetworkFeeRow fee={fee} symbol={symbol} />
-      {amount && (
-        <DetailRow label={t('transfer.total')} value={format.coin(Big(amount).plus(fee), symbol)} />
-      )}
-    </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useAssetNetworkSelection } from '@/components';
 import { useAvailableAmount } from '@/core/query/balances';
+import { getCurrentError } from '@/core/query/getCurrentError';
 import { type SendRequest, usePreviewSend, useRecipientPreview } from '@/core/query/transfers';
 import { useFormatter } from '@/utils';
 import { useRecipient } from './useRecipient';
@@ -42,7 +43,6 @@ export function useSendForm(initialSymbol: string) {
       ? { ...target, amount: amount.value }
       : undefined;
   const review = usePreviewSend();
-  const isReviewCurrent = JSON.stringify(review.variables) === JSON.stringify(request);
 
   return {
     selection: { ...selection, selectAsset },
@@ -53,6 +53,6 @@ export function useSendForm(initialSymbol: string) {
     /** Undefined until the form is complete. */
     request,
     review,
-    error: recipient.error ?? previewQuery.error ?? (isReviewCurrent ? review.error : null),
+    error: recipient.error ?? previewQuery.error ?? getCurrentError(review, request),
   };
 }

@@ -7,7 +7,7 @@ import { CODE_LENGTH } from '@/core/credentialSchemas';
 import { useDeviceServices } from '@/core/device';
 import { type Transfer, useConfirmTransfer } from '@/core/query/transfers';
 import { useIsOffline } from '@/stores';
-import { useFormatter } from '@/utils';
+import { useFormatter, useIsShortWindow } from '@/utils';
 import { CancelSendButton } from './CancelSendButton';
 import { ResendCode } from './ResendCode';
 
@@ -16,6 +16,7 @@ export function CodeStep({ transfer }: { transfer: Transfer }) {
   const format = useFormatter();
   const { haptics } = useDeviceServices();
   const isOffline = useIsOffline();
+  const isShort = useIsShortWindow();
   const confirmation = useConfirmTransfer(transfer.id);
   const [code, setCode] = useState('');
 
@@ -34,6 +35,13 @@ export function CodeStep({ transfer }: { transfer: Transfer }) {
     if (confirmation.isError) confirmation.reset();
   }
 
+  // In a short window the code comes first, so that it is typed without scrolling.
+  const summary = (
+    <Card padding="details">
+      <SendSummary {...transfer} />
+    </Card>
+  );
+
   return (
     <Screen
       title={t('transfer.code.title')}
@@ -51,9 +59,7 @@ export function CodeStep({ transfer }: { transfer: Transfer }) {
         amount={format.coin(transfer.amount, transfer.symbol)}
         usdValue={transfer.valueUsd}
       />
-      <Card padding="details">
-        <SendSummary {...transfer} />
-      </Card>
+      {!isShort && summary}
       <View className="gap-1">
         <Text role="heading" variant="heading">
           {t('transfer.code.heading')}
@@ -77,6 +83,7 @@ export function CodeStep({ transfer }: { transfer: Transfer }) {
           <CancelSendButton transfer={transfer} variant="ghost" size="small" className="-mx-3" />
         </View>
       </View>
+      {isShort && summary}
     </Screen>
   );
 }

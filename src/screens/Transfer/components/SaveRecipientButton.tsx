@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components';
-import { useAddressBook } from '@/core/query/addressBook';
+import { findSavedAddress, useAddressBook } from '@/core/query/addressBook';
 import type { Transfer } from '@/core/query/transfers';
 
 /** Renders nothing when the recipient is already in the address book. */
@@ -10,10 +10,8 @@ export function SaveRecipientButton({ transfer }: { transfer: Transfer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { symbol, network, address, memo } = transfer;
-  const isUnsaved = useAddressBook().data?.every(
-    (entry) => entry.network !== network || entry.address !== address || entry.memo !== memo,
-  );
-  if (!isUnsaved) return null;
+  const entries = useAddressBook().data;
+  if (!entries || findSavedAddress(entries, transfer)) return null;
 
   return (
     <IconButton

@@ -38,6 +38,13 @@ export function TransferStatus({ transfer }: { transfer: Transfer }) {
       footer={
         <>
           {transfer.canCancel && <CancelSendButton transfer={transfer} variant="danger" />}
+          {stage === 'rejected_by_staff' && (
+            <Button
+              variant="secondary"
+              label={t('components.lock.frozen.action')}
+              onPress={() => navigation.navigate('Support')}
+            />
+          )}
           <Button label={t('receipt.done')} onPress={navigation.goBack} />
         </>
       }

@@ -77,6 +77,10 @@ export function CoinList({ balances }: { balances: Balance[] }) {
               closeDetail();
               navigation.navigate(screenName, { symbol: selectedBalance.symbol });
             }}
+            onSelectEarnProduct={(productId) => {
+              closeDetail();
+              navigation.navigate('EarnSubscribe', { productId });
+            }}
           />
         )}
       </Sheet>

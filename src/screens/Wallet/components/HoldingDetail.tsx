@@ -11,13 +11,15 @@ import type { Balance } from '@/core/query/balances';
 import { useIsOffline } from '@/stores';
 import { useFormatter } from '@/utils';
 import { BALANCE_PARTS } from './BalanceSummary';
+import { EarnOffer } from './EarnOffer';
 
 interface HoldingDetailProps {
   balance: Balance;
   onNavigate: (screenName: 'Send' | 'Receive' | 'Activity' | 'AssetDetail') => void;
+  onSelectEarnProduct: (productId: string) => void;
 }
 
-export function HoldingDetail({ balance, onNavigate }: HoldingDetailProps) {
+export function HoldingDetail({ balance, onNavigate, onSelectEarnProduct }: HoldingDetailProps) {
   const { t } = useTranslation();
   const format = useFormatter();
   const mask = useBalanceMask();
@@ -68,6 +70,7 @@ export function HoldingDetail({ balance, onNavigate }: HoldingDetailProps) {
           { label: t('wallet.chart'), icon: ChartLine, onPress: () => onNavigate('AssetDetail') },
         ]}
       />
+      <EarnOffer symbol={balance.symbol} onSelect={onSelectEarnProduct} />
     </>
   );
 }

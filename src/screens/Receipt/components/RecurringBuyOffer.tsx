@@ -7,13 +7,13 @@ import { usePlans } from '@/core/query/recurring';
 import { useFormatter } from '@/utils';
 
 /** Offers to repeat a Lite buy every week, unless the coin has a recurring buy already. */
-export function HabitCard({ order }: { order: Schemas['Order'] }) {
+export function RecurringBuyOffer({ order }: { order: Schemas['Order'] }) {
   const { t } = useTranslation();
   const format = useFormatter();
   const navigation = useNavigation();
   const { side, source, symbol, fiatAmount } = order;
-  const hasPlan = usePlans().data?.some((plan) => plan.symbol === symbol);
-  if (side !== 'buy' || source !== 'lite' || !fiatAmount || hasPlan) return null;
+  const lacksPlan = usePlans().data?.every((plan) => plan.symbol !== symbol);
+  if (side !== 'buy' || source !== 'lite' || !fiatAmount || !lacksPlan) return null;
 
   return (
     <Card padding="rows" className="mt-3 py-1">

@@ -1,0 +1,1 @@
+export const SMALL_PHONE = { width: 320, height: 568 };
