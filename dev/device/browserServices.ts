@@ -21,6 +21,7 @@ const controls: DeviceControls = {
   sharedFiles: [],
   shownNotifications: [],
   openSettingsCount: 0,
+  openedUrls: [],
   emitPush: fakePushService.emit,
   tapNotification(id) {
     const notification = controls.shownNotifications.find((shown) => shown.id === id);
@@ -117,6 +118,9 @@ export const browserServices: DeviceServices = {
   system: {
     async openSettings() {
       controls.openSettingsCount += 1;
+    },
+    async openUrl(url) {
+      controls.openedUrls.push(url);
     },
     getDeviceName: () => 'Browser preview',
     async hideSplashScreen() {},

@@ -24,6 +24,7 @@ export interface DeviceControls {
   sharedFiles: TextFile[];
   shownNotifications: PushMessage[];
   openSettingsCount: number;
+  openedUrls: string[];
   emitPush(message: PushMessage): void;
   tapNotification(id: string): void;
 }

@@ -13,6 +13,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'className'>, Field
   trailing?: ReactNode;
   /** 44 points high instead of 52. */
   compact?: boolean;
+  /** Draws the error border for a field whose message belongs to its group. */
+  invalid?: boolean;
   inputClassName?: string;
   ref?: Ref<TextInput>;
 }
@@ -25,6 +27,7 @@ export function TextField({
   leading,
   trailing,
   compact = false,
+  invalid = Boolean(error),
   secureTextEntry,
   className,
   inputClassName = 'font-regular',
@@ -43,7 +46,7 @@ export function TextField({
         className={joinClasses(
           'flex-row items-center gap-2.5 rounded-control border bg-raised px-3.5',
           compact ? 'min-h-touch' : 'min-h-button',
-          getFieldBorderClass(Boolean(error), isFocused),
+          getFieldBorderClass(invalid, isFocused),
         )}
       >
         {leading}

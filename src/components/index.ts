@@ -65,6 +65,7 @@ export * from './SendSummary';
 export * from './Sheet';
 export * from './Skeleton';
 export * from './Sparkline';
+export * from './StepScreen';
 export * from './Switch';
 export * from './Tabs';
 export * from './Tag';

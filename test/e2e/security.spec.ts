@@ -54,6 +54,15 @@ test.describe('2-factor', () => {
     expect(uri.searchParams.get('secret')).toBe(await readSetupKey(app));
   });
 
+  test('the authenticator app is opened with the displayed key', async ({ app, page, server }) => {
+    await openScanStep(app, server);
+
+    await app.getButton('Open authenticator app').click();
+
+    const [url = ''] = await page.evaluate(() => window.sternaDevice.openedUrls);
+    expect(new URL(url).searchParams.get('secret')).toBe(await readSetupKey(app));
+  });
+
   test('set-up ends with ten recovery codes', async ({ app, server }) => {
     await openScanStep(app, server);
 
@@ -164,6 +173,16 @@ test('the e-mail address is confirmed with a mailed code', async ({ app, server 
   await app.getField('Code from the e-mail').fill(await waitForMailedCode(server, email));
 
   await expect(app.getText(/^Confirmed$/)).toBeVisible();
+});
+
+test('the summary counts a protection that is turned on', async ({ app }) => {
+  await app.openAsNewUser({ emailConfirmed: true });
+  await app.navigate('Security');
+
+  await app.getButton(/^App lock/).click();
+  await app.getRadio('After 1 minute').click();
+
+  await expect(app.getText('Protections on: 2 of 4')).toBeVisible();
 });
 
 test.describe('devices', () => {

@@ -59,3 +59,12 @@ test('an ended chat can be read under earlier chats, with its image', async ({ a
 
   await expect(app.getButton('Image')).toBeVisible();
 });
+
+test('a suggested topic fills the message', async ({ app }) => {
+  await app.openAsNewUser();
+  await app.navigate('Support');
+
+  await app.getButton('My card payment failed').click();
+
+  await expect(app.getField('Message')).toHaveValue('My card payment failed');
+});

@@ -63,6 +63,7 @@ export function createFakeDeviceServices(): DeviceServices {
     },
     haptics: { trigger: jest.fn() },
     system: {
+      openUrl: jest.fn().mockResolvedValue(undefined),
       openSettings: jest.fn().mockResolvedValue(undefined),
       getDeviceName: jest.fn(() => 'Test phone'),
       hideSplashScreen: jest.fn().mockResolvedValue(undefined),

@@ -1,5 +1,6 @@
 import { expect, SEEDED_HOLDER, test } from '../harness';
 import { submitSignIn } from '../harness/authFlows';
+import { captureWhenShown } from '../harness/captureWhenShown';
 import {
   createTotpCode,
   enableTwoFactor,
@@ -67,6 +68,36 @@ test('security settings', async ({ app, server }) => {
   await app.captureScreenshots('confirm-email');
 });
 
+test('device details', async ({ app, server }) => {
+  const { email, password } = await app.openAsNewUser();
+  await server.request('POST', '/auth/login', { body: { email, password, deviceName: 'iPad' } });
+  await app.navigate('Devices');
+  await app.getButton(/^iPad/).click();
+  await captureWhenShown(app, 'Sign this device out', 'device-details');
+});
+
+test('devices that fail to load', async ({ app, server }) => {
+  await app.openAsNewUser();
+  await expect(app.getText('Total balance')).toBeVisible();
+  await server.setFaults({ status: 500 });
+  await app.navigate('Devices');
+  await captureWhenShown(app, 'That didn’t load', 'devices-error');
+});
+
+test('devices that are loading', async ({ app, page }) => {
+  await app.openAsNewUser();
+  await page.route('**/auth/sessions', () => {});
+  await app.navigate('Devices');
+  await app.captureScreenshots('devices-loading');
+});
+
+test('allowlist confirmation', async ({ app, page }) => {
+  await app.openAsNewUser();
+  await app.navigate('Allowlist');
+  await page.getByRole('switch').click();
+  await captureWhenShown(app, 'Turn on the allowlist?', 'allowlist-enable');
+});
+
 test('app lock', async ({ app, page }) => {
   await app.openAsNewUser();
   await app.navigate('Security');
@@ -82,16 +113,11 @@ test('app lock', async ({ app, page }) => {
   await app.captureScreenshots('app-lock');
 });
 
-test('notifications', async ({ app }) => {
-  await app.openAsNewUser();
-  await app.navigate('Profile');
-  await app.getButton('Notifications').click();
-  await app.captureScreenshots('notification-settings');
-});
-
 test('API keys', async ({ app }) => {
   await app.openAsNewUser();
   await app.navigate('ApiKeys');
+  await captureWhenShown(app, 'No API keys', 'api-keys-empty');
+
   await app.getButton('Create a key').click();
   await app.getField('Name').fill('Trading bot');
   await app.captureScreenshots('api-key-form');
@@ -102,6 +128,9 @@ test('API keys', async ({ app }) => {
 
   await app.getButton('Done').click();
   await app.captureScreenshots('api-keys');
+
+  await app.getButton(/^Trading bot/).click();
+  await captureWhenShown(app, 'Revoke key', 'api-key-details');
 });
 
 test('account deletion', async ({ app }) => {
@@ -109,6 +138,9 @@ test('account deletion', async ({ app }) => {
   await app.navigate('DeleteAccount');
   await expect(app.getText('A few things come first')).toBeVisible();
   await app.captureScreenshots('delete-account-blocked');
+
+  await app.getButton('Give to the protection fund').click();
+  await captureWhenShown(app, 'Give this away?', 'delete-account-donation');
 });
 
 test('deletion of an empty account', async ({ app }) => {
@@ -116,6 +148,9 @@ test('deletion of an empty account', async ({ app }) => {
   await app.navigate('DeleteAccount');
   await expect(app.getText('Before you go')).toBeVisible();
   await app.captureScreenshots('delete-account');
+
+  await app.getButton('Delete account').click();
+  await captureWhenShown(app, 'Delete your account?', 'delete-account-confirm');
 });
 
 test('deletion of an account with every blocker', async ({ app }) => {

@@ -1,4 +1,5 @@
 import { expect, test } from '../harness';
+import { captureWhenShown } from '../harness/captureWhenShown';
 import { replyAsAgent, sendChatMessage } from '../harness/supportFlows';
 
 test('support chat', async ({ app, context, server }) => {
@@ -18,4 +19,32 @@ test('support chat', async ({ app, context, server }) => {
   await expect(app.getText('You’re offline')).toBeVisible();
   await sendChatMessage(app, 'Great, thank you!');
   await app.captureScreenshots('support-chat');
+});
+
+test('chat language', async ({ app }) => {
+  await app.openAsNewUser();
+  await app.navigate('Support');
+  await app.getButton('Chat language: English').click();
+  await captureWhenShown(app, 'Türkçe', 'support-language');
+});
+
+test('ended and earlier chats', async ({ app, page, server }) => {
+  const user = await app.openAsNewUser();
+  await app.navigate('Support');
+  await sendChatMessage(app, 'Which network should I use for USDT?');
+  await replyAsAgent(server, user, 'Use the one that the sender chose. Receive lists them all.');
+  await captureWhenShown(app, 'Use the one that', 'support-with-agent');
+
+  await app.getButton('End chat').click();
+  await captureWhenShown(app, 'End this chat?', 'support-end');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'End chat' }).click();
+  await captureWhenShown(app, 'This chat has ended', 'support-ended');
+
+  await sendChatMessage(app, 'One more question');
+  await app.getButton('Earlier chats').click();
+  await captureWhenShown(app, 'Use the one that', 'support-history');
+
+  await app.getButton(/^Use the one that/).click();
+  await captureWhenShown(app, 'Which network', 'support-thread');
 });

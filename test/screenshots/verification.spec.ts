@@ -1,13 +1,17 @@
 import { expect, test } from '../harness';
-import { fillDetails } from '../harness/verificationFlows';
+import { captureWhenShown } from '../harness/captureWhenShown';
+import { fillDetails, reviewVerification } from '../harness/verificationFlows';
 
-test('verification steps', async ({ app }) => {
-  await app.openAsNewUser({ kycStatus: 'none' });
+test('verification steps', async ({ app, server }) => {
+  const user = await app.openAsNewUser({ kycStatus: 'none' });
   await app.navigate('VerifyIdentity');
   await expect(app.getButton('Start verification')).toBeVisible();
   await app.captureScreenshots('verify-intro');
 
   await app.getButton('Start verification').click();
+  await app.getButton('Continue').click();
+  await captureWhenShown(app, 'Enter the day', 'verify-details-errors');
+
   await fillDetails(app);
   await app.captureScreenshots('verify-details');
 
@@ -25,6 +29,9 @@ test('verification steps', async ({ app }) => {
   await app.getButton('Send for review').click();
   await expect(app.getButton('Done')).toBeVisible();
   await app.captureScreenshots('verify-pending');
+
+  await reviewVerification(server, user.email, 'approve');
+  await captureWhenShown(app, 'You’re verified', 'verify-approved');
 });
 
 test('rejected verification', async ({ app }) => {

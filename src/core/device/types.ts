@@ -145,6 +145,8 @@ export interface SecureWebFormProps {
 export interface DeviceSystem {
   /** Opens this app's page in the system settings. */
   openSettings(): Promise<void>;
+  /** Rejects when no installed app handles `url`. */
+  openUrl(url: string): Promise<void>;
   /** The model name for the list of signed-in devices, such as `Google Pixel 8` or `iPhone`. */
   getDeviceName(): string;
   /** Removes the launch screen. Call it when the first screen has rendered. */

@@ -4,13 +4,14 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import RectangleEllipsis from 'lucide-react-native/icons/rectangle-ellipsis';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { Banner, QueryState, Screen } from '@/components';
+import { Banner, QueryState, Screen, SkeletonRows } from '@/components';
 import { useSecurityStatus } from '@/core/query/security';
 import { useUser } from '@/core/query/user';
 import type { RootScreenProps } from '@/navigation/types';
 import { ProfileRow, ProfileSection } from '@/screens/Profile/components/ProfileSection';
 import { useFormatter } from '@/utils';
 import { AppLockRow } from './components/AppLockRow';
+import { ProtectionSummary } from './components/ProtectionSummary';
 
 export function SecurityScreen({ navigation }: RootScreenProps<'Security'>) {
   const { t } = useTranslation();
@@ -29,7 +30,8 @@ export function SecurityScreen({ navigation }: RootScreenProps<'Security'>) {
           })}
         />
       ) : null}
-      <QueryState query={userQuery}>
+      {userQuery.data && <ProtectionSummary user={userQuery.data} />}
+      <QueryState query={userQuery} skeleton={<SkeletonRows count={3} />}>
         {(user) => (
           <ProfileSection title={t('security.sections.signIn')}>
             <ProfileRow

@@ -1,25 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import History from 'lucide-react-native/icons/history';
-import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import {
-  Banner,
-  Chip,
-  EmptyState,
-  IconButton,
-  OptionSheet,
-  QueryState,
-  Screen,
-} from '@/components';
+import { Banner, Chip, IconButton, OptionSheet, QueryState, Screen } from '@/components';
 import { useChatThreads } from '@/core/query/support';
 import { useUser } from '@/core/query/user';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/locales';
 import { useIsOffline } from '@/stores';
 import { enqueueMessage, useQueuedMessages } from '@/stores/chatQueue';
+import { ChatIntro } from './components/ChatIntro';
 import { Composer } from './components/Composer';
 import { EndChatSheet } from './components/EndChatSheet';
 import { MessageList, MessageListSkeleton } from './components/MessageList';
@@ -90,15 +82,12 @@ export function SupportScreen() {
           closedHint={t('support.closed.startAnother')}
         />
       ) : (
-        <ScrollView contentContainerClassName="grow justify-center">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="grow justify-center"
+        >
           <QueryState query={threads} skeleton={<MessageListSkeleton />}>
-            {() => (
-              <EmptyState
-                icon={MessagesSquare}
-                title={t('support.empty.title')}
-                message={t('support.empty.message')}
-              />
-            )}
+            {() => <ChatIntro />}
           </QueryState>
         </ScrollView>
       )}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Outcome, QueryState, Screen, SkeletonRows } from '@/components';
 import { useKyc } from '@/core/query/kyc';
 import type { RootScreenProps } from '@/navigation/types';
+import { DetailsCard } from './components/DetailsCard';
 import { VerificationSteps } from './components/VerificationSteps';
 
 export function VerifyIdentityScreen({ navigation }: RootScreenProps<'VerifyIdentity'>) {
@@ -20,12 +21,15 @@ export function VerifyIdentityScreen({ navigation }: RootScreenProps<'VerifyIden
       footer={kyc && <Button label={t('verification.done')} onPress={navigation.goBack} />}
     >
       <QueryState query={kycQuery} skeleton={<SkeletonRows count={3} />}>
-        {() => (
-          <Outcome
-            status={result === 'approved' ? 'success' : 'pending'}
-            title={t(`verification.${result}.title`)}
-            message={t(`verification.${result}.message`)}
-          />
+        {(submission) => (
+          <>
+            <Outcome
+              status={result === 'approved' ? 'success' : 'pending'}
+              title={t(`verification.${result}.title`)}
+              message={t(`verification.${result}.message`)}
+            />
+            <DetailsCard {...submission} />
+          </>
         )}
       </QueryState>
     </Screen>

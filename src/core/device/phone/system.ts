@@ -4,6 +4,7 @@ import type { DeviceSystem } from '../types';
 
 export const system: DeviceSystem = {
   openSettings: () => Linking.openSettings(),
+  openUrl: (url) => Linking.openURL(url),
 
   getDeviceName() {
     if (Platform.OS === 'android') {

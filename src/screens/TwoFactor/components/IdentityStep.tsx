@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { FormEmailCodeField, FormFooter, FormPasswordField, PageIntro, Screen } from '@/components';
+import { FormEmailCodeField, FormFooter, FormPasswordField, StepScreen } from '@/components';
 import type { Schemas } from '@/core/api';
 import {
   createNumericCodeSchema,
@@ -27,13 +27,14 @@ export function IdentityStep({ email, onBack, onDone }: IdentityStepProps) {
   });
 
   return (
-    <Screen
-      title={t('twoFactor.step', { current: 1, total: 2 })}
-      className="gap-4"
+    <StepScreen
+      stepNumber={1}
+      stepCount={2}
+      title={t('twoFactor.identity.title')}
+      message={t('auth.code.sent', { email })}
       onBack={onBack}
       footer={<FormFooter label={t('twoFactor.identity.submit')} form={form} />}
     >
-      <PageIntro title={t('twoFactor.identity.title')} message={t('auth.code.sent', { email })} />
       <FormEmailCodeField
         control={form.control}
         name="emailCode"
@@ -43,6 +44,6 @@ export function IdentityStep({ email, onBack, onDone }: IdentityStepProps) {
         onComplete={() => form.setFocus('password')}
       />
       <FormPasswordField control={form.control} name="password" onSubmitEditing={form.submit} />
-    </Screen>
+    </StepScreen>
   );
 }

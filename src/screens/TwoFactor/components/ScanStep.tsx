@@ -1,8 +1,18 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { CopyableText, FormCodeField, FormFooter, PageIntro, QrCode, Screen } from '@/components';
+import {
+  Button,
+  CopyableText,
+  FormCodeField,
+  FormFooter,
+  QrCode,
+  StepScreen,
+  useToast,
+} from '@/components';
 import type { Schemas } from '@/core/api';
 import { createNumericCodeSchema, mapSecondFactorErrors } from '@/core/credentialSchemas';
+import { useDeviceServices } from '@/core/device';
 import { useEnableTwoFactor } from '@/core/query/security';
 import { useServerForm } from '@/core/useServerForm';
 
@@ -14,6 +24,8 @@ interface ScanStepProps {
 
 export function ScanStep({ setup, onBack, onDone }: ScanStepProps) {
   const { t } = useTranslation();
+  const { system } = useDeviceServices();
+  const toast = useToast();
   const enableTwoFactor = useEnableTwoFactor();
   const form = useServerForm({
     schema: z.object({ code: createNumericCodeSchema(t) }),
@@ -22,15 +34,28 @@ export function ScanStep({ setup, onBack, onDone }: ScanStepProps) {
     onSubmit: async (values) => onDone((await enableTwoFactor.mutateAsync(values)).recoveryCodes),
   });
 
+  function openAuthenticator() {
+    system.openUrl(setup.uri).catch(() => toast.showInfo(t('twoFactor.scan.noApp')));
+  }
+
   return (
-    <Screen
-      title={t('twoFactor.step', { current: 2, total: 2 })}
-      className="gap-4"
+    <StepScreen
+      stepNumber={2}
+      stepCount={2}
+      title={t('twoFactor.scan.title')}
+      message={t('twoFactor.scan.message')}
       onBack={onBack}
       footer={<FormFooter label={t('twoFactor.scan.submit')} form={form} />}
     >
-      <PageIntro title={t('twoFactor.scan.title')} message={t('twoFactor.scan.message')} />
-      <QrCode value={setup.uri} label={t('twoFactor.scan.qrLabel')} />
+      <QrCode value={setup.uri} label={t('twoFactor.scan.qrLabel')} size={152} />
+      <Button
+        label={t('twoFactor.scan.open')}
+        icon={ExternalLink}
+        variant="ghost"
+        size="medium"
+        className="-my-2"
+        onPress={openAuthenticator}
+      />
       <CopyableText
         label={t('twoFactor.scan.key')}
         value={setup.secret}
@@ -42,6 +67,6 @@ export function ScanStep({ setup, onBack, onDone }: ScanStepProps) {
         label={t('auth.secondFactor.label')}
         onComplete={form.submit}
       />
-    </Screen>
+    </StepScreen>
   );
 }

@@ -8,7 +8,7 @@ import { Button, EmptyState, useToast } from '@/components';
 import { type Photo, type PhotoCameraHandle, useDeviceServices } from '@/core/device';
 import { useCameraPermission } from '@/core/device/useCameraPermission';
 import { PhotoFrame, type PhotoKind } from './PhotoFrame';
-import { StepScreen } from './StepScreen';
+import { VerificationStep } from './VerificationStep';
 
 interface CaptureStepProps {
   kind: PhotoKind;
@@ -31,7 +31,7 @@ export function CaptureStep({ kind, onCapture }: CaptureStepProps) {
   if (permission === 'denied' || hasCameraFailed) {
     const cause = hasCameraFailed ? 'failed' : 'denied';
     return (
-      <StepScreen step={kind} footer={<PickPhotoButton onPick={onCapture} />}>
+      <VerificationStep step={kind} footer={<PickPhotoButton onPick={onCapture} />}>
         <EmptyState
           icon={CameraOff}
           tone="warning"
@@ -44,12 +44,12 @@ export function CaptureStep({ kind, onCapture }: CaptureStepProps) {
           }
           className="grow"
         />
-      </StepScreen>
+      </VerificationStep>
     );
   }
 
   return (
-    <StepScreen
+    <VerificationStep
       step={kind}
       footer={
         <Button
@@ -71,7 +71,7 @@ export function CaptureStep({ kind, onCapture }: CaptureStepProps) {
           />
         )}
       </PhotoFrame>
-    </StepScreen>
+    </VerificationStep>
   );
 }
 

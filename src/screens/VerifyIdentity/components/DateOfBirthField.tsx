@@ -33,6 +33,7 @@ export function DateOfBirthField({ value, error, onChange }: DateOfBirthFieldPro
             label={t(`verification.details.${name}`)}
             hint={t(`verification.details.${name}`)}
             hideLabel
+            invalid={Boolean(error)}
             value={value[name]}
             inputMode="numeric"
             autoComplete={autoComplete}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Button, FormTextField } from '@/components';
 import type { DetailsForm } from '../hooks/useDetailsForm';
 import { DateOfBirthField } from './DateOfBirthField';
-import { StepScreen } from './StepScreen';
+import { VerificationStep } from './VerificationStep';
 
 export function DetailsStep({ form, onContinue }: { form: DetailsForm; onContinue: () => void }) {
   const { t } = useTranslation();
 
   return (
-    <StepScreen
+    <VerificationStep
       step="details"
       footer={<Button label={t('verification.continue')} onPress={form.handleSubmit(onContinue)} />}
     >
@@ -28,6 +28,6 @@ export function DetailsStep({ form, onContinue }: { form: DetailsForm; onContinu
           <DateOfBirthField value={field.value} error={error?.message} onChange={field.onChange} />
         )}
       />
-    </StepScreen>
+    </VerificationStep>
   );
 }

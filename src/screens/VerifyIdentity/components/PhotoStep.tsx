@@ -4,7 +4,7 @@ import { Button } from '@/components';
 import type { Photo } from '@/core/device';
 import { CaptureStep } from './CaptureStep';
 import { PhotoFrame, type PhotoKind } from './PhotoFrame';
-import { StepScreen } from './StepScreen';
+import { VerificationStep } from './VerificationStep';
 
 interface PhotoStepProps {
   kind: PhotoKind;
@@ -21,7 +21,7 @@ export function PhotoStep({ kind, photo, onChange, onContinue }: PhotoStepProps)
   }
 
   return (
-    <StepScreen
+    <VerificationStep
       step={kind}
       message={t(`verification.${kind}.check`)}
       footer={
@@ -42,6 +42,6 @@ export function PhotoStep({ kind, photo, onChange, onContinue }: PhotoStepProps)
           style={StyleSheet.absoluteFill}
         />
       </PhotoFrame>
-    </StepScreen>
+    </VerificationStep>
   );
 }

@@ -1,24 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { Banner, Button, Card, DetailRow, Text } from '@/components';
+import { Banner, Button, Text } from '@/components';
 import { getErrorMessage } from '@/core/api';
 import { type KycDraft, useSubmitKyc } from '@/core/query/kyc';
 import { useIsOffline } from '@/stores';
-import { useFormatter } from '@/utils';
-import { StepScreen } from './StepScreen';
+import { DetailsCard } from './DetailsCard';
+import { VerificationStep } from './VerificationStep';
 
 const PHOTO_KINDS = ['idPhoto', 'selfie'] as const;
 
 export function ReviewStep({ draft }: { draft: KycDraft }) {
   const { t } = useTranslation();
-  const format = useFormatter();
   const isOffline = useIsOffline();
   const submitKyc = useSubmitKyc();
-  // A date without a time would be read as UTC, and shown a day early west of Greenwich.
-  const localBirthDate = `${draft.dateOfBirth}T12:00:00`;
 
   return (
-    <StepScreen
+    <VerificationStep
       step="review"
       footer={
         <>
@@ -32,13 +29,7 @@ export function ReviewStep({ draft }: { draft: KycDraft }) {
         </>
       }
     >
-      <Card padding="details">
-        <DetailRow label={t('verification.details.legalName')} value={draft.legalName} />
-        <DetailRow
-          label={t('verification.details.dateOfBirth')}
-          value={format.date(localBirthDate)}
-        />
-      </Card>
+      <DetailsCard legalName={draft.legalName} dateOfBirth={draft.dateOfBirth} />
       <View className="flex-row gap-3">
         {PHOTO_KINDS.map((kind) => (
           <View key={kind} className="flex-1 gap-2">
@@ -51,6 +42,6 @@ export function ReviewStep({ draft }: { draft: KycDraft }) {
           </View>
         ))}
       </View>
-    </StepScreen>
+    </VerificationStep>
   );
 }
