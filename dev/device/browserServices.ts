@@ -91,6 +91,9 @@ export const browserServices: DeviceServices = {
         controls.shownNotifications.push(message);
       }
     },
+    async dismissAll() {
+      controls.shownNotifications = [];
+    },
     onTap(listener) {
       tapListeners.add(listener);
       return () => tapListeners.delete(listener);

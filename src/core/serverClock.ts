@@ -1,13 +1,9 @@
-interface ClockSample {
-  serverTimeMs: number;
-  monotonicTimeMs: number;
-  wallTimeMs: number;
-}
+import { type ClockReading, measureElapsedMs, readClocks } from './deviceClocks';
 
-let latestSample: ClockSample | null = null;
+let latestSample: { serverTimeMs: number; receivedAt: ClockReading } | null = null;
 
 export function recordServerTime(serverTimeMs: number): void {
-  latestSample = { serverTimeMs, monotonicTimeMs: performance.now(), wallTimeMs: Date.now() };
+  latestSample = { serverTimeMs, receivedAt: readClocks() };
 }
 
 /**
@@ -15,13 +11,7 @@ export function recordServerTime(serverTimeMs: number): void {
  * Before the first sample it returns the phone's time.
  */
 export function getServerNow(): number {
-  if (!latestSample) {
-    return Date.now();
-  }
-  // The monotonic clock stops while the phone sleeps, and the wall clock can be set back.
-  const elapsedMs = Math.max(
-    performance.now() - latestSample.monotonicTimeMs,
-    Date.now() - latestSample.wallTimeMs,
-  );
-  return latestSample.serverTimeMs + elapsedMs;
+  return latestSample
+    ? latestSample.serverTimeMs + measureElapsedMs(latestSample.receivedAt)
+    : Date.now();
 }

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type DefaultValues, type FieldPath, type FieldValues, useForm } from 'react-hook-form';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 import { ApiError, getErrorMessage } from '@/core/api';
 
 interface ServerFormOptions<Values extends FieldValues> {
-  schema: z.ZodType<Values, Values>;
+  schema: z.ZodType<Values>;
   defaultValues: DefaultValues<Values>;
   /** The field under which a refusal is shown. Any other failure becomes `errorMessage`. */
   fieldsByErrorCode?: Record<string, FieldPath<Values>>;

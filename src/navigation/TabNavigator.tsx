@@ -5,7 +5,7 @@ import { Icon } from '@/components';
 import { useUser } from '@/core/query/user';
 import { useOpenVerificationAfterSignUp } from '@/screens/VerifyIdentity/hooks/useOpenVerificationAfterSignUp';
 import { fontFamilies, useTheme } from '@/theme';
-import { TAB_ORDER, tabs } from './tabs';
+import { TABS } from './tabs';
 import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 56;
@@ -17,6 +17,7 @@ export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const uiMode = useUser().data?.uiMode ?? 'lite';
+  const visibleTabs = TABS.filter((tab) => tab.uiMode === undefined || tab.uiMode === uiMode);
   useOpenVerificationAfterSignUp();
 
   return (
@@ -35,25 +36,19 @@ export function TabNavigator() {
         },
       }}
     >
-      {TAB_ORDER.map((name) => {
-        const tab = tabs[name];
-        if (!tab || (tab.uiMode && tab.uiMode !== uiMode)) {
-          return null;
-        }
-        return (
-          <BottomTabs.Screen
-            key={name}
-            name={name}
-            component={tab.component}
-            options={{
-              title: t(`common.tabs.${name}`),
-              tabBarIcon: ({ focused }) => (
-                <Icon icon={tab.icon} size={22} tone={focused ? 'brand' : 'muted'} />
-              ),
-            }}
-          />
-        );
-      })}
+      {visibleTabs.map(({ name, component, icon }) => (
+        <BottomTabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(`common.tabs.${name}`),
+            tabBarIcon: ({ focused }) => (
+              <Icon icon={icon} size={22} tone={focused ? 'brand' : 'muted'} />
+            ),
+          }}
+        />
+      ))}
     </BottomTabs.Navigator>
   );
 }

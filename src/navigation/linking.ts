@@ -1,33 +1,71 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import {
+  getActionFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  StackActions,
+} from '@react-navigation/native';
+import { getAccessToken } from '@/stores/session';
+import { navigationRef } from './navigationRef';
 import type { RootStackParamList } from './types';
 
+type Linking = LinkingOptions<RootStackParamList>;
+
 /** Any app or web page can open these links, so none of them may perform an action by itself. */
-export const linking: LinkingOptions<RootStackParamList> = {
-  prefixes: ['sterna://'],
-  config: {
-    initialRouteName: 'Tabs',
-    screens: {
-      Tabs: {
-        screens: {
-          Home: '',
-          Markets: 'markets',
-          Trade: 'trade',
-          Earn: 'earn',
-          Wallet: 'wallet',
-        },
+const config: Linking['config'] = {
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: {
+        Home: '',
+        Markets: 'markets',
+        Trade: 'trade',
+        Earn: 'earn',
+        Wallet: 'wallet',
       },
-      AssetDetail: 'asset/:symbol',
-      Alerts: 'alerts',
-      Recurring: 'recurring',
-      Activity: 'activity',
-      Support: 'support',
-      NftMarket: 'nfts',
-      NftDetail: 'nft/:id',
-      SpendCard: 'card',
-      Profile: 'profile',
-      Security: 'security',
-      VerifyIdentity: 'verify',
-      PaymentMethods: 'payment-methods',
     },
+    AssetDetail: {
+      path: 'asset/:symbol([A-Za-z0-9]+)',
+      parse: { symbol: (text) => text.toUpperCase() },
+    },
+    Alerts: 'alerts',
+    Recurring: 'recurring',
+    Activity: 'activity',
+    Support: 'support',
+    NftMarket: 'nfts',
+    NftDetail: 'nft/:id([0-9]+)',
+    SpendCard: 'card',
+    Profile: 'profile',
+    Security: 'security',
+    VerifyIdentity: 'verify',
+    PaymentMethods: 'payment-methods',
   },
 };
+
+/** Drops the query string, whose values would otherwise become unchecked screen parameters. */
+function parsePath(path: string) {
+  return getStateFromPath(path.replace(/[?#].*$/, ''), config);
+}
+
+/** Pushes a screen that has parameters. Navigating would swap the coin or NFT under an open form. */
+function createAction(state: NonNullable<ReturnType<typeof parsePath>>) {
+  const route = state.routes.at(-1);
+  return route?.params
+    ? StackActions.push(route.name, route.params)
+    : getActionFromState(state, config);
+}
+
+export const linking: Linking = {
+  prefixes: ['sterna://'],
+  config,
+  filter: () => getAccessToken() !== undefined,
+  getStateFromPath: parsePath,
+  // The container dispatches any action, but the option's type lists only the common ones.
+  getActionFromState: createAction as typeof getActionFromState,
+};
+
+/** Opens the screen of `sterna://<path>`, if there is one. */
+export function openLinkPath(path: string): void {
+  const state = parsePath(path);
+  const action = state && createAction(state);
+  if (action) navigationRef.dispatch(action);
+}

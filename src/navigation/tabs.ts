@@ -16,19 +16,18 @@ import { WalletScreen } from '@/screens/Wallet/WalletScreen';
 import type { TabParamList } from './types';
 
 interface Tab {
+  name: keyof TabParamList;
   component: ComponentType;
   icon: IconComponent;
   /** Restricts the tab to one interface mode. */
   uiMode?: Schemas['User']['uiMode'];
 }
 
-export const TAB_ORDER = ['Home', 'Markets', 'Nfts', 'Trade', 'Earn', 'Wallet'] as const;
-
-export const tabs: Partial<Record<keyof TabParamList, Tab>> = {
-  Home: { component: HomeScreen, icon: House },
-  Markets: { component: MarketsScreen, icon: ChartNoAxesColumn },
-  Wallet: { component: WalletScreen, icon: Wallet },
-  Earn: { component: EarnScreen, icon: Sprout },
-  Trade: { component: TradeScreen, icon: ChartCandlestick, uiMode: 'pro' },
-  Nfts: { component: NftsScreen, icon: ImageIcon, uiMode: 'lite' },
-};
+export const TABS: Tab[] = [
+  { name: 'Home', component: HomeScreen, icon: House },
+  { name: 'Markets', component: MarketsScreen, icon: ChartNoAxesColumn },
+  { name: 'Nfts', component: NftsScreen, icon: ImageIcon, uiMode: 'lite' },
+  { name: 'Trade', component: TradeScreen, icon: ChartCandlestick, uiMode: 'pro' },
+  { name: 'Earn', component: EarnScreen, icon: Sprout },
+  { name: 'Wallet', component: WalletScreen, icon: Wallet },
+];

@@ -1,15 +1,12 @@
-import { getActionFromState, getStateFromPath } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '@/components';
 import { type NotificationData, type PushMessage, useDeviceServices } from '@/core/device';
-import { linking } from './linking';
-import { navigationRef } from './navigationRef';
+import { onSessionEnd } from '@/stores';
+import { openLinkPath } from './linking';
 
 function openLinkedScreen(data: NotificationData | null): void {
-  const state = data?.link ? getStateFromPath(data.link, linking.config) : undefined;
-  const action = state && getActionFromState(state, linking.config);
-  if (action) navigationRef.dispatch(action);
+  if (data?.link) openLinkPath(data.link);
 }
 
 /** Shows each push message as a notification, and opens its screen when it is tapped. */
@@ -19,10 +16,11 @@ export function useNotifications(): void {
   const { push, notifications } = useDeviceServices();
 
   const showMessage = useEffectEvent(async (message: PushMessage) => {
+    const showToast = () => toast.showInfo(message.title);
     if ((await notifications.getPermission()) === 'granted') {
-      await notifications.show(message, t('alerts.channelName'));
+      await notifications.show(message, t('alerts.channelName')).catch(showToast);
     } else {
-      toast.showInfo(message.title);
+      showToast();
     }
   });
 
@@ -37,4 +35,6 @@ export function useNotifications(): void {
     notifications.getLaunchTap().then(openLinkedScreen);
     return unsubscribe;
   }, [notifications]);
+
+  useEffect(() => onSessionEnd(notifications.dismissAll), [notifications]);
 }

@@ -1,10 +1,7 @@
+import type { AppStateStatus } from 'react-native';
 import { create } from 'zustand';
+import { type ClockReading, measureElapsedMs, readClocks } from '@/core/deviceClocks';
 import { usePreferences } from './preferences';
-
-interface ClockReading {
-  wallTimeMs: number;
-  monotonicTimeMs: number;
-}
 
 interface AppLockState {
   /** False from launch until the user authenticates or signs in. */
@@ -18,29 +15,27 @@ export const useAppLockStore = create<AppLockState>(() => ({
   backgroundedAt: null,
 }));
 
-function readClocks(): ClockReading {
-  return { wallTimeMs: Date.now(), monotonicTimeMs: performance.now() };
-}
-
-/** The monotonic clock stops while the phone sleeps, and the wall clock can be set back. */
+/** A wall clock that was set back counts as a timeout, since it could hide time spent asleep. */
 function hasTimedOut(start: ClockReading, timeoutMs: number): boolean {
-  const now = readClocks();
-  const wallElapsedMs = now.wallTimeMs - start.wallTimeMs;
-  const monotonicElapsedMs = now.monotonicTimeMs - start.monotonicTimeMs;
-  return wallElapsedMs < 0 || Math.max(wallElapsedMs, monotonicElapsedMs) >= timeoutMs;
+  return Date.now() < start.wallTimeMs || measureElapsedMs(start) >= timeoutMs;
 }
 
-export function recordBackground(): void {
+function recordBackground(): void {
   useAppLockStore.setState((state) => ({ backgroundedAt: state.backgroundedAt ?? readClocks() }));
 }
 
 /** Compares times instead of running a timer, because timers stop while the app is suspended. */
-export function recordForeground(): void {
+function recordForeground(): void {
   const { isUnlocked, backgroundedAt } = useAppLockStore.getState();
   const timeoutMs = usePreferences.getState().appLockTimeoutMs;
   const mustLock =
     backgroundedAt !== null && timeoutMs !== null && hasTimedOut(backgroundedAt, timeoutMs);
   useAppLockStore.setState({ isUnlocked: isUnlocked && !mustLock, backgroundedAt: null });
+}
+
+export function recordAppState(status: AppStateStatus): void {
+  if (status === 'background') recordBackground();
+  if (status === 'active') recordForeground();
 }
 
 /** Also discards the time in the background, where Android's passcode prompt puts the app. */

@@ -43,7 +43,8 @@ export async function restoreSession(storage: SecureStorage): Promise<void> {
 export async function saveTokens({ accessToken, refreshToken }: Tokens): Promise<void> {
   const tokens = { accessToken, refreshToken };
   useSessionStore.setState({ tokens });
-  await tokenStorage?.setItem(TOKENS_STORAGE_KEY, JSON.stringify(tokens));
+  // After a failed write the session continues from memory until the app restarts.
+  await Promise.allSettled([tokenStorage?.setItem(TOKENS_STORAGE_KEY, JSON.stringify(tokens))]);
 }
 
 export async function startSession(tokens: Tokens, { isNewAccount = false } = {}): Promise<void> {
@@ -63,7 +64,7 @@ export async function endSession(endReason: SessionEndReason = 'signedOut'): Pro
     isNewAccount: false,
     endReason,
   }));
-  await tokenStorage?.removeItem(TOKENS_STORAGE_KEY);
+  await Promise.allSettled([tokenStorage?.removeItem(TOKENS_STORAGE_KEY)]);
 }
 
 export function getAccessToken(): string | undefined {

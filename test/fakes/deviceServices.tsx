@@ -53,6 +53,7 @@ export function createFakeDeviceServices(): DeviceServices {
     notifications: {
       ...createGrantedPermission(),
       show: jest.fn().mockResolvedValue(undefined),
+      dismissAll: jest.fn().mockResolvedValue(undefined),
       onTap: jest.fn(() => jest.fn()),
       getLaunchTap: jest.fn().mockResolvedValue(null),
     },

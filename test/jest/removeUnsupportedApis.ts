@@ -2,6 +2,7 @@
 const UNSUPPORTED_APIS: [object, string[]][] = [
   [Intl, ['DisplayNames', 'ListFormat', 'RelativeTimeFormat', 'Segmenter']],
   [Intl.NumberFormat.prototype, ['formatToParts']],
+  [Intl.DateTimeFormat.prototype, ['formatRange', 'formatRangeToParts']],
   [Array.prototype, ['toSorted']],
   [Object, ['groupBy']],
 ];

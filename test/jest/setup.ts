@@ -1,3 +1,4 @@
+import './appState';
 import '@/core/i18n';
 import { notifyManager } from '@tanstack/react-query';
 import { setUpTests } from 'react-native-reanimated';
@@ -21,6 +22,8 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The test renderer has no native views, and the sheet warns about a scroll view without a handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
 setUpTests();
 

@@ -55,6 +55,16 @@ export function isRefusal(error: unknown): boolean {
   return error instanceof ApiError && error.status !== undefined && error.status < 500;
 }
 
+/** Authentication, a proxy and the rate limit answer before the route sees the request. */
+function isTransient({ status, code = 'rate_limited' }: ApiError): boolean {
+  return status === 401 || status === 408 || (status === 429 && code === 'rate_limited');
+}
+
+/** Whether the server examined the request and refused it, so that repeating it cannot succeed. */
+export function isFinalRefusal(error: unknown): boolean {
+  return error instanceof ApiError && isRefusal(error) && !isTransient(error);
+}
+
 /** Returns displayable text for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : t('common.errors.unexpected');

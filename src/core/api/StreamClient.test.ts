@@ -77,13 +77,22 @@ it('doubles the reconnection delay up to 15 s', () => {
   expect(delays).toEqual([500, 1000, 2000, 4000, 8000, 15_000, 15_000]);
 });
 
-it('resets the reconnection delay after a message', () => {
+it('resets the reconnection delay after authentication', () => {
   openClient();
   measureReconnectDelay();
 
   FakeWebSocket.getLatest().simulateMessage({ type: 'authenticated' });
 
   expect(measureReconnectDelay()).toBe(500);
+});
+
+it('keeps backing off while a connection delivers only public messages', () => {
+  openClient();
+  measureReconnectDelay();
+
+  FakeWebSocket.getLatest().simulateMessage({ type: 'prices', ts: '', items: [] });
+
+  expect(measureReconnectDelay()).toBe(1000);
 });
 
 it('replaces a connection that stays silent', () => {

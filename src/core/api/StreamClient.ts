@@ -66,13 +66,15 @@ export class StreamClient {
     this.emitStatus('closed');
   }
 
-  /** Returns false, and discards `message`, when the connection is not open. */
-  send(message: ClientMessage): boolean {
-    if (this.socket?.readyState !== WebSocket.OPEN) {
-      return false;
+  isOpen(): boolean {
+    return this.socket?.readyState === WebSocket.OPEN;
+  }
+
+  /** Discards `message` when the connection is not open. */
+  send(message: ClientMessage): void {
+    if (this.isOpen()) {
+      this.socket?.send(JSON.stringify(message));
     }
-    this.socket.send(JSON.stringify(message));
-    return true;
   }
 
   /** Sends the current access token. */
@@ -138,7 +140,8 @@ export class StreamClient {
   }
 
   private handleMessage(message: ServerMessage): void {
-    if (message.type !== 'error') {
+    // Public channels also flow on a connection that is dropped for its failed authentication.
+    if (message.type === 'authenticated') {
       this.failureCount = 0;
     }
     this.restartIdleTimer();

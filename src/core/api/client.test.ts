@@ -54,6 +54,14 @@ describe('token refresh', () => {
     expect(await secureStorage.getItem(TOKENS_STORAGE_KEY)).toBe(JSON.stringify(NEW_TOKENS));
   });
 
+  it('repeats the request when secure storage fails to save the rotated tokens', async () => {
+    acceptOnlyNewAccessToken();
+    mockApi.onPost('/auth/refresh').reply(200, NEW_TOKENS);
+    jest.mocked(secureStorage.setItem).mockRejectedValue(new Error('The keychain is unavailable'));
+
+    await expect(api.get('/me')).resolves.toEqual({});
+  });
+
   it('signs out when the refresh token is refused', async () => {
     acceptOnlyNewAccessToken();
     mockApi.onPost('/auth/refresh').reply(401, UNAUTHORIZED);

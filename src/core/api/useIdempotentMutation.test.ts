@@ -16,6 +16,8 @@ const RATE_LIMIT = new ApiError({
   code: 'rate_limited',
   message: 'rate limit',
 });
+const PROXY_RATE_LIMIT = new ApiError({ kind: 'response', status: 429, message: "a proxy's 429" });
+const PROXY_TIMEOUT = new ApiError({ kind: 'response', status: 408, message: "a proxy's 408" });
 const REFUSAL = new ApiError({ kind: 'response', status: 422, message: 'quote expired' });
 
 interface Purchase {
@@ -59,13 +61,16 @@ it('uses version 7 UUIDs', async () => {
   expect(sendPurchase.mock.calls.map(([, key]) => getUuidVersion(key))).toEqual([7]);
 });
 
-it.each([TIMEOUT, SERVER_ERROR, RATE_LIMIT])('keeps the key after $message', async (error) => {
-  sendPurchase.mockRejectedValueOnce(error);
-  await submitPurchase();
-  await submitPurchase();
+it.each([TIMEOUT, SERVER_ERROR, RATE_LIMIT, PROXY_RATE_LIMIT, PROXY_TIMEOUT])(
+  'keeps the key after $message',
+  async (error) => {
+    sendPurchase.mockRejectedValueOnce(error);
+    await submitPurchase();
+    await submitPurchase();
 
-  expect(sendPurchase.mock.calls[1]).toEqual(sendPurchase.mock.calls[0]);
-});
+    expect(sendPurchase.mock.calls[1]).toEqual(sendPurchase.mock.calls[0]);
+  },
+);
 
 it('uses another key after a success', async () => {
   await submitPurchase();

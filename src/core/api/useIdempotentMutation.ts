@@ -5,7 +5,7 @@ import {
   useMutation,
 } from '@tanstack/react-query';
 import { v7 as createUuidV7 } from 'uuid';
-import { hasErrorCode, isRefusal } from './ApiError';
+import { isFinalRefusal } from './ApiError';
 import {
   findUnansweredRequest,
   removeUnansweredRequest,
@@ -20,11 +20,6 @@ interface IdempotentMutationOptions<Data, Variables>
   mutationFn(variables: Variables, idempotencyKey: string): Promise<Data>;
   /** Selects what the user chose, without values that change between attempts, such as a quote id. */
   getIntent?(variables: Variables): unknown;
-}
-
-/** The server applies its rate limit before it looks the idempotency key up. */
-function isFinalRefusal(error: unknown): boolean {
-  return isRefusal(error) && !hasErrorCode(error, 'rate_limited');
 }
 
 /**

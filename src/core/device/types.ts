@@ -99,6 +99,8 @@ export interface LocalNotifications {
   requestPermission(): Promise<PermissionStatus>;
   /** `channelName` is the translated name that Android's notification settings display. */
   show(message: PushMessage, channelName: string): Promise<void>;
+  /** Removes the app's notifications from the notification centre. */
+  dismissAll(): Promise<void>;
   /** Reports taps while the process is running, in the foreground or the background. */
   onTap(listener: (data: NotificationData) => void): Unsubscribe;
   /** Resolves once to the data of the notification whose tap launched the app, else to null. */

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useIsForeground } from '@/core/sync/useIsForeground';
+import { useIsForeground } from '@/core/useAppState';
 import { useDeviceServices } from './DeviceServicesContext';
 import type { PermissionStatus } from './types';
 

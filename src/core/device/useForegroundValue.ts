@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useIsForeground } from '@/core/sync/useIsForeground';
+import { useIsForeground } from '@/core/useAppState';
 
 /**
  * Reads a system setting on mount and at each return to the foreground, since the user may have

@@ -1,17 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
-import { version } from '../../../package.json';
 
-declare module '@tanstack/react-query' {
-  interface Register {
-    /** `persist: false` keeps secret or short-lived data out of unencrypted storage. */
-    queryMeta: { persist?: boolean };
-  }
-}
-
-const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+export const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
 export function createQueryClient(gcTime = CACHE_LIFETIME_MS): QueryClient {
   return new QueryClient({
@@ -25,22 +14,3 @@ export function createQueryClient(gcTime = CACHE_LIFETIME_MS): QueryClient {
 }
 
 export const queryClient = createQueryClient();
-
-const persister = createAsyncStoragePersister({ storage: AsyncStorage, key: 'queries' });
-
-export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
-  persister,
-  maxAge: CACHE_LIFETIME_MS,
-  buster: version,
-  dehydrateOptions: {
-    shouldDehydrateMutation: () => false,
-    // The default would drop the data of a query whose refetch failed, which offline mode needs.
-    shouldDehydrateQuery: (query) =>
-      query.state.data !== undefined && query.meta?.persist !== false,
-  },
-};
-
-export async function clearQueryCache(): Promise<void> {
-  queryClient.clear();
-  await persister.removeClient();
-}

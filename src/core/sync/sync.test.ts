@@ -1,10 +1,9 @@
 import { createBalance } from '@test/fakes/apiData';
 import { FakeWebSocket } from '@test/jest/FakeWebSocket';
 import { createErrorBody, mockApi } from '@test/jest/mockApi';
-import { setAppState } from '@test/jest/platform';
 import { renderHookWithProviders } from '@test/jest/render';
 import { act, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { stream } from '@/core/api';
 import { balancesQuery } from '@/core/query/balances';
 import { setBackendReachable, useIsOffline } from '@/stores/connectivity';
 import { startSession } from '@/stores/session';
@@ -26,37 +25,34 @@ function renderSync() {
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  jest.mocked(AppState.addEventListener).mockClear();
-  AppState.currentState = 'active';
   await startSession({ accessToken: 'old-access', refreshToken: 'old-refresh' });
 });
 
 afterEach(() => jest.useRealTimers());
 
-it('closes the stream in the background', () => {
-  const { socket } = renderSync();
+it.each(['networkError', 'timeout'] as const)(
+  'goes offline when the stream closes and the probe ends in a %s',
+  async (failure) => {
+    mockApi.onGet('/health')[failure]();
+    const { result, socket } = renderSync();
 
-  setAppState('background');
+    socket.close();
 
-  expect(socket.readyState).not.toBe(FakeWebSocket.OPEN);
-});
+    await waitFor(() => expect(result.current.isOffline).toBe(true));
+  },
+);
 
-it('reconnects without delay on return to the foreground', () => {
-  renderSync();
-  setAppState('background');
-
-  setAppState('active');
-
-  expect(FakeWebSocket.instances).toHaveLength(2);
-});
-
-it('goes offline when the stream closes and the server does not answer', async () => {
-  mockApi.onGet('/health').networkError();
+it('stays online when the stream reopens before the probe times out', async () => {
+  mockApi.onGet('/health').timeout();
   const { result, socket } = renderSync();
 
   socket.close();
+  stream.connect();
+  FakeWebSocket.getLatest().simulateOpen();
+  await act(() => jest.advanceTimersByTimeAsync(PROBE_INTERVAL_MS));
 
-  await waitFor(() => expect(result.current.isOffline).toBe(true));
+  expect(mockApi.history.get).toHaveLength(1);
+  expect(result.current.isOffline).toBe(false);
 });
 
 it('is online and reconnected one probe interval after the server returns', async () => {

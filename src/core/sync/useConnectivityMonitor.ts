@@ -1,16 +1,24 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { stream } from '@/core/api';
+import { ApiError, stream } from '@/core/api';
 import { sendHttpRequest } from '@/core/api/http';
-import { setNetworkConnected, useIsOffline } from '@/stores/connectivity';
-import { useIsForeground } from './useIsForeground';
+import { useIsForeground } from '@/core/useAppState';
+import { setBackendReachable, setNetworkConnected, useIsOffline } from '@/stores/connectivity';
 
 export const PROBE_INTERVAL_MS = 2_000;
 
-/** The HTTP client records the outcome of every request in the connectivity store. */
+/** The HTTP client records every outcome in the connectivity store, except a timeout. */
 async function probeBackend(): Promise<void> {
-  await Promise.allSettled([NetInfo.refresh(), sendHttpRequest({ url: '/health' })]);
+  NetInfo.refresh();
+  try {
+    await sendHttpRequest({ url: '/health' });
+  } catch (error) {
+    // A network that drops packets, such as Wi-Fi without an uplink, reports no connection error.
+    if (error instanceof ApiError && error.kind === 'timeout' && !stream.isOpen()) {
+      setBackendReachable(false);
+    }
+  }
 }
 
 /** Keeps the connectivity store current, and makes queries refetch on reconnection and foreground. */

@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import { useStreamChannel, useStreamMessage } from '@/core/api';
 import { priceSnapshotQuery } from '@/core/query/prices';
 import { getServerNow, recordServerTime } from '@/core/serverClock';
+import { useIsForeground } from '@/core/useAppState';
 import { savePriceCache } from '@/stores/priceCache';
 import { applyPriceUpdates, markStalePrices } from '@/stores/prices';
-import { useIsForeground } from './useIsForeground';
 
 const STALE_CHECK_INTERVAL_MS = 1_000;
 const SAVE_INTERVAL_MS = 30_000;

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { setApiUrl } from '@/core/api/http';
 import { restoreUnansweredRequests } from '@/core/api/unansweredRequests';
 import type { DeviceServices } from '@/core/device';
-import { clearQueryCache } from '@/core/query/client';
+import { clearQueryCache } from '@/core/query/persistence';
 import { useChatQueueStore } from '@/stores/chatQueue';
 import { usePreferences } from '@/stores/preferences';
 import { restorePriceCache } from '@/stores/priceCache';

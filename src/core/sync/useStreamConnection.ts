@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { stream, useStreamAuthentication } from '@/core/api/stream';
+import { useIsForeground } from '@/core/useAppState';
 import { useIsOffline } from '@/stores/connectivity';
-import { useIsForeground } from './useIsForeground';
 
 /** Keeps the WebSocket connected while the app is online and in the foreground. */
 export function useStreamConnection(): void {

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { AppState, View } from 'react-native';
 import { useIsSignedIn, usePreferences } from '@/stores';
-import { recordBackground, recordForeground, useAppLockStore } from '@/stores/appLock';
+import { recordAppState, useAppLockStore } from '@/stores/appLock';
 import { AppLockScreen } from './AppLockScreen';
 
 /** Covers `children` while the app is locked. They stay mounted, so the navigation state is kept. */
@@ -14,10 +14,9 @@ export function AppLock({ children }: { children: ReactNode }) {
   const isCovered = isSignedIn && isEnabled && (!isUnlocked || isInBackground);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'background') recordBackground();
-      if (status === 'active') recordForeground();
-    });
+    // Android can recreate the activity, and so mount this after the app's return was reported.
+    recordAppState(AppState.currentState);
+    const subscription = AppState.addEventListener('change', recordAppState);
     return () => subscription.remove();
   }, []);
 

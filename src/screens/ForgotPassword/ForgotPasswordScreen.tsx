@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { FormEmailField, FormFooter, PageIntro, Screen } from '@/components';
 import { createEmailSchema } from '@/core/credentialSchemas';
 import { useServerForm } from '@/core/useServerForm';

@@ -1,7 +1,7 @@
 import { BlurView } from '@react-native-community/blur';
 import { Platform, StyleSheet } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { useIsAppActive } from './useIsAppActive';
+import { useIsAppActive } from '@/core/useAppState';
 
 /** Android takes its snapshot before JavaScript is notified, so `MainActivity` disables it. */
 export function PrivacyCover() {

@@ -30,6 +30,16 @@ it('reports a refused request as denied', async () => {
   expect(await camera.requestPermission()).toBe('denied');
 });
 
+it('does not request a permission that it has', async () => {
+  const status = jest.replaceProperty(VisionCamera, 'cameraPermissionStatus', 'authorized');
+  jest.mocked(VisionCamera.requestCameraPermission).mockClear();
+
+  await camera.requestPermission();
+  status.restore();
+
+  expect(VisionCamera.requestCameraPermission).not.toHaveBeenCalled();
+});
+
 it('returns a captured photo as a file URL', async () => {
   const ref = createRef<PhotoCameraHandle>();
   render(<camera.PhotoCamera ref={ref} facing="front" onError={jest.fn()} />);

@@ -9,8 +9,8 @@ import {
   type TargetBarcodeFormat,
   useBarcodeScannerOutput,
 } from 'react-native-vision-camera-barcode-scanner';
+import { useIsAppActive } from '@/core/useAppState';
 import type { Camera, PhotoCameraProps, QrScannerProps } from '../types';
-import { useIsAppActive } from './useIsAppActive';
 
 // A new array on each render would recreate the scanner and restart the capture session.
 const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
@@ -82,8 +82,13 @@ function QrScanner({ style, onScan, onError }: QrScannerProps) {
 
 export const camera: Camera = {
   getPermission: async () => PERMISSION_STATUSES[VisionCamera.cameraPermissionStatus],
-  requestPermission: async () =>
-    (await VisionCamera.requestCameraPermission()) ? 'granted' : 'denied',
+  async requestPermission() {
+    // On Android even a needless request pauses the app, which closes the stream and can lock it.
+    const isGranted =
+      VisionCamera.cameraPermissionStatus === 'authorized' ||
+      (await VisionCamera.requestCameraPermission());
+    return isGranted ? 'granted' : 'denied';
+  },
   PhotoCamera,
   QrScanner,
 };

@@ -1,5 +1,6 @@
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   AuthorizationStatus,
   type Event,
   EventType,
@@ -81,10 +82,14 @@ export function createNotifications(): LocalNotifications {
           channelId: CHANNEL_ID,
           smallIcon: 'ic_notification',
           pressAction: { id: 'default' },
+          // The default style cuts the body off after one line.
+          style: { type: AndroidStyle.BIGTEXT, text: body },
         },
         ios: { sound: 'default' },
       });
     },
+
+    dismissAll: () => notifee.cancelAllNotifications(),
 
     onTap(listener) {
       tapListeners.add(listener);

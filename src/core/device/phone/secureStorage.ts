@@ -33,6 +33,8 @@ export const secureStorage: SecureStorage = {
   },
 
   async removeItem(key) {
+    // Without its marker the entry is unreadable, even if the keychain fails to delete it.
+    await AsyncStorage.removeItem(getMarkerKey(key));
     await Keychain.resetGenericPassword({ service: key });
   },
 };

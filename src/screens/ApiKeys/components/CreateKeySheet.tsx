@@ -1,6 +1,6 @@
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { ConfirmSheet, FormTextField, ListRow, type SheetControlProps, Switch } from '@/components';
 import { useCreateApiKey } from '@/core/query/apiKeys';
 import { useServerForm } from '@/core/useServerForm';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { FormFooter, FormSecondFactorField, PageIntro, Screen } from '@/components';
 import { createSecondFactorSchema, mapSecondFactorErrors } from '@/core/credentialSchemas';
 import { useServerForm } from '@/core/useServerForm';

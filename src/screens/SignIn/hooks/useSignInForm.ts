@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { hasErrorCode } from '@/core/api';
 import { createEmailSchema, createPasswordSchema } from '@/core/credentialSchemas';
 import { useSignIn } from '@/core/query/auth';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { hasErrorCode } from '@/core/api';
 import { createEmailSchema, createNewPasswordSchema } from '@/core/credentialSchemas';
 import { useSignUp } from '@/core/query/auth';
@@ -16,7 +16,7 @@ export function useSignUpForm() {
       email: createEmailSchema(t),
       password: createNewPasswordSchema(t),
       country: z.string().min(1, t('auth.signUpForm.countryRequired')),
-      usDeclared: z.boolean(t('auth.signUpForm.usRequired')),
+      usDeclared: z.boolean({ message: t('auth.signUpForm.usRequired') }),
     }),
     defaultValues: { email: '', password: '', country: '', usDeclared: undefined },
     fieldsByErrorCode: {

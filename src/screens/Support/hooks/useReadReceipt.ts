@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { type ChatThread, useMarkThreadRead } from '@/core/query/support';
-import { useIsForeground } from '@/core/sync/useIsForeground';
+import { useIsForeground } from '@/core/useAppState';
 
 /** Marks `thread` as read up to `messageId` while it is on screen. */
 export function useReadReceipt(thread: ChatThread | undefined, messageId: string | undefined) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { FormEmailCodeField, FormFooter, FormPasswordField, StepScreen } from '@/components';
 import type { Schemas } from '@/core/api';
 import {

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { TFunction } from 'i18next';
 import { type UseFormReturn, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import type { Kyc } from '@/core/query/kyc';
 import { getServerNow } from '@/core/serverClock';
 import { findDateOfBirthError, toDateParts } from '../dateOfBirth';

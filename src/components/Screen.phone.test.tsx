@@ -1,5 +1,4 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { PHONE_PLATFORMS, setPlatformForTests } from '@test/jest/platform';
 import { renderWithProviders } from '@test/jest/render';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
@@ -33,38 +32,34 @@ function getKeyboardView(name: string) {
   return screen.root.find(({ type }) => type === name);
 }
 
-describe.each(PHONE_PLATFORMS)('on %s', (platform) => {
-  setPlatformForTests(platform);
+it('keeps its content inside the safe area', () => {
+  renderScreen();
 
-  it('keeps its content inside the safe area', () => {
-    renderScreen();
+  expect(screen.getByTestId('screen')).toHaveStyle({ paddingTop: 59, paddingBottom: 34 });
+});
 
-    expect(screen.getByTestId('screen')).toHaveStyle({ paddingTop: 59, paddingBottom: 34 });
-  });
+it('leaves the bottom inset to the tab bar', () => {
+  renderScreen({}, 90);
 
-  it('leaves the bottom inset to the tab bar', () => {
-    renderScreen({}, 90);
+  expect(screen.getByTestId('screen')).toHaveStyle({ paddingBottom: 0 });
+});
 
-    expect(screen.getByTestId('screen')).toHaveStyle({ paddingBottom: 0 });
-  });
+it('moves the footer with the keyboard', () => {
+  renderScreen();
 
-  it('moves the footer with the keyboard', () => {
-    renderScreen();
+  expect(within(getKeyboardView('KeyboardStickyView')).getByText('Save')).toBeOnTheScreen();
+});
 
-    expect(within(getKeyboardView('KeyboardStickyView')).getByText('Save')).toBeOnTheScreen();
-  });
+it('scrolls the focused field clear of the footer', () => {
+  renderScreen();
 
-  it('scrolls the focused field clear of the footer', () => {
-    renderScreen();
+  fireEvent(screen.getByText('Save'), 'layout', { nativeEvent: { layout: { height: 120 } } });
 
-    fireEvent(screen.getByText('Save'), 'layout', { nativeEvent: { layout: { height: 120 } } });
+  expect(getKeyboardView('KeyboardAwareScrollView').props.bottomOffset).toBeGreaterThan(120);
+});
 
-    expect(getKeyboardView('KeyboardAwareScrollView').props.bottomOffset).toBeGreaterThan(120);
-  });
+it('keeps the footer of a list above the keyboard', () => {
+  renderScreen({ scroll: false });
 
-  it('keeps the footer of a list above the keyboard', () => {
-    renderScreen({ scroll: false });
-
-    expect(within(getKeyboardView('KeyboardAvoidingView')).getByText('Save')).toBeOnTheScreen();
-  });
+  expect(within(getKeyboardView('KeyboardAvoidingView')).getByText('Save')).toBeOnTheScreen();
 });

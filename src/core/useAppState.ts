@@ -10,3 +10,8 @@ function subscribeToAppState(listener: () => void): () => void {
 export function useIsForeground(): boolean {
   return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
 }
+
+/** False in the background, and on iOS also in the app switcher and under a system prompt. */
+export function useIsAppActive(): boolean {
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active');
+}
