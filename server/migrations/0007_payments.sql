@@ -8,6 +8,7 @@ CREATE TABLE payment_methods (
     exp_month      INTEGER NOT NULL,
     exp_year       INTEGER NOT NULL,
     is_default     INTEGER NOT NULL,
+    created_at     INTEGER NOT NULL,
     removed_at     INTEGER
 ) STRICT;
 

@@ -1,3 +1,9 @@
+error-blocked_by_allowlist = While your allowlist is on, you can’t trade NFTs with other people or see your card’s number. You can turn it off in Security, which takes 24 hours.
+error-card_saved_recently =
+    { $hours ->
+        [one] Your allowlist is on, and this card is new. You can cash out to it in { $hours } hour.
+       *[other] Your allowlist is on, and this card is new. You can cash out to it in { $hours } hours.
+    }
 error-above_maximum_usd = The most you can add at once is { $maximum } USD.
 error-amount_buys_nothing = That amount is too small to buy any of this coin.
 error-below_minimum_usd = The minimum is { $minimum } USD.
@@ -18,3 +24,9 @@ notification-payout_failed-title = Cash-out didn’t go through
 notification-payout_failed-body = We couldn’t pay { $amount } USD to { $card }. It’s back in your cash balance.
 notification-payout_succeeded-title = Cash-out complete
 notification-payout_succeeded-body = We paid { $amount } USD to { $card }.
+
+mail-allowlist_card_added-subject = A card was added to your account
+mail-allowlist_card_added-body =
+    { $card } was added to your Sterna account.
+
+    It can receive funds from your account in 24 hours. If you didn’t add it, remove it, change your password and contact support.

@@ -1,3 +1,9 @@
+error-blocked_by_allowlist = Con la lista blanca activa no puedes comprar ni vender NFT a otras personas ni ver el número de tu tarjeta. Puedes desactivarla en Seguridad; tarda 24 horas.
+error-card_saved_recently =
+    { $hours ->
+        [one] Tu lista blanca está activa y esta tarjeta es nueva. Podrás retirar a ella en { $hours } hora.
+       *[other] Tu lista blanca está activa y esta tarjeta es nueva. Podrás retirar a ella en { $hours } horas.
+    }
 error-above_maximum_usd = Puedes depositar hasta { $maximum } USD por vez.
 error-amount_buys_nothing = El monto es demasiado bajo para comprar esta moneda.
 error-below_minimum_usd = El mínimo es { $minimum } USD.
@@ -18,3 +24,9 @@ notification-payout_failed-title = El retiro no se completó
 notification-payout_failed-body = No pudimos enviar { $amount } USD a { $card }. El dinero volvió a tu saldo en efectivo.
 notification-payout_succeeded-title = Retiro completado
 notification-payout_succeeded-body = Enviamos { $amount } USD a { $card }.
+
+mail-allowlist_card_added-subject = Se añadió una tarjeta a tu cuenta
+mail-allowlist_card_added-body =
+    Se añadió la tarjeta { $card } a tu cuenta de Sterna.
+
+    Podrá recibir fondos de tu cuenta en 24 horas. Si no la añadiste tú, elimínala, cambia tu contraseña y contacta con soporte.

@@ -1,3 +1,11 @@
+error-blocked_by_allowlist = Пока белый список включён, нельзя торговать NFT с другими людьми и смотреть номер карты. Его можно отключить в разделе «Безопасность», это займёт 24 часа.
+error-card_saved_recently =
+    { $hours ->
+        [one] Белый список включён, а карта новая. Вывести на неё можно через { $hours } час.
+        [few] Белый список включён, а карта новая. Вывести на неё можно через { $hours } часа.
+        [many] Белый список включён, а карта новая. Вывести на неё можно через { $hours } часов.
+       *[other] Белый список включён, а карта новая. Вывести на неё можно через { $hours } часа.
+    }
 error-above_maximum_usd = За раз можно внести не более { $maximum } USD.
 error-amount_buys_nothing = Сумма слишком мала для покупки этой монеты.
 error-below_minimum_usd = Минимум — { $minimum } USD.
@@ -18,3 +26,9 @@ notification-payout_failed-title = Вывод не прошёл
 notification-payout_failed-body = Не удалось перевести { $amount } USD на карту { $card }. Сумма вернулась на денежный баланс.
 notification-payout_succeeded-title = Вывод выполнен
 notification-payout_succeeded-body = Мы перевели { $amount } USD на карту { $card }.
+
+mail-allowlist_card_added-subject = В ваш аккаунт добавлена карта
+mail-allowlist_card_added-body =
+    В ваш аккаунт Sterna добавлена карта { $card }.
+
+    Через 24 часа на неё можно будет выводить средства. Если добавили не вы, удалите её, смените пароль и напишите в поддержку.

@@ -1,3 +1,5 @@
+error-blocked_by_allowlist = Beyaz listeniz açıkken başkalarıyla NFT alıp satamaz ve kart numaranızı göremezsiniz. Güvenlik bölümünden kapatabilirsiniz; bu 24 saat sürer.
+error-card_saved_recently = Beyaz listeniz açık ve bu kart yeni. { $hours } saat sonra bu karta para çekebilirsiniz.
 error-above_maximum_usd = Tek seferde en fazla { $maximum } USD yatırabilirsiniz.
 error-amount_buys_nothing = Bu tutar bu coini almak için çok düşük.
 error-below_minimum_usd = En düşük tutar { $minimum } USD.
@@ -18,3 +20,9 @@ notification-payout_failed-title = Para çekme gerçekleşmedi
 notification-payout_failed-body = { $card } kartınıza { $amount } USD gönderilemedi. Tutar nakit bakiyenize döndü.
 notification-payout_succeeded-title = Para çekme tamamlandı
 notification-payout_succeeded-body = { $card } kartınıza { $amount } USD gönderdik.
+
+mail-allowlist_card_added-subject = Hesabınıza bir kart eklendi
+mail-allowlist_card_added-body =
+    Sterna hesabınıza { $card } kartı eklendi.
+
+    24 saat sonra hesabınızdan bu karta para çekilebilir. Siz eklemediyseniz kartı kaldırın, şifrenizi değiştirin ve desteğe başvurun.

@@ -1,3 +1,5 @@
+error-blocked_by_allowlist = Khi danh sách trắng đang bật, bạn không thể giao dịch NFT với người khác hoặc xem số thẻ. Bạn có thể tắt trong mục Bảo mật; việc này mất 24 giờ.
+error-card_saved_recently = Danh sách trắng đang bật và đây là thẻ mới. Bạn có thể rút về thẻ sau { $hours } giờ.
 error-above_maximum_usd = Mỗi lần bạn có thể nạp tối đa { $maximum } USD.
 error-amount_buys_nothing = Số tiền quá nhỏ để mua coin này.
 error-below_minimum_usd = Tối thiểu là { $minimum } USD.
@@ -18,3 +20,9 @@ notification-payout_failed-title = Rút tiền không thành công
 notification-payout_failed-body = Không thể chuyển { $amount } USD vào { $card }. Tiền đã về lại số dư tiền mặt.
 notification-payout_succeeded-title = Rút tiền hoàn tất
 notification-payout_succeeded-body = Chúng tôi đã chuyển { $amount } USD vào { $card }.
+
+mail-allowlist_card_added-subject = Một thẻ đã được thêm vào tài khoản của bạn
+mail-allowlist_card_added-body =
+    Thẻ { $card } đã được thêm vào tài khoản Sterna của bạn.
+
+    Sau 24 giờ, thẻ này có thể nhận tiền từ tài khoản của bạn. Nếu không phải bạn thêm, hãy xóa thẻ, đổi mật khẩu và liên hệ hỗ trợ.

@@ -1,3 +1,5 @@
+error-blocked_by_allowlist = 白名单开启期间，无法与他人交易 NFT，也无法查看卡号。您可以在“安全”中关闭白名单，24 小时后生效。
+error-card_saved_recently = 白名单已开启，该卡为新卡，{ $hours } 小时后可提现至该卡。
 error-above_maximum_usd = 单笔最多可充值 { $maximum } USD。
 error-amount_buys_nothing = 金额太小，无法买入该币种。
 error-below_minimum_usd = 最低金额为 { $minimum } USD。
@@ -18,3 +20,9 @@ notification-payout_failed-title = 提现未成功
 notification-payout_failed-body = 未能将 { $amount } USD 转入 { $card }，款项已退回现金余额。
 notification-payout_succeeded-title = 提现成功
 notification-payout_succeeded-body = 已将 { $amount } USD 转入 { $card }。
+
+mail-allowlist_card_added-subject = 您的账户新增了一张银行卡
+mail-allowlist_card_added-body =
+    银行卡 { $card } 已添加到您的 Sterna 账户。
+
+    24 小时后该卡即可接收您账户的资金。如非本人添加，请移除该卡、修改密码并联系客服。

@@ -15,7 +15,7 @@ use crate::{
     ledger::{self, HouseAccount},
     money::{Amount, DecimalString, USD},
     orders::Side,
-    payments, security,
+    payments,
     state::AppState,
     time::Timestamp,
     transaction::WriteTransaction,
@@ -77,8 +77,8 @@ async fn create_quote(state: AppState, user: VerifiedUser, Json(body): Json<Quot
     let asset = state.catalog.get_tradable_asset(&body.symbol)?;
     let mut transaction = state.begin_write().await?;
     let card = payments::find_usable_card(&mut transaction, user.id, body.payment_method_id).await?;
-    if body.side == Side::Sell && card.is_some() {
-        security::check_withdrawals_not_paused(transaction.connection(), user.id, state.now()).await?;
+    if let (Side::Sell, Some(card)) = (body.side, &card) {
+        payments::check_payout(&mut transaction, user.id, card).await?;
     }
     let fees = users::get_user(transaction.connection(), user.id).await?.fee_schedule;
     let is_card_buy = body.side == Side::Buy && card.is_some();

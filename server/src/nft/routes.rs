@@ -152,7 +152,7 @@ async fn set_nft_listing(
 ) -> ApiResult<Json<NftItem>> {
     let mut transaction = state.begin_write().await?;
     // Selling for next to nothing is a send by another name.
-    security::check_withdrawals_not_paused(transaction.connection(), user.id, state.now()).await?;
+    security::check_indirect_withdrawal(transaction.connection(), user.id, state.now()).await?;
     let item = set_listing(&mut transaction, user.id, *id, Some(&body)).await?;
     transaction.commit().await?;
     Ok(Json(item))

@@ -44,7 +44,7 @@ pub async fn buy_item(
     if is_user(seller_id) {
         // Paying another user a price of their choice is a send by another name.
         let now = transaction.now;
-        security::check_withdrawals_not_paused(transaction.connection(), buyer_id, now).await?;
+        security::check_indirect_withdrawal(transaction.connection(), buyer_id, now).await?;
     }
 
     let symbol = &item.price_symbol;

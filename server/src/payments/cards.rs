@@ -3,7 +3,7 @@ use serde::{Deserialize, Serialize};
 use sqlx::SqliteExecutor;
 use utoipa::ToSchema;
 
-use super::processing::call_provider;
+use super::{allowlist::announce_new_card, processing::call_provider};
 use crate::{
     auth::{CurrentUser, VerifiedUser},
     error::{ApiError, ApiResult},
@@ -13,6 +13,7 @@ use crate::{
     recurring,
     state::AppState,
     stream,
+    time::Timestamp,
     transaction::WriteTransaction,
 };
 
@@ -37,6 +38,7 @@ struct PaymentMethod {
 pub struct Card {
     pub token: String,
     pub label: String,
+    pub created_at: Timestamp,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -91,8 +93,12 @@ async fn add_payment_method(
         ApiError::unprocessable("card_not_saved", format!("formId {:?} has no saved card", body.form_id))
     })?;
     let mut transaction = state.begin_write().await?;
+    let earlier_methods = read_payment_methods(transaction.connection(), user.id).await?;
     let id = insert_card(&mut transaction, user.id, &card).await?;
     let method = get_payment_method(transaction.connection(), user.id, id).await?;
+    if earlier_methods.iter().all(|earlier| earlier.id != id) {
+        announce_new_card(&mut transaction, user.id, &method.label).await?;
+    }
     transaction.commit().await?;
     Ok(Json(method))
 }
@@ -130,8 +136,8 @@ async fn remove_payment_method(state: AppState, user: CurrentUser, id: Path<Id>)
 /// Stores a card unless the user has it already. The first card becomes the default.
 pub async fn insert_card(transaction: &mut WriteTransaction, user_id: Id, card: &SavedCard) -> ApiResult<Id> {
     let id = sqlx::query_scalar!(
-        r#"INSERT INTO payment_methods (user_id, provider_token, brand, last4, exp_month, exp_year, is_default)
-           VALUES (?, ?, ?, ?, ?, ?, FALSE)
+        r#"INSERT INTO payment_methods (user_id, provider_token, brand, last4, exp_month, exp_year, is_default, created_at)
+           VALUES (?, ?, ?, ?, ?, ?, FALSE, ?)
            ON CONFLICT DO UPDATE SET exp_month = excluded.exp_month, exp_year = excluded.exp_year
            RETURNING id AS "id!: Id""#,
         user_id,
@@ -139,7 +145,8 @@ pub async fn insert_card(transaction: &mut WriteTransaction, user_id: Id, card: 
         card.brand,
         card.last4,
         card.exp_month,
-        card.exp_year
+        card.exp_year,
+        transaction.now
     )
     .fetch_one(transaction.connection())
     .await?;
@@ -153,14 +160,19 @@ pub async fn insert_card(transaction: &mut WriteTransaction, user_id: Id, card: 
 pub async fn get_usable_card(transaction: &mut WriteTransaction, user_id: Id, id: Id) -> ApiResult<Card> {
     transaction.state.providers.require_payments()?;
     let row = sqlx::query!(
-        "SELECT provider_token, brand, last4 FROM payment_methods WHERE id = ? AND user_id = ? AND removed_at IS NULL",
+        "SELECT provider_token, brand, last4, created_at FROM payment_methods
+         WHERE id = ? AND user_id = ? AND removed_at IS NULL",
         id,
         user_id
     )
     .fetch_optional(transaction.connection())
     .await?
     .ok_or_else(|| ApiError::not_found("paymentMethodId", id))?;
-    Ok(Card { token: row.provider_token, label: format_label(&row.brand, &row.last4) })
+    Ok(Card {
+        token: row.provider_token,
+        label: format_label(&row.brand, &row.last4),
+        created_at: row.created_at.into(),
+    })
 }
 
 /// [`get_usable_card`] for an optional parameter.

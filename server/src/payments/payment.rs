@@ -5,7 +5,7 @@ use sqlx::{SqliteConnection, SqliteExecutor};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::Card;
+use super::{Card, check_payout};
 use crate::{
     activity::{self, ActivityDetails, ActivityEvent, ActivityKind, ActivityStatus},
     error::{ApiError, ApiResult},
@@ -14,7 +14,7 @@ use crate::{
     lite,
     money::{Amount, USD},
     orders::FailureReason,
-    security, stream,
+    stream,
     time::Timestamp,
     transaction::WriteTransaction,
 };
@@ -81,8 +81,7 @@ pub(super) struct Payment {
 /// Records a payment before the provider hears of it, and locks a payout's USD.
 pub async fn start_payment(transaction: &mut WriteTransaction, user_id: Id, payment: NewPayment) -> ApiResult<Id> {
     if payment.direction == CashDirection::Withdrawal {
-        let now = transaction.now;
-        security::check_withdrawals_not_paused(transaction.connection(), user_id, now).await?;
+        check_payout(transaction, user_id, &payment.card).await?;
     }
     let id = sqlx::query_scalar!(
         r#"INSERT INTO card_payments (user_id, direction, order_id, provider_key, card_token, card_label, amount, fee,

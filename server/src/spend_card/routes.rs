@@ -98,7 +98,7 @@ async fn create_card_details_page(state: AppState, user: VerifiedUser) -> ApiRes
     let issuer = require_card_offered(&state, user.id).await?;
     state.rate_limits.check(RateLimit::CardIssuerPerUser, user.id)?;
     // Whoever reads the number can spend the balance.
-    security::check_withdrawals_not_paused(state.readers(), user.id, state.now()).await?;
+    security::check_indirect_withdrawal(&mut *state.readers().acquire().await?, user.id, state.now()).await?;
     let issuer_card_id = get_issued_card(state.readers(), user.id).await?.issuer_card_id.unwrap_or_default();
     Ok(Json(CardDetailsPage { url: call_issuer(issuer.create_details_page(&issuer_card_id)).await? }))
 }

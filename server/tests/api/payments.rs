@@ -223,3 +223,42 @@ async fn card_routes_answer_503_without_a_provider() {
     let user = app.create_user(json!({})).await;
     user.post("/payment-methods/forms", json!({})).await.assert_error(503, "provider_not_configured");
 }
+
+async fn start_with_allowlist() -> (TestApp, TestUser) {
+    let (app, user) = start_with_card("succeeds").await;
+    user.put("/me/allowlist", json!({ "enabled": true })).await.expect_success();
+    (app, user)
+}
+
+#[actix_web::test]
+async fn allowlist_permits_a_payout_24_hours_after_the_card_was_saved() {
+    let (app, user) = start_with_allowlist().await;
+    app.advance_time(TimeDelta::hours(24) - TimeDelta::seconds(1)).await;
+    move_cash(&user, "/cash/withdrawals", "50").await.assert_error(403, "card_saved_recently");
+    app.advance_time(TimeDelta::seconds(1)).await;
+    assert_eq!(move_cash(&user, "/cash/withdrawals", "50").await.status, 200);
+}
+
+#[actix_web::test]
+async fn allowlist_refuses_the_quote_of_a_sale_to_a_new_card() {
+    let (_app, user) = start_with_allowlist().await;
+    let card_id = user.account.payment_method_id;
+    let body = json!({ "side": "sell", "symbol": "ETH", "fiatAmount": "100", "paymentMethodId": card_id });
+    user.post("/quotes", body).await.assert_error(403, "card_saved_recently");
+}
+
+#[actix_web::test]
+async fn allowlist_permits_a_purchase_with_a_new_card() {
+    let (_app, user) = start_with_allowlist().await;
+    assert_eq!(buy_bitcoin(&user).await["status"], "filled");
+}
+
+#[actix_web::test]
+async fn card_saved_under_the_allowlist_is_mailed_once() {
+    let (app, user) = start_with_allowlist().await;
+    let body = fill_in_card_form(&app, &user).await;
+    user.post("/payment-methods", body.clone()).await.expect_success();
+    user.post("/payment-methods", body).await.expect_success();
+    let subjects: Vec<_> = app.list_mail(&user.account.email).await.into_iter().map(|mail| mail.subject).collect();
+    assert_eq!(subjects, ["A card was added to your account"]);
+}

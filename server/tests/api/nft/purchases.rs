@@ -163,3 +163,28 @@ async fn sale_of_a_donated_item_pays_the_protection_fund() {
 
     assert_eq!(market.get_house_ether(HouseAccount::ProtectionFund).await, "0.98");
 }
+
+#[tokio::test]
+async fn allowlist_refuses_a_purchase_from_a_user() {
+    let (_market, _seller, buyer, path) = start_sale().await;
+    buyer.put("/me/allowlist", json!({ "enabled": true })).await.expect_success();
+
+    buy_item(&buyer, &path, "1").await.assert_error(403, "blocked_by_allowlist");
+}
+
+#[tokio::test]
+async fn allowlist_refuses_a_listing() {
+    let (_market, seller, _buyer, path) = start_sale().await;
+    seller.put("/me/allowlist", json!({ "enabled": true })).await.expect_success();
+
+    list_item(&seller, &path, "0.01").await.assert_error(403, "blocked_by_allowlist");
+}
+
+#[tokio::test]
+async fn allowlist_permits_a_purchase_from_the_house() {
+    let market = Market::start().await;
+    let (buyer, path) = (market.create_collector().await, market.add_item("Dusk Ridge", "2", "ETH").await);
+    buyer.put("/me/allowlist", json!({ "enabled": true })).await.expect_success();
+
+    assert_eq!(buy_item(&buyer, &path, "2").await.status, 200);
+}

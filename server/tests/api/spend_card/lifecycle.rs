@@ -131,3 +131,11 @@ async fn card_issued_after_its_application_was_closed_is_closed_too() {
     assert_eq!(get_card(&user).await, Value::Null);
     assert_eq!(app.fakes.card_issuer.list_closed_card_ids().len(), 1);
 }
+
+#[tokio::test]
+async fn allowlist_hides_the_details() {
+    let holder = Cardholder::start().await;
+    holder.user.put("/me/allowlist", json!({ "enabled": true })).await.expect_success();
+
+    holder.user.post("/card/details-page", json!({})).await.assert_error(403, "blocked_by_allowlist");
+}
