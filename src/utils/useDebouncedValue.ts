@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 
+const TYPING_DELAY_MS = 250;
+
 /** Returns `value` once it has stayed the same for `delayMs`. */
-export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
+export function useDebouncedValue<Value>(value: Value, delayMs = TYPING_DELAY_MS): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {

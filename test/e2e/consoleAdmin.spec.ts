@@ -1,7 +1,11 @@
 import { type ConsolePage, type DevServer, expect, type TestUser, test } from '../harness';
 import { createImageFile } from '../harness/consoleFlows';
 import { reviewOrder, typeOnKeypad } from '../harness/liteOrder';
-import { createLargeWithdrawal, createUnassignedDeposit } from '../harness/staffWork';
+import {
+  createLargeWithdrawal,
+  createUnassignedDeposit,
+  createUnassignedRefund,
+} from '../harness/staffWork';
 
 // These tests change the catalogue, countries and reserves, so they get a server of their own.
 test.use({ serverFlags: ['--no-rate-limit', '--no-simulator'] });
@@ -193,6 +197,22 @@ test('an unassigned deposit is credited to the user with the typed address', asy
 
   const balances = await server.request('GET', '/balances', { user });
   expect(balances).toMatchObject({ items: [{ symbol: 'XRP', available: '250' }] });
+});
+
+test('an unassigned card refund is credited to the chosen user', async ({
+  staffConsole,
+  server,
+}) => {
+  const user = await server.createUser();
+  await createUnassignedRefund(server, 'Harbour Cinema');
+  await staffConsole.openAsNewStaff('admin', '/transfers?tab=refunds');
+
+  await staffConsole.clickRowButton('Harbour Cinema', 'Assign');
+  await staffConsole.getField('User’s e-mail').fill(user.email);
+  await staffConsole.submitDialog('Credit the user');
+
+  const balances = await server.request('GET', '/balances', { user });
+  expect(balances).toMatchObject({ items: [{ symbol: 'USD', available: '40' }] });
 });
 
 test('the asset table pages on the server', async ({ staffConsole }) => {

@@ -1,6 +1,7 @@
-// Transfers that wait for an admin.
+// Funds that wait for an admin.
 
 import type { DevServer } from './DevServer';
+import { createCardholder, payByCard } from './spendCardFlows';
 
 const BITCOIN_ADDRESS = 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4';
 
@@ -24,4 +25,14 @@ export async function createUnassignedDeposit(server: DevServer): Promise<string
   });
   const body = { ...asset, address, amount: '250', confirmations: 100 };
   return (await server.request<{ txHash: string }>('POST', '/dev/deposits', { body })).txHash;
+}
+
+/** Refunds 40 USD from `merchant` to the card of a deleted account. */
+export async function createUnassignedRefund(server: DevServer, merchant: string): Promise<void> {
+  const user = await createCardholder(server);
+  const { authorizationId } = await payByCard(server, user, merchant, '100');
+  await server.request('DELETE', '/me', { user });
+  await server.request('POST', '/dev/card-refunds', {
+    body: { authorizationId, fiatAmount: '40' },
+  });
 }

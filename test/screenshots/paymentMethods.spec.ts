@@ -1,5 +1,7 @@
 import { expect, test } from '../harness';
+import { captureWhenShown } from '../harness/captureWhenShown';
 import { submitCardForm } from '../harness/cardFlows';
+import { typeOnKeypad } from '../harness/liteOrder';
 
 test('payment methods', async ({ app, page }) => {
   await app.openAsNewUser();
@@ -19,4 +21,29 @@ test('payment methods', async ({ app, page }) => {
   await app.getButton(/^Visa/).click();
   await expect(app.getButton('Remove card')).toBeInViewport();
   await app.captureScreenshots('payment-method-actions');
+});
+
+test('payment method removal', async ({ app }) => {
+  await app.openAsNewUser({ card: 'succeeds' });
+  await app.navigate('PaymentMethods');
+  await app.getButton(/^Visa/).click();
+  await app.getButton('Remove card').click();
+  await captureWhenShown(app, /^Remove Visa/, 'payment-method-removal');
+});
+
+test('payment methods before verification', async ({ app }) => {
+  await app.openAsNewUser({ kycStatus: 'none' });
+  await app.navigate('PaymentMethods');
+  await captureWhenShown(app, 'Verify now', 'payment-methods-locked');
+});
+
+test('cash out', async ({ app }) => {
+  await app.openAsNewUser({ card: 'succeeds', balances: { USD: '100' } });
+  await app.getButton('Cash out').click();
+  await typeOnKeypad(app, '40');
+  await app.captureScreenshots('cash-out');
+
+  await app.getButton('Review').click();
+  await app.getButton('Confirm').click();
+  await captureWhenShown(app, 'Cash sent', 'cash-out-receipt');
 });

@@ -1,7 +1,7 @@
 import { Box, Flex, Text } from '@radix-ui/themes';
 import { keepPreviousData, type QueryKey, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useDebouncedValue } from '../utils/useDebouncedValue';
+import { useDebouncedValue } from '@/utils/useDebouncedValue';
 import { QueryState } from './QueryState';
 import { SearchField } from './SearchField';
 import { SecondaryButton } from './SecondaryButton';

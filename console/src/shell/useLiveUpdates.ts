@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { stream, useStreamChannel, useStreamMessage } from '@/core/api';
 import { useStreamAuthentication } from '@/core/api/stream';
 import { recordServerTime } from '@/core/serverClock';
-import { useDebouncedValue } from '../utils/useDebouncedValue';
+import { useDebouncedValue } from '@/utils/useDebouncedValue';
 
 /** The usual first reconnection takes under a second, and is not worth a notice. */
 const DISCONNECTION_NOTICE_DELAY_MS = 2000;

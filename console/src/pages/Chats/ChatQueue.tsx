@@ -3,9 +3,9 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Link } from 'react-router';
 import { api, type Schemas } from '@/core/api';
+import { useDebouncedValue } from '@/utils/useDebouncedValue';
 import { EmptyState, QueryState, SearchField, SecondaryButton } from '../../components';
 import { getLanguageName } from '../../utils/format';
-import { useDebouncedValue } from '../../utils/useDebouncedValue';
 import styles from './chats.module.css';
 
 const EMPTY_MESSAGES = {

@@ -70,6 +70,7 @@ function Review({ withdrawal: { transfer, userEmail } }: { withdrawal: Withdrawa
       <DetailRow label="Amount">{format.coin(transfer.amount, transfer.symbol)}</DetailRow>
       <DetailRow label="Network">{transfer.networkName}</DetailRow>
       <DetailRow label="Address">{transfer.address}</DetailRow>
+      {transfer.memo && <DetailRow label="Memo">{transfer.memo}</DetailRow>}
     </DetailList>
   );
   return (

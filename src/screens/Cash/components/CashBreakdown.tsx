@@ -20,7 +20,7 @@ export function CashBreakdown({ direction, amount, fee, cardLabel }: CashBreakdo
   return (
     <View>
       <DetailRow label={t(`cash.${direction}.card`)} value={cardLabel} />
-      <DetailRow label={t('receipt.amount')} value={format.fiat(amount)} />
+      <DetailRow label={t('cash.amount')} value={format.fiat(amount)} />
       <DetailRow label={t('cash.fee')} value={format.fiat(fee)} />
       <Divider className="my-1.5" />
       <DetailRow label={t('cash.youGet')} value={format.fiat(Big(amount).minus(fee))} />

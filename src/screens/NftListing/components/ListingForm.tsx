@@ -9,6 +9,7 @@ import {
   Card,
   CoinLogo,
   DetailRow,
+  DiscardGuard,
   Divider,
   NftRow,
   Screen,
@@ -33,7 +34,8 @@ export function ListingForm({ item, feeRate }: { item: NftItem; feeRate: string 
   const { isEnabled } = useMoneyActions();
   const listNft = useListNft(item.id);
   const [isPriceChange] = useState(item.status === 'listed');
-  const [priceText, setPriceText] = useState(item.listPrice ? format.input(item.listPrice) : '');
+  const [initialPriceText] = useState(item.listPrice ? format.input(item.listPrice) : '');
+  const [priceText, setPriceText] = useState(initialPriceText);
   const [symbol, setSymbol] = useState(item.priceSymbol);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -109,6 +111,9 @@ export function ListingForm({ item, feeRate }: { item: NftItem; feeRate: string 
       <Text variant="label" tone="muted">
         {t('nft.listing.note')}
       </Text>
+      <DiscardGuard
+        hasUnsavedInput={priceText !== initialPriceText && !listNft.isPending && !listNft.isSuccess}
+      />
       <AssetPicker
         visible={isPickerVisible}
         onClose={() => setIsPickerVisible(false)}

@@ -9,7 +9,6 @@ import { useDebouncedValue } from '@/utils/useDebouncedValue';
 import { NftGrid, NftGridSkeleton } from './NftGrid';
 
 const ALL_COLLECTIONS = 'all';
-const SEARCH_DELAY_MS = 250;
 
 interface ListedNftsProps {
   searchText: string;
@@ -20,7 +19,7 @@ interface ListedNftsProps {
 export function ListedNfts({ searchText, sort, onClearSearch }: ListedNftsProps) {
   const { t } = useTranslation();
   const [collection, setCollection] = useState(ALL_COLLECTIONS);
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const search = useDebouncedValue(searchText.trim());
   const collectionId = collection === ALL_COLLECTIONS ? undefined : collection;
   const collections = useNftCollections();
   const listings = useListedNfts({ search, collectionId, sort });
