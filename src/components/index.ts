@@ -18,6 +18,7 @@ export * from './ConfirmSheet';
 export * from './CopyableText';
 export * from './CopyRow';
 export * from './CountBadge';
+export * from './CredentialsSheet';
 export * from './DetailRow';
 export * from './DiscardGuard';
 export * from './EmptyState';

@@ -8,6 +8,12 @@ async function openDeletion(app: AppPage, balances: Record<string, string>) {
   return user;
 }
 
+async function submitDonation(app: AppPage, password: string) {
+  await app.getButton('Give to the protection fund').click();
+  await app.getField('Password').fill(password);
+  await app.getButton('Give away').click();
+}
+
 test('an empty account is deleted, and can no longer sign in', async ({ app }) => {
   const user = await openDeletion(app, {});
   await expect(app.getText('Before you go')).toBeVisible();
@@ -29,10 +35,29 @@ test('a balance is listed and disables deletion', async ({ app }) => {
 });
 
 test('giving small balances to the fund enables deletion', async ({ app }) => {
-  await openDeletion(app, { BTC: '0.00000001', USD: '0.4' });
+  const user = await openDeletion(app, { BTC: '0.00000001', USD: '0.4' });
 
-  await app.getButton('Give to the protection fund').click();
-  await app.getButton('Give away').click();
+  await submitDonation(app, user.password);
 
   await expect(app.getButton('Delete account')).toBeEnabled();
+});
+
+test('a wrong password refuses the donation', async ({ app }) => {
+  await openDeletion(app, { USD: '0.4' });
+
+  await submitDonation(app, 'a wrong password');
+
+  await expect(app.getText('That password isn’t right.')).toBeVisible();
+});
+
+test('giving a halted coin to the fund enables deletion', async ({ app, server }) => {
+  const admin = await server.createUser({ role: 'admin' });
+  await server.request('POST', '/admin/assets/DOT/halt', { user: admin });
+  const user = await openDeletion(app, { DOT: '10000' });
+  await expect(app.getText('Can’t be sold or sent right now')).toBeVisible();
+
+  await submitDonation(app, user.password);
+
+  await expect(app.getButton('Delete account')).toBeEnabled();
+  await server.request('POST', '/admin/assets/DOT/resume', { user: admin });
 });

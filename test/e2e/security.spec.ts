@@ -136,7 +136,7 @@ test.describe('password', () => {
 
     await submitChange(app, user.password);
 
-    await expect(app.getText('sending and cashing out are paused until')).toBeVisible();
+    await expect(app.getText('showing your card number are paused until')).toBeVisible();
   });
 
   test('a change names a wrong current password', async ({ app }) => {

@@ -143,6 +143,19 @@ test('account deletion', async ({ app }) => {
   await captureWhenShown(app, 'Give this away?', 'delete-account-donation');
 });
 
+test('deletion with a halted coin', async ({ app, server }) => {
+  const admin = await server.createUser({ role: 'admin' });
+  await server.request('POST', '/admin/assets/DOT/halt', { user: admin });
+  await app.openAsNewUser({ balances: { DOT: '250' } });
+  await app.navigate('DeleteAccount');
+  await expect(app.getText('Can’t be sold or sent right now')).toBeVisible();
+  await app.captureScreenshots('delete-account-illiquid');
+  await app.getButton('Give to the protection fund').click();
+  await expect(app.getText('Give this away?')).toBeVisible();
+  await app.captureScreenshots('delete-account-donation');
+  await server.request('POST', '/admin/assets/DOT/resume', { user: admin });
+});
+
 test('deletion of an empty account', async ({ app }) => {
   await app.openAsNewUser();
   await app.navigate('DeleteAccount');

@@ -149,16 +149,20 @@ pub trait ChainGateway: Send + Sync {
     /// Signs a transaction and stores it durably, without broadcasting it. A repeat with the same
     /// `request.id` returns the stored transaction.
     ///
-    /// This call is the point of no return, since later transactions depend on this one's nonce.
-    /// **Before** it, commit that the withdrawal can no longer be cancelled or held; undo that only
-    /// when `has_signed_withdrawal` is false. **After** it, commit `tx_hash`, then broadcast.
+    /// **Before** it, commit that the withdrawal cannot be cancelled; undo that only when
+    /// `discard_unsent_withdrawal` returns true. **After** it, commit `tx_hash`, then broadcast.
+    /// A transaction that an earlier job run left unsent is outdated: discard it and sign again.
     async fn sign_withdrawal(&self, request: &WithdrawalRequest) -> Result<SignedWithdrawal, GatewayError>;
 
-    /// Whether `sign_withdrawal` has stored a transaction for `withdrawal_id`. It needs no node.
-    async fn has_signed_withdrawal(&self, withdrawal_id: &str) -> Result<bool, GatewayError>;
+    /// Returns false if a broadcast of the withdrawal was ever attempted. Otherwise it deletes the
+    /// signed transaction, if there is one, so that it can never be mined. It needs no node.
+    async fn discard_unsent_withdrawal(&self, withdrawal_id: &str) -> Result<bool, GatewayError>;
 
-    /// Sends the stored transaction to the node; it succeeds if the node already has it. An error
-    /// is an unknown outcome: keep the funds locked and follow `get_withdrawal_status`.
+    /// Sends the stored transaction to the node; it succeeds if the node already has it.
+    ///
+    /// The first call is the point of no return, and is recorded durably before the node is
+    /// contacted. An error is an unknown outcome: keep the funds locked and follow
+    /// `get_withdrawal_status`.
     async fn broadcast_withdrawal(&self, withdrawal_id: &str) -> Result<(), GatewayError>;
 
     /// The only source of a signed withdrawal's outcome. Poll it until the status is final. It
@@ -166,7 +170,7 @@ pub trait ChainGateway: Send + Sync {
     async fn get_withdrawal_status(&self, withdrawal_id: &str) -> Result<WithdrawalStatus, GatewayError>;
 
     /// Moves confirmed deposits towards the hot wallet, and rebroadcasts or replaces stuck
-    /// transactions, withdrawals included. Call it on every run; the caller persists nothing.
+    /// transactions, broadcast withdrawals included. Call it on every run; the caller persists nothing.
     /// `InsufficientFunds` means that the hot wallet cannot pay a sweep's gas: tell staff.
     async fn sweep_deposits(&self, assets: &[ChainAsset]) -> Result<(), GatewayError>;
 

@@ -33,3 +33,7 @@ pub fn build_own_address_error(address: &str) -> GatewayError {
 pub fn build_unsigned_withdrawal_error(withdrawal_id: &str) -> GatewayError {
     GatewayError::Unavailable(format!("withdrawal {withdrawal_id} has no signed transaction"))
 }
+
+pub fn format_withdrawal_key(withdrawal_id: &str) -> String {
+    format!("withdrawal/{withdrawal_id}")
+}

@@ -21,8 +21,8 @@ error-two_factor_already_enabled = 2-factor authentication is already on.
 error-two_factor_not_set_up = 2-factor authentication isn’t set up.
 error-withdrawals_paused =
     { $hours ->
-        [one] After a security change, sending and cashing out are paused for { $hours } more hour.
-       *[other] After a security change, sending and cashing out are paused for { $hours } more hours.
+        [one] After a security change, sending, cashing out, trading NFTs, donating and showing your card number are paused for { $hours } more hour.
+       *[other] After a security change, sending, cashing out, trading NFTs, donating and showing your card number are paused for { $hours } more hours.
     }
 error-wrong_password = That password isn’t right.
 
@@ -57,7 +57,7 @@ mail-new_device-body =
     If this wasn’t you, change your password now. That signs the device out and pauses withdrawals.
 mail-password_changed-subject = Your Sterna password was changed
 mail-password_changed-body =
-    Your password was changed. Your other devices are signed out, your API keys are revoked, and sends that had not left yet are cancelled. Sending and cashing out are paused for 24 hours.
+    Your password was changed. Your other devices are signed out, your API keys are revoked, and sends that had not left yet are cancelled. Sending, cashing out, trading NFTs, donating and showing your card number are paused for 24 hours.
 
     If this wasn’t you, reset your password from the sign-in screen and contact support.
 mail-recovery_code_used-subject = A recovery code was used
@@ -81,7 +81,7 @@ mail-set_up_two_factor-body =
     If you didn’t ask for this, someone else may be signed in to your account. Change your password now.
 mail-two_factor_disabled-subject = 2-factor authentication is off
 mail-two_factor_disabled-body =
-    2-factor authentication was turned off for your Sterna account. Sending and cashing out are paused for 24 hours.
+    2-factor authentication was turned off for your Sterna account. Sends that had not left yet are cancelled. Sending, cashing out, trading NFTs, donating and showing your card number are paused for 24 hours.
 
     If this wasn’t you, change your password and contact support.
 mail-two_factor_enabled-subject = 2-factor authentication is on

@@ -21,8 +21,8 @@ error-two_factor_already_enabled = La verificación en dos pasos ya está activa
 error-two_factor_not_set_up = La verificación en dos pasos no está configurada.
 error-withdrawals_paused =
     { $hours ->
-        [one] Tras un cambio de seguridad, los envíos y retiros siguen en pausa { $hours } hora más.
-       *[other] Tras un cambio de seguridad, los envíos y retiros siguen en pausa { $hours } horas más.
+        [one] Tras un cambio de seguridad, los envíos, los retiros, la compraventa de NFT, las donaciones y la consulta del número de tarjeta siguen en pausa { $hours } hora más.
+       *[other] Tras un cambio de seguridad, los envíos, los retiros, la compraventa de NFT, las donaciones y la consulta del número de tarjeta siguen en pausa { $hours } horas más.
     }
 error-wrong_password = La contraseña es incorrecta.
 
@@ -57,7 +57,7 @@ mail-new_device-body =
     Si no fuiste tú, cambia tu contraseña ahora. Eso cierra la sesión del dispositivo y pausa los retiros.
 mail-password_changed-subject = Se cambió tu contraseña de Sterna
 mail-password_changed-body =
-    Se cambió tu contraseña. Cerramos la sesión en tus otros dispositivos, revocamos tus claves API y cancelamos los envíos que aún no habían salido. Los envíos y retiros quedan en pausa 24 horas.
+    Se cambió tu contraseña. Cerramos la sesión en tus otros dispositivos, revocamos tus claves API y cancelamos los envíos que aún no habían salido. Los envíos, los retiros, la compraventa de NFT, las donaciones y la consulta del número de tarjeta quedan en pausa 24 horas.
 
     Si no fuiste tú, restablece tu contraseña desde la pantalla de inicio de sesión y contacta con soporte.
 mail-recovery_code_used-subject = Se usó un código de recuperación
@@ -81,7 +81,7 @@ mail-set_up_two_factor-body =
     Si no lo pediste, puede que otra persona haya entrado en tu cuenta. Cambia tu contraseña ahora.
 mail-two_factor_disabled-subject = Verificación en dos pasos desactivada
 mail-two_factor_disabled-body =
-    Se desactivó la verificación en dos pasos de tu cuenta de Sterna. Los envíos y retiros quedan en pausa 24 horas.
+    Se desactivó la verificación en dos pasos de tu cuenta de Sterna. Cancelamos los envíos que aún no habían salido. Los envíos, los retiros, la compraventa de NFT, las donaciones y la consulta del número de tarjeta quedan en pausa 24 horas.
 
     Si no fuiste tú, cambia tu contraseña y contacta con soporte.
 mail-two_factor_enabled-subject = Verificación en dos pasos activada

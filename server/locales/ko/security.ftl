@@ -11,7 +11,7 @@ error-totp_required = OTP 앱의 코드를 입력해 주세요.
 error-totp_used = 이미 사용한 코드입니다. OTP 앱의 다음 코드를 기다려 주세요.
 error-two_factor_already_enabled = 2단계 인증이 이미 켜져 있습니다.
 error-two_factor_not_set_up = 2단계 인증이 설정되지 않았습니다.
-error-withdrawals_paused = 보안 설정이 변경되어 보내기와 출금이 { $hours }시간 더 제한됩니다.
+error-withdrawals_paused = 보안 설정이 변경되어 보내기, 출금, NFT 거래, 기부, 카드 번호 확인이 { $hours }시간 더 제한됩니다.
 error-wrong_password = 비밀번호가 올바르지 않습니다.
 
 unknown-device = 알 수 없는 기기
@@ -45,7 +45,7 @@ mail-new_device-body =
     본인이 아니라면 지금 비밀번호를 변경하세요. 해당 기기가 로그아웃되고 출금이 일시 중단됩니다.
 mail-password_changed-subject = Sterna 비밀번호가 변경되었습니다
 mail-password_changed-body =
-    비밀번호가 변경되었습니다. 다른 기기는 로그아웃되고 API 키는 폐기되었으며, 아직 나가지 않은 전송은 취소되었습니다. 보내기와 출금은 24시간 동안 제한됩니다.
+    비밀번호가 변경되었습니다. 다른 기기는 로그아웃되고 API 키는 폐기되었으며, 아직 나가지 않은 전송은 취소되었습니다. 보내기, 출금, NFT 거래, 기부, 카드 번호 확인은 24시간 동안 제한됩니다.
 
     본인이 아니라면 로그인 화면에서 비밀번호를 재설정하고 고객센터에 문의해 주세요.
 mail-recovery_code_used-subject = 복구 코드가 사용되었습니다
@@ -69,7 +69,7 @@ mail-set_up_two_factor-body =
     직접 요청하지 않았다면 다른 사람이 계정에 로그인했을 수 있습니다. 지금 비밀번호를 변경하세요.
 mail-two_factor_disabled-subject = 2단계 인증이 꺼졌습니다
 mail-two_factor_disabled-body =
-    Sterna 계정의 2단계 인증이 꺼졌습니다. 보내기와 출금은 24시간 동안 제한됩니다.
+    Sterna 계정의 2단계 인증이 꺼졌습니다. 아직 나가지 않은 전송은 취소되었습니다. 보내기, 출금, NFT 거래, 기부, 카드 번호 확인은 24시간 동안 제한됩니다.
 
     본인이 아니라면 비밀번호를 변경하고 고객센터에 문의해 주세요.
 mail-two_factor_enabled-subject = 2단계 인증이 켜졌습니다

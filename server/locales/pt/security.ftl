@@ -21,8 +21,8 @@ error-two_factor_already_enabled = A verificação em duas etapas já está ativ
 error-two_factor_not_set_up = A verificação em duas etapas não está configurada.
 error-withdrawals_paused =
     { $hours ->
-        [one] Após uma mudança de segurança, envios e saques ficam pausados por mais { $hours } hora.
-       *[other] Após uma mudança de segurança, envios e saques ficam pausados por mais { $hours } horas.
+        [one] Após uma mudança de segurança, envios, saques, negociação de NFTs, doações e exibição do número do cartão ficam pausados por mais { $hours } hora.
+       *[other] Após uma mudança de segurança, envios, saques, negociação de NFTs, doações e exibição do número do cartão ficam pausados por mais { $hours } horas.
     }
 error-wrong_password = A senha está errada.
 
@@ -57,7 +57,7 @@ mail-new_device-body =
     Se não foi você, altere sua senha agora. Isso desconecta o dispositivo e pausa os saques.
 mail-password_changed-subject = Sua senha da Sterna foi alterada
 mail-password_changed-body =
-    Sua senha foi alterada. Seus outros dispositivos foram desconectados, suas chaves de API foram revogadas e os envios que ainda não tinham saído foram cancelados. Envios e saques ficam pausados por 24 horas.
+    Sua senha foi alterada. Seus outros dispositivos foram desconectados, suas chaves de API foram revogadas e os envios que ainda não tinham saído foram cancelados. Envios, saques, negociação de NFTs, doações e exibição do número do cartão ficam pausados por 24 horas.
 
     Se não foi você, redefina sua senha na tela de entrada e fale com o suporte.
 mail-recovery_code_used-subject = Um código de recuperação foi usado
@@ -81,7 +81,7 @@ mail-set_up_two_factor-body =
     Se você não pediu isso, outra pessoa pode estar na sua conta. Altere sua senha agora.
 mail-two_factor_disabled-subject = Verificação em duas etapas desativada
 mail-two_factor_disabled-body =
-    A verificação em duas etapas da sua conta Sterna foi desativada. Envios e saques ficam pausados por 24 horas.
+    A verificação em duas etapas da sua conta Sterna foi desativada. Os envios que ainda não tinham saído foram cancelados. Envios, saques, negociação de NFTs, doações e exibição do número do cartão ficam pausados por 24 horas.
 
     Se não foi você, altere sua senha e fale com o suporte.
 mail-two_factor_enabled-subject = Verificação em duas etapas ativada

@@ -11,7 +11,7 @@ error-totp_required = Doğrulayıcı uygulamanızdaki kodu girin.
 error-totp_used = Bu kod kullanıldı. Doğrulayıcı uygulamanızda sonraki kodu bekleyin.
 error-two_factor_already_enabled = İki adımlı doğrulama zaten açık.
 error-two_factor_not_set_up = İki adımlı doğrulama kurulmamış.
-error-withdrawals_paused = Güvenlik değişikliği nedeniyle gönderim ve para çekme { $hours } saat daha kapalı.
+error-withdrawals_paused = Güvenlik değişikliği nedeniyle gönderim, para çekme, NFT alım satımı, bağış ve kart numarasını görüntüleme { $hours } saat daha kapalı.
 error-wrong_password = Şifre yanlış.
 
 unknown-device = Bilinmeyen cihaz
@@ -45,7 +45,7 @@ mail-new_device-body =
     Bu siz değilseniz hemen şifrenizi değiştirin. Böylece cihazın oturumu kapanır ve çekimler durur.
 mail-password_changed-subject = Sterna şifreniz değiştirildi
 mail-password_changed-body =
-    Şifreniz değiştirildi. Diğer cihazlarınızdaki oturumlar kapatıldı, API anahtarlarınız ve henüz çıkmamış gönderimleriniz iptal edildi. Gönderim ve para çekme 24 saat boyunca kapalı.
+    Şifreniz değiştirildi. Diğer cihazlarınızdaki oturumlar kapatıldı, API anahtarlarınız ve henüz çıkmamış gönderimleriniz iptal edildi. Gönderim, para çekme, NFT alım satımı, bağış ve kart numarasını görüntüleme 24 saat boyunca kapalı.
 
     Bu siz değilseniz giriş ekranından şifrenizi sıfırlayın ve desteğe başvurun.
 mail-recovery_code_used-subject = Bir kurtarma kodu kullanıldı
@@ -69,7 +69,7 @@ mail-set_up_two_factor-body =
     Bunu siz istemediyseniz hesabınıza başkası giriş yapmış olabilir. Hemen şifrenizi değiştirin.
 mail-two_factor_disabled-subject = İki adımlı doğrulama kapalı
 mail-two_factor_disabled-body =
-    Sterna hesabınızda iki adımlı doğrulama kapatıldı. Gönderim ve para çekme 24 saat boyunca kapalı.
+    Sterna hesabınızda iki adımlı doğrulama kapatıldı. Henüz çıkmamış gönderimler iptal edildi. Gönderim, para çekme, NFT alım satımı, bağış ve kart numarasını görüntüleme 24 saat boyunca kapalı.
 
     Bu siz değilseniz şifrenizi değiştirin ve desteğe başvurun.
 mail-two_factor_enabled-subject = İki adımlı doğrulama açık

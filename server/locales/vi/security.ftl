@@ -11,7 +11,7 @@ error-totp_required = Nhập mã từ ứng dụng xác thực.
 error-totp_used = Mã này đã được dùng. Hãy chờ mã tiếp theo trong ứng dụng xác thực.
 error-two_factor_already_enabled = Xác thực 2 lớp đã được bật.
 error-two_factor_not_set_up = Chưa thiết lập xác thực 2 lớp.
-error-withdrawals_paused = Sau thay đổi bảo mật, việc gửi và rút tiền còn tạm dừng thêm { $hours } giờ.
+error-withdrawals_paused = Sau thay đổi bảo mật, việc gửi, rút tiền, mua bán NFT, quyên tặng và xem số thẻ còn tạm dừng thêm { $hours } giờ.
 error-wrong_password = Mật khẩu không đúng.
 
 unknown-device = Thiết bị không xác định
@@ -45,7 +45,7 @@ mail-new_device-body =
     Nếu không phải bạn, hãy đổi mật khẩu ngay. Thiết bị đó sẽ bị đăng xuất và việc rút tiền sẽ tạm dừng.
 mail-password_changed-subject = Mật khẩu Sterna của bạn đã được đổi
 mail-password_changed-body =
-    Mật khẩu của bạn đã được đổi. Các thiết bị khác đã bị đăng xuất, khóa API đã bị thu hồi và các lệnh gửi chưa đi đã bị hủy. Việc gửi và rút tiền tạm dừng trong 24 giờ.
+    Mật khẩu của bạn đã được đổi. Các thiết bị khác đã bị đăng xuất, khóa API đã bị thu hồi và các lệnh gửi chưa đi đã bị hủy. Việc gửi, rút tiền, mua bán NFT, quyên tặng và xem số thẻ tạm dừng trong 24 giờ.
 
     Nếu không phải bạn, hãy đặt lại mật khẩu từ màn hình đăng nhập và liên hệ hỗ trợ.
 mail-recovery_code_used-subject = Một mã khôi phục đã được dùng
@@ -69,7 +69,7 @@ mail-set_up_two_factor-body =
     Nếu không phải bạn yêu cầu, có thể người khác đang đăng nhập tài khoản của bạn. Hãy đổi mật khẩu ngay.
 mail-two_factor_disabled-subject = Đã tắt xác thực 2 lớp
 mail-two_factor_disabled-body =
-    Xác thực 2 lớp của tài khoản Sterna đã bị tắt. Việc gửi và rút tiền tạm dừng trong 24 giờ.
+    Xác thực 2 lớp của tài khoản Sterna đã bị tắt. Các lệnh gửi chưa đi đã bị hủy. Việc gửi, rút tiền, mua bán NFT, quyên tặng và xem số thẻ tạm dừng trong 24 giờ.
 
     Nếu không phải bạn, hãy đổi mật khẩu và liên hệ hỗ trợ.
 mail-two_factor_enabled-subject = Đã bật xác thực 2 lớp

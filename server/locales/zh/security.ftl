@@ -11,7 +11,7 @@ error-totp_required = 请输入身份验证器中的验证码。
 error-totp_used = 该验证码已使用，请等待身份验证器生成下一个。
 error-two_factor_already_enabled = 双重验证已开启。
 error-two_factor_not_set_up = 尚未设置双重验证。
-error-withdrawals_paused = 安全设置变更后，发送和提现还将暂停 { $hours } 小时。
+error-withdrawals_paused = 安全设置变更后，发送、提现、NFT 交易、捐赠和查看卡号还将暂停 { $hours } 小时。
 error-wrong_password = 密码错误。
 
 unknown-device = 未知设备
@@ -45,7 +45,7 @@ mail-new_device-body =
     如非本人操作，请立即修改密码。该设备将被退出登录，提现也会暂停。
 mail-password_changed-subject = 您的 Sterna 密码已修改
 mail-password_changed-body =
-    您的密码已修改。其他设备已退出登录，API 密钥已撤销，尚未发出的转账已取消。发送和提现将暂停 24 小时。
+    您的密码已修改。其他设备已退出登录，API 密钥已撤销，尚未发出的转账已取消。发送、提现、NFT 交易、捐赠和查看卡号将暂停 24 小时。
 
     如非本人操作，请在登录页面重置密码并联系客服。
 mail-recovery_code_used-subject = 一个恢复码已被使用
@@ -69,7 +69,7 @@ mail-set_up_two_factor-body =
     如非本人操作，可能有他人登录了您的账户，请立即修改密码。
 mail-two_factor_disabled-subject = 双重验证已关闭
 mail-two_factor_disabled-body =
-    您的 Sterna 账户已关闭双重验证。发送和提现将暂停 24 小时。
+    您的 Sterna 账户已关闭双重验证。尚未发出的转账已取消。发送、提现、NFT 交易、捐赠和查看卡号将暂停 24 小时。
 
     如非本人操作，请修改密码并联系客服。
 mail-two_factor_enabled-subject = 双重验证已开启

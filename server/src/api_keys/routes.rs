@@ -58,7 +58,7 @@ async fn create_api_key(
         return Err(ApiError::invalid_request("scopes is empty, expected read, trade or both"));
     }
     state.rate_limits.check(RateLimit::ApiKeyPerUser, user.id)?;
-    let mut transaction = state.begin_write().await?;
+    let mut transaction = user.begin_write(&state).await?;
     check_key_count(&mut transaction, Some(user.id)).await?;
     mail::enqueue_template(&mut transaction, user.id, "api_key_created", &vec![("name", name.as_str().into())]).await?;
     let scopes = body.scopes.into_iter().collect();
@@ -92,7 +92,7 @@ async fn create_operator_key(
     Json(body): Json<OperatorKeyRequest>,
 ) -> ApiResult<Json<CreatedApiKey>> {
     let name = parse_text("name", &body.name, MAX_NAME_LENGTH)?;
-    let mut transaction = state.begin_write().await?;
+    let mut transaction = admin.begin_write(&state).await?;
     check_key_count(&mut transaction, None).await?;
     let created_key = storage::insert_key(&mut transaction, admin.id, KeyKind::Operator, name, Vec::new()).await?;
     let target = format!("api_key:{}", created_key.key.id);

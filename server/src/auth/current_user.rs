@@ -8,12 +8,14 @@ use actix_web::{
     middleware::Next,
 };
 use futures_util::future::LocalBoxFuture;
+use sqlx::SqliteExecutor;
 
 use crate::{
     api_keys,
     error::{ApiError, ApiResult},
     id::Id,
     state::AppState,
+    transaction::WriteTransaction,
     users::{self, KycStatus, Role, UserStatus},
 };
 
@@ -31,16 +33,26 @@ pub struct CurrentUser {
 /// A caller who may move money: active, with an approved identity.
 pub struct VerifiedUser(pub CurrentUser);
 
+impl CurrentUser {
+    /// Begins a write whose effect outlives the session. The session was checked when the request's headers arrived,
+    /// and a password reset may have ended it while the body was arriving.
+    pub async fn begin_write(&self, state: &AppState) -> ApiResult<WriteTransaction> {
+        let mut transaction = state.begin_write().await?;
+        load_session_user(transaction.connection(), self.session_id).await?;
+        Ok(transaction)
+    }
+}
+
 /// Checks the session on every request, so that a sign-out or a freeze takes effect at once.
 pub async fn authenticate_token(state: &AppState, access_token: &str) -> ApiResult<CurrentUser> {
     if api_keys::is_api_key(access_token) {
         return Err(ApiError::forbidden("forbidden", "this route needs a session, not an API key"));
     }
     let claims = state.token_keys.access.verify(access_token, state.now())?;
-    state.session_cache.get_or_load(&state.database, claims.sid, load_session_user(state, claims.sid)).await
+    state.session_cache.get_or_load(&state.database, claims.sid, load_session_user(state.readers(), claims.sid)).await
 }
 
-async fn load_session_user(state: &AppState, session_id: Id) -> ApiResult<CurrentUser> {
+async fn load_session_user(executor: impl SqliteExecutor<'_>, session_id: Id) -> ApiResult<CurrentUser> {
     sqlx::query_as!(
         CurrentUser,
         r#"SELECT users.id, sessions.id AS session_id, role AS "role: _", status AS "status: _",
@@ -49,7 +61,7 @@ async fn load_session_user(state: &AppState, session_id: Id) -> ApiResult<Curren
            WHERE sessions.id = ? AND status != 'deleted'"#,
         session_id
     )
-    .fetch_optional(state.readers())
+    .fetch_optional(executor)
     .await?
     .ok_or_else(|| ApiError::unauthorized("unauthorized", "the token's session has ended"))
 }
@@ -148,7 +160,7 @@ async fn require_role(
 async fn authenticate_staff(roles: &[Role], request: &HttpRequest) -> ApiResult<CurrentUser> {
     let session_id = authenticate_session(request).await?.session_id;
     // Read past the cache, which does not see `create-admin --reset` end sessions from another process.
-    let user = load_session_user(AppState::from_http_request(request), session_id).await?;
+    let user = load_session_user(AppState::from_http_request(request).readers(), session_id).await?;
     if !roles.contains(&user.role) || user.status != UserStatus::Active {
         return Err(ApiError::forbidden(
             "forbidden",

@@ -17,7 +17,6 @@ use crate::{
     mail, security,
     state::AppState,
     transaction::WriteTransaction,
-    transfers,
     users::Email,
 };
 
@@ -114,7 +113,6 @@ async fn replace_password(
         .await?;
     end_user_sessions(transaction, user_id, kept_session_id).await?;
     api_keys::revoke_user_keys(transaction, user_id).await?;
-    transfers::cancel_unsigned_sends(transaction, user_id).await?;
     security::pause_withdrawals(transaction, user_id).await?;
     mail::enqueue_template(transaction, user_id, "password_changed", &Vec::new()).await
 }

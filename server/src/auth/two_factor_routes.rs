@@ -97,7 +97,7 @@ async fn enable_two_factor(
     user: CurrentUser,
     Json(body): Json<EnableTwoFactorRequest>,
 ) -> ApiResult<Json<RecoveryCodes>> {
-    let mut transaction = state.begin_write().await?;
+    let mut transaction = user.begin_write(&state).await?;
     check_two_factor_disabled(&users::get_user(transaction.connection(), user.id).await?)?;
     let mut transaction = redeem_second_factor(transaction, user.id, &body.code).await?;
     set_two_factor_enabled(&mut transaction, user.id, true).await?;

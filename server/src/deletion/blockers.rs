@@ -4,7 +4,7 @@ use serde::Serialize;
 use sqlx::SqliteConnection;
 use utoipa::ToSchema;
 
-use super::donation::is_small_balance;
+use super::liquidity::{Liquidity, classify_balance};
 use crate::{
     earn,
     error::ApiResult,
@@ -35,8 +35,8 @@ pub struct DeletionBlockers {
 struct RemainingBalance {
     symbol: String,
     available: DecimalString,
-    /// Too small to sell or send, so it can be given to the protection fund.
-    is_small: bool,
+    /// A balance that is not `liquid` can be given to the protection fund.
+    liquidity: Liquidity,
 }
 
 /// `connection` must be in a transaction, so that funds which move between the reads are not missed.
@@ -63,8 +63,8 @@ pub async fn find_blockers(
     let mut balances = Vec::new();
     for balance in ledger::list_balances(connection, &state.catalog, user_id).await? {
         if !balance.available.0.is_zero() {
-            let is_small = is_small_balance(state, &balance.symbol, balance.available.0)?;
-            balances.push(RemainingBalance { symbol: balance.symbol, available: balance.available, is_small });
+            let liquidity = classify_balance(state, &balance.symbol, balance.available.0)?;
+            balances.push(RemainingBalance { symbol: balance.symbol, available: balance.available, liquidity });
         }
     }
     let has_records = counts.orders + counts.transfers + counts.payments + counts.balances > 0;

@@ -1,53 +1,36 @@
 //! Giving the protection fund a balance or an NFT that has no other way out.
 
-use rust_decimal::Decimal;
-
+use super::liquidity::{Liquidity, classify_balance};
 use crate::{
     activity::{self, ActivityDetails, ActivityEvent, ActivityKind, ActivityStatus},
     error::{ApiError, ApiResult},
     id::Id,
     ledger::{self, Account, EntryKind, HouseAccount, Reference},
-    lite::{MIN_PURCHASE_USD, MIN_SALE_USD},
-    money::{self, Amount, USD},
+    money::Amount,
     nft,
-    state::AppState,
     transaction::WriteTransaction,
 };
 
-/// A halt can be temporary, so a valuable balance is never offered as a small one.
-const MAX_SMALL_BALANCE_USD: Decimal = Decimal::ONE_HUNDRED;
-
-/// Whether `amount` is below the minimum of a sale or a payout, or can be neither sold nor sent and is worth little.
-pub fn is_small_balance(state: &AppState, symbol: &str, amount: Decimal) -> ApiResult<bool> {
-    if symbol == USD {
-        // Without payouts, cash can leave only as a purchased coin.
-        let minimum = if state.providers.payments.is_some() { MIN_SALE_USD } else { MIN_PURCHASE_USD };
-        return Ok(amount < minimum);
-    }
-    let asset = state.catalog.get_asset(symbol)?;
-    let value_usd = state.prices.find_last_price(symbol).map(|price| money::multiply(amount, price)).transpose()?;
-    if value_usd.is_some_and(|value| value < MIN_SALE_USD) {
-        return Ok(true);
-    }
-    let can_sell = asset.tradable && value_usd.is_some();
-    let can_send = asset.networks.iter().any(|terms| {
-        let has_node = state.providers.chains.keys().any(|network| network.id() == terms.network);
-        has_node && amount - terms.withdraw_fee >= terms.min_withdraw
-    });
-    Ok(!can_sell && !can_send && value_usd.is_none_or(|value| value < MAX_SMALL_BALANCE_USD))
-}
-
 /// Moves the available balance in `symbol` to the fund. An empty balance changes nothing, so a retry is harmless.
-pub async fn donate_balance(transaction: &mut WriteTransaction, user_id: Id, symbol: &str) -> ApiResult<()> {
+///
+/// `expected_liquidity` is what the user was shown, so that consent for a small balance never covers a valuable one.
+pub async fn donate_balance(
+    transaction: &mut WriteTransaction,
+    user_id: Id,
+    symbol: &str,
+    expected_liquidity: Liquidity,
+) -> ApiResult<()> {
+    let symbol = &symbol.trim().to_ascii_uppercase();
     let decimals = transaction.state.catalog.get_decimals(symbol)?;
     let amount = ledger::get_holding(transaction.connection(), user_id, symbol).await?.available;
     if amount == Amount::ZERO {
         return Ok(());
     }
     let whole_units = amount.to_decimal(decimals);
-    if !is_small_balance(&transaction.state, symbol, whole_units)? {
-        let detail = format!("the balance of {whole_units} {symbol} can be sold or sent");
-        return Err(ApiError::unprocessable("balance_not_small", detail).with_argument("symbol", symbol));
+    let liquidity = classify_balance(&transaction.state, symbol, whole_units)?;
+    if liquidity != expected_liquidity {
+        let detail = format!("the balance of {whole_units} {symbol} is {liquidity:?}, expected {expected_liquidity:?}");
+        return Err(ApiError::unprocessable("balance_not_donatable", detail).with_argument("symbol", symbol.as_str()));
     }
 
     let id = insert_donation(transaction, user_id, symbol, Some(amount), None).await?;

@@ -3,6 +3,7 @@
 mod blockers;
 mod donation;
 mod erasure;
+mod liquidity;
 mod routes;
 
 pub use routes::configure_routes;

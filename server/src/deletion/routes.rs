@@ -6,12 +6,14 @@ use super::{
     blockers::{DeletionBlockers, find_blockers},
     donation::{donate_balance, donate_nft},
     erasure::erase_account,
+    liquidity::Liquidity,
 };
 use crate::{
-    auth::CurrentUser,
+    auth::{CurrentUser, VerifiedPassword},
     error::{ApiError, ApiResult},
     http::{Json, ServiceConfig},
     id::Id,
+    mail, security,
     state::AppState,
     transaction::WriteTransaction,
     users::{self, Role, User, UserStatus},
@@ -23,9 +25,15 @@ const MAX_DONATION_ITEM_COUNT: usize = 500;
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase", deny_unknown_fields)]
 struct DonationRequest {
-    /// Balances whose `isSmall` is true.
+    password: String,
+    /// A TOTP or recovery code. Required when two-factor authentication is on.
+    totp_code: Option<String>,
+    /// Balances whose `liquidity` is `small`.
     #[serde(default)]
-    symbols: Vec<String>,
+    small_symbols: Vec<String>,
+    /// Balances whose `liquidity` is `illiquid`.
+    #[serde(default)]
+    illiquid_symbols: Vec<String>,
     #[serde(default)]
     nft_ids: Vec<Id>,
 }
@@ -41,7 +49,7 @@ async fn get_deletion_blockers(state: AppState, user: CurrentUser) -> ApiResult<
     Ok(Json(find_blockers(&state, &mut snapshot, user.id).await?))
 }
 
-/// Gives small balances and NFTs to the protection fund, all of them or none, and returns what remains.
+/// Gives small or illiquid balances and NFTs to the protection fund, all of them or none, and returns what remains.
 #[utoipa::path(responses((status = OK, body = DeletionBlockers)))]
 #[post("/me/deletion/donations")]
 async fn donate_to_fund(
@@ -49,17 +57,25 @@ async fn donate_to_fund(
     user: CurrentUser,
     Json(body): Json<DonationRequest>,
 ) -> ApiResult<Json<DeletionBlockers>> {
-    if body.symbols.len() + body.nft_ids.len() > MAX_DONATION_ITEM_COUNT {
-        return Err(ApiError::invalid_request(format!("symbols and nftIds allow {MAX_DONATION_ITEM_COUNT} items")));
+    let item_count = body.small_symbols.len() + body.illiquid_symbols.len() + body.nft_ids.len();
+    if !(1..=MAX_DONATION_ITEM_COUNT).contains(&item_count) {
+        let detail = format!("a donation must name 1 to {MAX_DONATION_ITEM_COUNT} items, got {item_count}");
+        return Err(ApiError::invalid_request(detail));
     }
-    let mut transaction = state.begin_write().await?;
+    let password = VerifiedPassword::verify_by_user(&state, user.id, body.password).await?;
+    let mut transaction = password.begin_write(&state, body.totp_code.as_deref()).await?;
     get_deletable_user(&mut transaction, user.id).await?;
-    for symbol in &body.symbols {
-        donate_balance(&mut transaction, user.id, &symbol.trim().to_ascii_uppercase()).await?;
+    security::check_withdrawals_not_paused(transaction.connection(), user.id, state.now()).await?;
+    for symbol in &body.small_symbols {
+        donate_balance(&mut transaction, user.id, symbol, Liquidity::Small).await?;
+    }
+    for symbol in &body.illiquid_symbols {
+        donate_balance(&mut transaction, user.id, symbol, Liquidity::Illiquid).await?;
     }
     for nft_id in body.nft_ids {
         donate_nft(&mut transaction, user.id, nft_id).await?;
     }
+    mail::enqueue_template(&mut transaction, user.id, "donation_made", &Vec::new()).await?;
     let blockers = find_blockers(&state, transaction.connection(), user.id).await?;
     transaction.commit().await?;
     Ok(Json(blockers))

@@ -35,7 +35,7 @@ async fn update_allowlist(
     Json(body): Json<AllowlistUpdate>,
 ) -> ApiResult<Json<SecurityStatus>> {
     state.rate_limits.check(RateLimit::AllowlistChangePerUser, user.id)?;
-    let mut transaction = state.begin_write().await?;
+    let mut transaction = user.begin_write(&state).await?;
     let now = transaction.now;
     let result = sqlx::query!(
         "UPDATE users SET allowlist_enabled = ?1, allowlist_ends_at = ?2 WHERE id = ?3 AND allowlist_enabled != ?1",

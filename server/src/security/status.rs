@@ -9,6 +9,7 @@ use crate::{
     stream,
     time::Timestamp,
     transaction::WriteTransaction,
+    transfers,
 };
 
 /// The time that the owner of an account has to notice a change that someone else made.
@@ -17,7 +18,7 @@ pub const SECURITY_DELAY: TimeDelta = TimeDelta::hours(24);
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct SecurityStatus {
-    /// Null unless sends and payouts to a card are paused.
+    /// Null unless a security change has paused whatever moves value out of the account.
     pub withdrawals_paused_until: Option<Timestamp>,
     pub allowlist_enabled: bool,
     /// Null unless the allowlist was switched off and still applies.
@@ -55,7 +56,7 @@ pub fn publish_status(transaction: &mut WriteTransaction, user_id: Id) {
     stream::publish_change(transaction, user_id, "security");
 }
 
-/// Refuses the user's sends and payouts to a card for the next 24 hours.
+/// Cancels the user's sends that have not left, and refuses whatever moves value out for the next 24 hours.
 pub async fn pause_withdrawals(transaction: &mut WriteTransaction, user_id: Id) -> ApiResult<()> {
     sqlx::query!(
         "UPDATE users SET withdrawals_paused_until = ? WHERE id = ?",
@@ -65,7 +66,7 @@ pub async fn pause_withdrawals(transaction: &mut WriteTransaction, user_id: Id) 
     .execute(transaction.connection())
     .await?;
     publish_status(transaction, user_id);
-    Ok(())
+    transfers::cancel_revocable_sends(transaction, user_id).await
 }
 
 pub async fn check_withdrawals_not_paused(

@@ -96,7 +96,7 @@ async fn save_address(
 ) -> ApiResult<Json<SavedAddress>> {
     let label = parse_text("label", &body.label, MAX_LABEL_LENGTH)?;
     let destination = parse_destination(&state, parse_network(&body.network)?, &body.address, body.memo.as_deref())?;
-    let mut transaction = state.begin_write().await?;
+    let mut transaction = user.begin_write(&state).await?;
     let entry_count = sqlx::query_scalar!("SELECT count(*) FROM address_book WHERE user_id = ?", user.id)
         .fetch_one(transaction.connection())
         .await?;

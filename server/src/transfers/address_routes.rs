@@ -7,7 +7,7 @@ use utoipa::ToSchema;
 
 use super::{
     deposit_addresses::issue_deposit_address,
-    destination::{ParsedAddress, parse_payment_text},
+    destination::{ParsedAddress, find_uri_network, parse_payment_text},
     networks::{NetworkStatus, get_asset_network, get_network_status, parse_network},
 };
 use crate::{
@@ -59,11 +59,15 @@ struct DepositAddress {
 }
 
 #[derive(Deserialize, ToSchema)]
-#[serde(deny_unknown_fields)]
+#[serde(rename_all = "camelCase", deny_unknown_fields)]
 struct ParseAddressRequest {
     network: String,
     /// An address, a BIP-21 URI or an EIP-681 URI.
     text: String,
+    /// When true, a URI that names another network is read on that network instead of being refused.
+    allow_other_network: Option<bool>,
+    /// The selected coin. A URI that names only a network keeps it if that network carries it.
+    symbol: Option<String>,
 }
 
 pub fn configure_routes(routes: &mut ServiceConfig) {
@@ -106,7 +110,10 @@ async fn parse_address(
     _user: CurrentUser,
     Json(body): Json<ParseAddressRequest>,
 ) -> ApiResult<Json<ParsedAddress>> {
-    Ok(Json(parse_payment_text(&state, parse_network(&body.network)?, &body.text)?))
+    let selected_network = parse_network(&body.network)?;
+    let uri_network = find_uri_network(&body.text).filter(|_| body.allow_other_network == Some(true));
+    let network = uri_network.unwrap_or(selected_network);
+    Ok(Json(parse_payment_text(&state, network, body.symbol.as_deref(), &body.text)?))
 }
 
 fn describe_network(state: &AppState, entry: &AssetNetwork) -> ApiResult<TransferNetwork> {

@@ -8,7 +8,7 @@ use sterna_chains::{
 };
 use utoipa::ToSchema;
 
-use super::networks::{get_address_space, get_chain_kind, list_chain_assets};
+use super::networks::{get_address_space, get_asset_network, get_chain_kind, list_chain_assets};
 use crate::{
     error::{ApiError, ApiResult},
     money::DecimalString,
@@ -28,6 +28,8 @@ pub struct Destination {
 #[derive(Serialize, ToSchema)]
 pub struct ParsedAddress {
     address: String,
+    /// The network that a payment URI names.
+    network: Option<&'static str>,
     /// The asset that a payment URI asks for.
     symbol: Option<String>,
     amount: Option<DecimalString>,
@@ -50,14 +52,32 @@ pub fn parse_destination(state: &AppState, network: Network, text: &str, memo: O
     Ok(Destination { network, address: address.text, account: address.account, memo: memo.or(address.memo) })
 }
 
+/// The network that `text` names, if it is a well-formed payment URI.
+pub fn find_uri_network(text: &str) -> Option<Network> {
+    address::parse_payment_uri(text).ok()??.network
+}
+
 /// Reads a bare address, a BIP-21 URI or an EIP-681 URI.
-pub fn parse_payment_text(state: &AppState, network: Network, text: &str) -> ApiResult<ParsedAddress> {
+pub fn parse_payment_text(
+    state: &AppState,
+    network: Network,
+    selected_symbol: Option<&str>,
+    text: &str,
+) -> ApiResult<ParsedAddress> {
     let request = address::parse_payment_request(network, get_chain_kind(state, network), text)
         .map_err(|error| convert_request_error(network, text, error))?;
     check_not_contract(state, network, &request.address)?;
-    let mut parsed =
-        ParsedAddress { address: request.address.text, symbol: None, amount: None, memo: request.address.memo };
+    let mut parsed = ParsedAddress {
+        address: request.address.text,
+        network: find_uri_network(text).map(Network::id),
+        symbol: None,
+        amount: None,
+        memo: request.address.memo,
+    };
     if request.contract.is_none() && request.amount.is_none() {
+        if parsed.network.is_some() && !is_on_network(state, selected_symbol, network) {
+            parsed.symbol = Some(network.native_symbol().to_owned());
+        }
         return Ok(parsed);
     }
     let asset = get_requested_asset(state, network, request.contract.as_deref())?;
@@ -70,6 +90,11 @@ pub fn parse_payment_text(state: &AppState, network: Network, text: &str) -> Api
     }
     parsed.symbol = Some(asset.symbol);
     Ok(parsed)
+}
+
+fn is_on_network(state: &AppState, symbol: Option<&str>, network: Network) -> bool {
+    let asset = symbol.and_then(|symbol| state.catalog.get_asset(symbol).ok());
+    asset.is_some_and(|asset| get_asset_network(&asset, network).is_ok())
 }
 
 /// Finds the token with `contract`, or the native coin for `None`.

@@ -25,7 +25,7 @@ pub use chain_job::{process_network, process_networks};
 pub use deposit_addresses::issue_deposit_address;
 pub use networks::{NetworkMonitor, get_address_space, get_asset_network, list_chain_assets, parse_network};
 pub use record::{TransferKind, TransferStatus};
-pub use sends::{Confirmation, SendRequest, confirm_send, create_send, expire_sends};
+pub use sends::{Confirmation, SendRequest, cancel_revocable_sends, confirm_send, create_send, expire_sends};
 pub use settlement::list_holds;
 pub use transfer::{Transfer, TransferFilter, list_user_transfers};
 
@@ -36,4 +36,3 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     address_routes::configure_routes(routes);
     routes::configure_routes(routes);
 }
-pub use sends::cancel_unsigned_sends;

@@ -81,7 +81,7 @@ pub struct TransferRecord {
     pub confirmations: u32,
     /// True until staff approve.
     pub requires_approval: bool,
-    /// Set before the gateway is asked to sign. From then on only the chain decides the outcome.
+    /// Set before the gateway is asked to sign. Only the chain job clears it, and only if nothing was sent.
     pub is_irrevocable: bool,
     pub code_hash: Option<Vec<u8>>,
     pub code_expires_at: Option<Timestamp>,

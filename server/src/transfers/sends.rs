@@ -176,7 +176,7 @@ pub async fn cancel_send(transaction: &mut WriteTransaction, record: &mut Transf
 }
 
 /// Cancels every send of the user that can still be cancelled, because someone else may have started it.
-pub async fn cancel_unsigned_sends(transaction: &mut WriteTransaction, user_id: Id) -> ApiResult<()> {
+pub async fn cancel_revocable_sends(transaction: &mut WriteTransaction, user_id: Id) -> ApiResult<()> {
     let ids = sqlx::query_scalar!(
         r#"SELECT id AS "id!: Id" FROM transfers WHERE user_id = ? AND status IN ('awaiting_code', 'pending')"#,
         user_id

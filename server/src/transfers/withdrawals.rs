@@ -14,6 +14,12 @@ use super::{
 };
 use crate::{error::ApiResult, id::Id, security, state::AppState, time::Timestamp, users};
 
+/// Why a withdrawal's owner may not send at present.
+enum Restriction {
+    Frozen,
+    Paused,
+}
+
 /// Advances each open withdrawal, oldest first. A gateway error on one does not stop the others.
 pub async fn process_withdrawals(run: &mut ChainRun<'_>) -> ApiResult<()> {
     let ids = sqlx::query_scalar!(
@@ -40,70 +46,91 @@ pub async fn process_withdrawals(run: &mut ChainRun<'_>) -> ApiResult<()> {
 }
 
 async fn process_withdrawal(run: &ChainRun<'_>, id: Id) -> Result<(), ChainRunError> {
-    let Some(mut record) = claim_withdrawal(run, id).await? else { return Ok(()) };
+    let mut record = get_record(run.state.readers(), id).await?;
+    // A crash can leave a claim whose transaction was never sent.
+    release_unsent_claim(run, &mut record).await?;
+    if !record.is_irrevocable {
+        let Some(claimed) = claim_withdrawal(run.state, id).await? else { return Ok(()) };
+        record = claimed;
+    }
+    let result = advance_withdrawal(run, &mut record).await;
+    if matches!(result, Err(ChainRunError::Gateway(_))) {
+        release_unsent_claim(run, &mut record).await?;
+    }
+    result
+}
+
+async fn advance_withdrawal(run: &ChainRun<'_>, record: &mut TransferRecord) -> Result<(), ChainRunError> {
     if record.tx_hash.is_none() {
-        sign_withdrawal(run, &mut record).await?;
+        sign_withdrawal(run, record).await?;
     }
     if record.status == TransferStatus::Failed {
         return Ok(());
     }
-    let status = run.gateway.get_withdrawal_status(&id.to_string()).await?;
+    let withdrawal_id = record.id.to_string();
+    let status = run.gateway.get_withdrawal_status(&withdrawal_id).await?;
     if matches!(status, WithdrawalStatus::Pending { .. }) {
-        if is_broadcast_held(run.state, &record).await? {
+        // Signing waits for the node, so the owner may have been restricted since the claim.
+        if is_owner_restricted(run.state, record).await? && release_unsent_claim(run, record).await? {
             return Ok(());
         }
-        run.gateway.broadcast_withdrawal(&id.to_string()).await?;
+        run.gateway.broadcast_withdrawal(&withdrawal_id).await?;
     }
     Ok(apply_status(run.state, record, status).await?)
 }
 
-/// Makes the withdrawal irrevocable, unless it was cancelled or is held. From then on only this network's run changes
-/// the record, so the copy that is returned stays current.
-async fn claim_withdrawal(run: &ChainRun<'_>, id: Id) -> Result<Option<TransferRecord>, ChainRunError> {
-    let mut record = get_record(run.state.readers(), id).await?;
-    // A crash can leave a claim without a transaction.
-    release_unsigned_claim(run, &mut record).await?;
-    if record.is_irrevocable {
-        return Ok(Some(record));
-    }
-    let mut transaction = run.state.begin_write().await?;
-    let now = transaction.now;
+/// Makes the withdrawal irrevocable, unless it was cancelled or its owner is restricted. From then on only this
+/// network's run changes the record, so the copy that is returned stays current.
+async fn claim_withdrawal(state: &AppState, id: Id) -> ApiResult<Option<TransferRecord>> {
+    let mut transaction = state.begin_write().await?;
     let mut record = get_record(transaction.connection(), id).await?;
-    if record.status != TransferStatus::Pending || is_owner_restricted(transaction.connection(), &record, now).await? {
+    if record.status != TransferStatus::Pending {
         return Ok(None);
     }
-    record.is_irrevocable = true;
-    record.save(&mut transaction).await?;
-    transaction.commit().await?;
-    Ok(Some(record))
-}
-
-/// Lets a claimed withdrawal be cancelled or held again if the gateway has signed nothing for it.
-async fn release_unsigned_claim(run: &ChainRun<'_>, record: &mut TransferRecord) -> Result<(), ChainRunError> {
-    let may_be_unsigned = record.is_irrevocable && record.tx_hash.is_none();
-    if may_be_unsigned && !run.gateway.has_signed_withdrawal(&record.id.to_string()).await? {
-        record.is_irrevocable = false;
-        commit_record(run.state, record).await?;
+    match find_restriction(transaction.connection(), &record, state.now()).await? {
+        Some(Restriction::Frozen) => return Ok(None),
+        // The pause could not cancel it at its start, because the withdrawal was claimed at that moment.
+        Some(Restriction::Paused) => {
+            fail_withdrawal(&mut transaction, &mut record, TransferFailureReason::Cancelled).await?;
+        }
+        None => {
+            record.is_irrevocable = true;
+            record.save(&mut transaction).await?;
+        }
     }
-    Ok(())
+    transaction.commit().await?;
+    Ok(record.is_irrevocable.then_some(record))
 }
 
-async fn is_broadcast_held(state: &AppState, record: &TransferRecord) -> ApiResult<bool> {
-    if record.status == TransferStatus::Broadcast {
+/// Undoes a claim, and discards its transaction, if no broadcast was attempted. Returns whether it did.
+async fn release_unsent_claim(run: &ChainRun<'_>, record: &mut TransferRecord) -> Result<bool, ChainRunError> {
+    let may_be_unsent = record.is_irrevocable && record.status == TransferStatus::Pending;
+    if !may_be_unsent || !run.gateway.discard_unsent_withdrawal(&record.id.to_string()).await? {
         return Ok(false);
     }
-    is_owner_restricted(&mut *state.readers().acquire().await?, record, state.now()).await
+    record.is_irrevocable = false;
+    record.tx_hash = None;
+    commit_record(run.state, record).await?;
+    Ok(true)
 }
 
-/// Whether the owner may not move money, or their withdrawals are paused.
-async fn is_owner_restricted(
+async fn is_owner_restricted(state: &AppState, record: &TransferRecord) -> ApiResult<bool> {
+    let mut connection = state.readers().acquire().await?;
+    Ok(find_restriction(&mut connection, record, state.now()).await?.is_some())
+}
+
+async fn find_restriction(
     connection: &mut SqliteConnection,
     record: &TransferRecord,
     now: Timestamp,
-) -> ApiResult<bool> {
+) -> ApiResult<Option<Restriction>> {
     let owner = users::get_user(&mut *connection, record.get_owner_id()?).await?;
-    let paused_until = security::get_status(connection, owner.id, now).await?.withdrawals_paused_until;
-    Ok(owner.check_can_move_money().is_err() || paused_until.is_some())
+    let status = security::get_status(connection, owner.id, now).await?;
+    Ok(if status.withdrawals_paused_until.is_some() {
+        Some(Restriction::Paused)
+    } else {
+        owner.check_can_move_money().is_err().then_some(Restriction::Frozen)
+    })
 }
 
 async fn sign_withdrawal(run: &ChainRun<'_>, record: &mut TransferRecord) -> Result<(), ChainRunError> {
@@ -121,14 +148,11 @@ async fn sign_withdrawal(run: &ChainRun<'_>, record: &mut TransferRecord) -> Res
             Ok(commit_record(run.state, record).await?)
         }
         Err(GatewayError::Rejected(reason)) => Ok(commit_failure(run.state, record, &reason).await?),
-        Err(error) => {
-            release_unsigned_claim(run, record).await?;
-            Err(error.into())
-        }
+        Err(error) => Err(error.into()),
     }
 }
 
-async fn apply_status(state: &AppState, stored: TransferRecord, status: WithdrawalStatus) -> ApiResult<()> {
+async fn apply_status(state: &AppState, stored: &TransferRecord, status: WithdrawalStatus) -> ApiResult<()> {
     let build_record = |tx_hash, confirmations| TransferRecord {
         status: TransferStatus::Broadcast,
         tx_hash: Some(tx_hash),
@@ -148,7 +172,7 @@ async fn apply_status(state: &AppState, stored: TransferRecord, status: Withdraw
             return transaction.commit().await;
         }
     };
-    if record == stored { Ok(()) } else { commit_record(state, &record).await }
+    if record == *stored { Ok(()) } else { commit_record(state, &record).await }
 }
 
 async fn commit_record(state: &AppState, record: &TransferRecord) -> ApiResult<()> {

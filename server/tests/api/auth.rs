@@ -1,4 +1,5 @@
 use chrono::TimeDelta;
+use sterna_server::auth;
 
 use crate::harness::{Response, TestApp, Value, json};
 
@@ -134,4 +135,13 @@ async fn sign_out_invalidates_the_access_token() {
     let user = app.create_user(json!({})).await;
     user.post("/auth/logout", json!({})).await.expect_success();
     user.get("/me").await.assert_error(401, "unauthorized");
+}
+
+#[actix_web::test]
+async fn session_that_ends_during_its_request_cannot_write() {
+    let app = TestApp::start().await;
+    let user = app.create_user(json!({})).await;
+    let caller = auth::authenticate_token(&app.state, &user.account.access_token).await.unwrap();
+    user.post("/auth/logout", json!({})).await.expect_success();
+    assert_eq!(caller.begin_write(&app.state).await.err().map(|error| error.code), Some("unauthorized"));
 }

@@ -149,3 +149,16 @@ async fn withdrawal_whose_nonce_the_operator_used_is_refunded() {
     assert_eq!(exchange.get_available("ETH").await, dec!(1));
     assert_eq!(exchange.node.get_received(&recipient).await, dec!(0));
 }
+
+#[tokio::test]
+async fn unsent_withdrawal_whose_nonce_was_taken_is_not_broadcast() {
+    let exchange = start_funded().await;
+    for id in ["first", "second"] {
+        exchange.sign_withdrawal(id, &exchange.node.create_address().await, dec!(0.1)).await.unwrap();
+    }
+    exchange.get_gateway().broadcast_withdrawal("second").await.unwrap();
+
+    let error = exchange.get_gateway().broadcast_withdrawal("first").await.unwrap_err();
+
+    assert_eq!(error.to_string(), "node is unavailable: nonce 0 of withdrawal first is taken");
+}

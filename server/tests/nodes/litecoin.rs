@@ -1,5 +1,5 @@
-use sterna_chains::{GatewayError, gateway::WithdrawalRequest};
-use sterna_server::{state::AppState, transfers};
+use sterna_chains::GatewayError;
+use sterna_server::state::AppState;
 
 use crate::harness::*;
 
@@ -107,13 +107,10 @@ async fn withdrawal_whose_input_the_operator_spent_is_refunded() {
 async fn withdrawals_signed_before_any_broadcast_share_no_input() {
     let exchange = Exchange::<Litecoind>::start().await;
     exchange.deposit(dec!(1)).await;
-    let gateway = &exchange.app.state.providers.chains[&exchange.network];
-    let asset = transfers::list_chain_assets(&exchange.app.state.catalog, exchange.network).remove(0);
     let address = exchange.node.create_address().await;
-    let first = WithdrawalRequest { id: "first".to_owned(), asset, address, memo: None, amount: dec!(0.4) };
-    gateway.sign_withdrawal(&first).await.unwrap();
+    exchange.sign_withdrawal("first", &address, dec!(0.4)).await.unwrap();
 
-    let result = gateway.sign_withdrawal(&WithdrawalRequest { id: "second".to_owned(), ..first }).await;
+    let result = exchange.sign_withdrawal("second", &address, dec!(0.4)).await;
 
     assert!(matches!(result, Err(GatewayError::InsufficientFunds { .. })), "{result:?}");
 }

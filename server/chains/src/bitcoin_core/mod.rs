@@ -164,9 +164,9 @@ impl ChainGateway for BitcoinCoreGateway {
         Ok(SignedWithdrawal { tx_hash: self.sign_or_find_withdrawal(request).await? })
     }
 
-    async fn has_signed_withdrawal(&self, withdrawal_id: &str) -> Result<bool, GatewayError> {
+    async fn discard_unsent_withdrawal(&self, withdrawal_id: &str) -> Result<bool, GatewayError> {
         let _lock = self.lock.lock().await;
-        Ok(self.find_withdrawal(withdrawal_id).await?.is_some())
+        self.delete_withdrawal_if_unsent(withdrawal_id).await
     }
 
     async fn broadcast_withdrawal(&self, withdrawal_id: &str) -> Result<(), GatewayError> {

@@ -19,7 +19,7 @@ use super::{
 use crate::{
     GatewayError,
     gateway::{WithdrawalRequest, WithdrawalStatus},
-    node::{build_own_address_error, build_unsigned_withdrawal_error},
+    node::{build_own_address_error, build_unsigned_withdrawal_error, format_withdrawal_key},
     store::Change,
 };
 
@@ -32,7 +32,7 @@ struct Outpoint {
 }
 
 #[derive(Serialize, Deserialize)]
-pub(super) struct StoredWithdrawal {
+struct StoredWithdrawal {
     txid: String,
     hex: String,
     inputs: Vec<Outpoint>,
@@ -40,6 +40,8 @@ pub(super) struct StoredWithdrawal {
     amount: Decimal,
     /// The tip before signing. A conflicting transaction can only be in a later block.
     block_hash: String,
+    /// Set before the node is first asked to relay the transaction.
+    is_sent: bool,
 }
 
 #[derive(Deserialize)]
@@ -103,14 +105,29 @@ impl BitcoinCoreGateway {
             address: request.address.clone(),
             amount: request.amount,
             block_hash,
+            is_sent: false,
         };
         let reservation = Change::put(format_reservation_key(&request.id), &withdrawal.inputs);
         self.store.write(vec![Change::put(format_withdrawal_key(&request.id), &withdrawal), reservation]).await?;
         Ok(withdrawal.txid)
     }
 
+    /// Also frees the transaction's inputs for other withdrawals.
+    pub(super) async fn delete_withdrawal_if_unsent(&self, withdrawal_id: &str) -> Result<bool, GatewayError> {
+        let Some(withdrawal) = self.find_withdrawal(withdrawal_id).await? else { return Ok(true) };
+        if !withdrawal.is_sent {
+            let keys = [format_withdrawal_key(withdrawal_id), format_reservation_key(withdrawal_id)];
+            self.store.write(keys.map(Change::delete).into()).await?;
+        }
+        Ok(!withdrawal.is_sent)
+    }
+
     pub(super) async fn send_withdrawal(&self, withdrawal_id: &str) -> Result<(), GatewayError> {
-        let withdrawal = self.load_withdrawal(withdrawal_id).await?;
+        let mut withdrawal = self.load_withdrawal(withdrawal_id).await?;
+        if !withdrawal.is_sent {
+            withdrawal.is_sent = true;
+            self.store.write(vec![Change::put(format_withdrawal_key(withdrawal_id), &withdrawal)]).await?;
+        }
         match self.rpc.call::<IgnoredAny>("sendrawtransaction", json!([withdrawal.hex])).await {
             Ok(_) => Ok(()),
             Err(error) if error.code == Some(VERIFY_ALREADY_IN_CHAIN) => Ok(()),
@@ -238,7 +255,7 @@ impl BitcoinCoreGateway {
         }))
     }
 
-    pub(super) async fn find_withdrawal(&self, withdrawal_id: &str) -> Result<Option<StoredWithdrawal>, GatewayError> {
+    async fn find_withdrawal(&self, withdrawal_id: &str) -> Result<Option<StoredWithdrawal>, GatewayError> {
         self.store.get(&format_withdrawal_key(withdrawal_id)).await
     }
 
@@ -246,10 +263,6 @@ impl BitcoinCoreGateway {
         let withdrawal = self.find_withdrawal(withdrawal_id).await?;
         withdrawal.ok_or_else(|| build_unsigned_withdrawal_error(withdrawal_id))
     }
-}
-
-fn format_withdrawal_key(withdrawal_id: &str) -> String {
-    format!("withdrawal/{withdrawal_id}")
 }
 
 fn format_reservation_key(withdrawal_id: &str) -> String {

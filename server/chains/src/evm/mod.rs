@@ -106,14 +106,14 @@ impl ChainGateway for EvmGateway {
         Ok(SignedWithdrawal { tx_hash: tx_hash.to_string() })
     }
 
-    async fn has_signed_withdrawal(&self, withdrawal_id: &str) -> Result<bool, GatewayError> {
+    async fn discard_unsent_withdrawal(&self, withdrawal_id: &str) -> Result<bool, GatewayError> {
         let _lock = self.window.lock().await;
-        Ok(self.find_withdrawal(withdrawal_id).await?.is_some())
+        self.delete_withdrawal_if_unsent(withdrawal_id).await
     }
 
     async fn broadcast_withdrawal(&self, withdrawal_id: &str) -> Result<(), GatewayError> {
         let _lock = self.window.lock().await;
-        self.broadcast_open_withdrawal(withdrawal_id).await
+        self.send_withdrawal(withdrawal_id).await
     }
 
     async fn get_withdrawal_status(&self, withdrawal_id: &str) -> Result<WithdrawalStatus, GatewayError> {

@@ -138,6 +138,10 @@ impl EvmGateway {
         self.check_hot_balance(None, self.network.native_symbol(), amount, tip).await
     }
 
+    pub(super) async fn load_next_nonce(&self, sender: Address) -> Result<u64, GatewayError> {
+        Ok(self.store.get(&format_nonce_key(sender)).await?.unwrap_or(0))
+    }
+
     /// Signs `call` with the sender's next nonce. The caller holds the gateway's lock, and writes
     /// `build_insertion` before the transaction leaves the process.
     pub(super) async fn sign_next(
@@ -148,7 +152,7 @@ impl EvmGateway {
         fees: FeeBudget,
         tip: &Header,
     ) -> Result<OutgoingTransaction, GatewayError> {
-        let stored_nonce = self.store.get(&format_nonce_key(sender)).await?.unwrap_or(0);
+        let stored_nonce = self.load_next_nonce(sender).await?;
         // The chain is ahead after the operator has used the key elsewhere, as for cold storage.
         let nonce = self.rpc.get_transaction_count(sender, tip.hash).await?.max(stored_nonce);
         let raw = self.sign(sender, nonce, &call, &fees)?;

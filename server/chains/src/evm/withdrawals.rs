@@ -1,4 +1,7 @@
 //! Withdrawals from the hot wallet.
+//!
+//! A withdrawal takes its nonce at its first broadcast, not when it is signed. So an unsent one can be
+//! discarded without leaving a gap that would block later transactions.
 
 use alloy::primitives::{Address, B256};
 use serde::{Deserialize, Serialize};
@@ -13,12 +16,13 @@ use super::{
 use crate::{
     GatewayError,
     gateway::{WithdrawalRequest, WithdrawalStatus},
-    node::{build_own_address_error, build_unsigned_withdrawal_error},
+    node::{build_own_address_error, build_unsigned_withdrawal_error, format_withdrawal_key},
     store::Change,
 };
 
 #[derive(Serialize, Deserialize)]
-pub(super) enum WithdrawalRecord {
+enum WithdrawalRecord {
+    Unsent(Box<OutgoingTransaction>),
     Open { nonce: u64 },
     Settled { tx_hash: B256, failure: Option<String> },
 }
@@ -26,6 +30,7 @@ pub(super) enum WithdrawalRecord {
 impl EvmGateway {
     pub(super) async fn sign_or_find_withdrawal(&self, request: &WithdrawalRequest) -> Result<B256, GatewayError> {
         match self.find_withdrawal(&request.id).await? {
+            Some(WithdrawalRecord::Unsent(transaction)) => Ok(transaction.get_hash()),
             Some(WithdrawalRecord::Open { nonce }) => {
                 Ok(self.load_hot_transaction(&request.id, nonce).await?.get_hash())
             }
@@ -34,8 +39,23 @@ impl EvmGateway {
         }
     }
 
-    pub(super) async fn broadcast_open_withdrawal(&self, withdrawal_id: &str) -> Result<(), GatewayError> {
+    pub(super) async fn delete_withdrawal_if_unsent(&self, withdrawal_id: &str) -> Result<bool, GatewayError> {
+        match self.find_withdrawal(withdrawal_id).await? {
+            None => Ok(true),
+            Some(WithdrawalRecord::Unsent(_)) => {
+                self.store.write(vec![Change::delete(format_withdrawal_key(withdrawal_id))]).await?;
+                Ok(true)
+            }
+            Some(WithdrawalRecord::Open { .. } | WithdrawalRecord::Settled { .. }) => Ok(false),
+        }
+    }
+
+    pub(super) async fn send_withdrawal(&self, withdrawal_id: &str) -> Result<(), GatewayError> {
         match self.load_withdrawal(withdrawal_id).await? {
+            WithdrawalRecord::Unsent(transaction) => {
+                self.open_withdrawal(withdrawal_id, &transaction).await?;
+                self.broadcast(&transaction).await
+            }
             WithdrawalRecord::Open { nonce } => {
                 self.broadcast(&self.load_hot_transaction(withdrawal_id, nonce).await?).await
             }
@@ -49,6 +69,9 @@ impl EvmGateway {
         withdrawal_id: &str,
     ) -> Result<WithdrawalStatus, GatewayError> {
         let open = match self.load_withdrawal(withdrawal_id).await? {
+            WithdrawalRecord::Unsent(transaction) => {
+                return Ok(WithdrawalStatus::Pending { tx_hash: transaction.get_hash().to_string() });
+            }
             WithdrawalRecord::Open { nonce } => self.load_hot_transaction(withdrawal_id, nonce).await?,
             WithdrawalRecord::Settled { tx_hash, failure } => {
                 let tx_hash = tx_hash.to_string();
@@ -106,14 +129,28 @@ impl EvmGateway {
 
         let purpose = Purpose::Withdrawal { id: request.id.clone() };
         let transaction = self.sign_next(purpose, hot_address, call, fees, &tip).await?;
-        let record = WithdrawalRecord::Open { nonce: transaction.nonce };
-        let mut changes = transaction.build_insertion();
-        changes.push(Change::put(format_withdrawal_key(&request.id), &record));
-        self.store.write(changes).await?;
-        Ok(transaction.get_hash())
+        let tx_hash = transaction.get_hash();
+        let record = WithdrawalRecord::Unsent(Box::new(transaction));
+        self.store.write(vec![Change::put(format_withdrawal_key(&request.id), &record)]).await?;
+        Ok(tx_hash)
     }
 
-    pub(super) async fn find_withdrawal(&self, withdrawal_id: &str) -> Result<Option<WithdrawalRecord>, GatewayError> {
+    /// Takes the transaction's nonce, unless another transaction has taken it since the signing.
+    async fn open_withdrawal(
+        &self,
+        withdrawal_id: &str,
+        transaction: &OutgoingTransaction,
+    ) -> Result<(), GatewayError> {
+        let nonce = transaction.nonce;
+        if nonce < self.load_next_nonce(transaction.sender).await? {
+            return Err(GatewayError::Unavailable(format!("nonce {nonce} of withdrawal {withdrawal_id} is taken")));
+        }
+        let mut changes = transaction.build_insertion();
+        changes.push(Change::put(format_withdrawal_key(withdrawal_id), &WithdrawalRecord::Open { nonce }));
+        self.store.write(changes).await
+    }
+
+    async fn find_withdrawal(&self, withdrawal_id: &str) -> Result<Option<WithdrawalRecord>, GatewayError> {
         self.store.get(&format_withdrawal_key(withdrawal_id)).await
     }
 
@@ -142,8 +179,4 @@ pub fn record_outcome(withdrawal_id: &str, signed_call: &Call, mined: &SentTrans
     };
     let record = WithdrawalRecord::Settled { tx_hash: mined.hash, failure: failure.map(str::to_owned) };
     Change::put(format_withdrawal_key(withdrawal_id), &record)
-}
-
-fn format_withdrawal_key(withdrawal_id: &str) -> String {
-    format!("withdrawal/{withdrawal_id}")
 }

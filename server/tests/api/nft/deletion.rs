@@ -1,7 +1,8 @@
 use super::*;
 
 async fn donate_listed_item(user: &TestUser, path: &str) -> Response {
-    user.post("/me/deletion/donations", json!({ "nftIds": [path.trim_start_matches("/nft/")] })).await
+    let body = json!({ "password": user.account.password, "nftIds": [path.trim_start_matches("/nft/")] });
+    user.post("/me/deletion/donations", body).await
 }
 
 #[actix_web::test]

@@ -13,7 +13,7 @@ use crate::{
     transfers::read_code,
 };
 
-const NEW_PASSWORD: &str = "a new long password";
+pub const NEW_PASSWORD: &str = "a new long password";
 const TOTP_STEP: TimeDelta = TimeDelta::seconds(30);
 
 /// An authenticator app that scanned the set-up QR code, and the recovery codes that came with it.
@@ -72,7 +72,7 @@ async fn sign_in_device(app: &TestApp, user: &TestUser, name: &str) -> Client {
     app.anonymous.with_token(tokens["accessToken"].as_str().unwrap())
 }
 
-async fn change_password(user: &TestUser) -> Response {
+pub async fn change_password(user: &TestUser) -> Response {
     user.post("/auth/password", json!({ "currentPassword": user.account.password, "newPassword": NEW_PASSWORD })).await
 }
 

@@ -1,4 +1,5 @@
 use super::*;
+use crate::transfers::build_bitcoin_send;
 
 async fn start_with_two_factor() -> (TestApp, TestUser, Authenticator) {
     let (app, user) = start_with_user().await;
@@ -185,5 +186,13 @@ async fn disabling_without_a_code_is_refused() {
 async fn disabling_pauses_withdrawals() {
     let (app, user, authenticator) = start_with_two_factor().await;
     post_credentials(&user, "/auth/two-factor/disable", &authenticator.get_code(&app)).await.expect_success();
-    user.post("/transfers", crate::transfers::build_bitcoin_send("0.1")).await.assert_error(403, "withdrawals_paused");
+    user.post("/transfers", build_bitcoin_send("0.1")).await.assert_error(403, "withdrawals_paused");
+}
+
+#[actix_web::test]
+async fn disabling_cancels_a_send_that_has_not_left() {
+    let (app, user, authenticator) = start_with_two_factor().await;
+    user.post("/transfers", build_bitcoin_send("0.1")).await.expect_success();
+    post_credentials(&user, "/auth/two-factor/disable", &authenticator.get_code(&app)).await.expect_success();
+    assert_eq!(user.get_balance("BTC").await, ["1", "0", "0"]);
 }

@@ -39,7 +39,8 @@ async fn mixed_case_address_is_refused() {
 #[tokio::test]
 async fn bip21_uri_fills_symbol_and_amount() {
     let parsed = parse("bitcoin", &format!("bitcoin:{BITCOIN_ADDRESS}?amount=0.25&label=Shop")).await;
-    let expected = json!({ "address": BITCOIN_ADDRESS, "symbol": "BTC", "amount": "0.25", "memo": null });
+    let expected =
+        json!({ "address": BITCOIN_ADDRESS, "network": "bitcoin", "symbol": "BTC", "amount": "0.25", "memo": null });
     assert_eq!(parsed.expect_success(), expected);
 }
 
@@ -53,7 +54,10 @@ async fn uri_amount_with_a_comma_is_refused() {
 async fn token_uri_pays_the_recipient_and_not_the_contract() {
     let parsed = parse("ethereum", &build_token_uri(USDT_CONTRACT, 1)).await.expect_success();
     let address = create_external_address(Network::Ethereum);
-    assert_eq!(parsed, json!({ "address": address, "symbol": "USDT", "amount": "2.5", "memo": null }));
+    assert_eq!(
+        parsed,
+        json!({ "address": address, "network": "ethereum", "symbol": "USDT", "amount": "2.5", "memo": null })
+    );
 }
 
 #[tokio::test]
@@ -65,6 +69,30 @@ async fn uri_for_an_unknown_token_is_refused() {
 #[tokio::test]
 async fn uri_for_an_unknown_chain_is_refused() {
     parse("ethereum", &build_token_uri(USDT_CONTRACT, 999)).await.assert_error(422, "unknown_network");
+}
+
+#[tokio::test]
+async fn uri_for_another_network_is_refused_by_default() {
+    parse("base", &build_token_uri(USDT_CONTRACT, 1)).await.assert_error(422, "address_wrong_network");
+}
+
+/// The network and symbol of a URI for Polygon, read while `symbol` on Ethereum is selected.
+async fn parse_polygon_uri(symbol: &str) -> Value {
+    let (_app, user) = start_with_sender().await;
+    let text = format!("ethereum:{}@137", create_external_address(Network::Polygon));
+    let body = json!({ "network": "ethereum", "symbol": symbol, "text": text, "allowOtherNetwork": true });
+    let parsed = user.post("/addresses/parse", body).await.expect_success();
+    json!([parsed["network"], parsed["symbol"]])
+}
+
+#[tokio::test]
+async fn uri_for_another_network_keeps_a_coin_that_it_carries() {
+    assert_eq!(parse_polygon_uri("USDC").await, json!(["polygon", null]));
+}
+
+#[tokio::test]
+async fn uri_for_another_network_replaces_a_coin_that_it_lacks() {
+    assert_eq!(parse_polygon_uri("SHIB").await, json!(["polygon", "POL"]));
 }
 
 #[tokio::test]

@@ -1,6 +1,9 @@
 use std::sync::Arc;
 
-use sterna_chains::{Network, gateway::Holdings};
+use sterna_chains::{
+    ChainGateway, GatewayError, Network,
+    gateway::{Holdings, SignedWithdrawal, WithdrawalRequest},
+};
 use sterna_server::{
     providers::{SystemClock, nodes::NodeConfig},
     transfers,
@@ -94,6 +97,23 @@ impl<Node: TestNode> Exchange<Node> {
         (self.request_withdrawal(self.symbol, &recipient, amount).await, recipient)
     }
 
+    pub fn get_gateway(&self) -> &dyn ChainGateway {
+        self.app.state.providers.chains[&self.network].as_ref()
+    }
+
+    /// Has the gateway sign a payment of native coins, without the network's job.
+    pub async fn sign_withdrawal(
+        &self,
+        id: &str,
+        address: &str,
+        amount: Decimal,
+    ) -> Result<SignedWithdrawal, GatewayError> {
+        let assets = transfers::list_chain_assets(&self.app.state.catalog, self.network);
+        let asset = assets.into_iter().find(|asset| asset.symbol == self.symbol).unwrap();
+        let request = WithdrawalRequest { id: id.to_owned(), asset, address: address.to_owned(), memo: None, amount };
+        self.get_gateway().sign_withdrawal(&request).await
+    }
+
     pub async fn get_transfer(&self, id: &str) -> Value {
         self.user.get(&format!("/transfers/{id}")).await.expect_success()
     }
@@ -109,7 +129,7 @@ impl<Node: TestNode> Exchange<Node> {
 
     pub async fn get_holdings(&self) -> Holdings {
         let assets = transfers::list_chain_assets(&self.app.state.catalog, self.network);
-        self.app.state.providers.chains[&self.network].get_holdings(&assets).await.unwrap()
+        self.get_gateway().get_holdings(&assets).await.unwrap()
     }
 
     pub async fn get_holding(&self, symbol: &str) -> Decimal {

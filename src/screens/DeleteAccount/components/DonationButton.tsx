@@ -1,18 +1,20 @@
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet, Text } from '@/components';
-import { getErrorMessage, type Schemas } from '@/core/api';
+import { Button, CredentialsSheet, Text } from '@/components';
+import type { Schemas } from '@/core/api';
 import { useDonateToFund } from '@/core/query/deletion';
 import { useIsOffline } from '@/stores';
 
 interface DonationButtonProps {
-  donation: Schemas['DonationRequest'];
+  donation: Omit<Schemas['DonationRequest'], 'password' | 'totpCode'>;
   /** What is given, as the confirmation lists it. */
   itemLabels: string[];
+  /** Replaces the confirmation's usual message. */
+  warning?: string;
 }
 
-export function DonationButton({ donation, itemLabels }: DonationButtonProps) {
+export function DonationButton({ donation, itemLabels, warning }: DonationButtonProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const donate = useDonateToFund();
@@ -30,21 +32,20 @@ export function DonationButton({ donation, itemLabels }: DonationButtonProps) {
         disabled={isOffline}
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
+      <CredentialsSheet
         visible={isConfirming}
         title={t('deletion.donation.title')}
-        message={t('deletion.donation.message')}
+        message={warning ?? t('deletion.donation.message')}
         confirmLabel={t('deletion.donation.confirm')}
         destructive
-        loading={donate.isPending}
-        error={donate.error ? getErrorMessage(donate.error) : undefined}
-        onConfirm={() => donate.mutate(donation, { onSuccess: closeSheet })}
+        onSubmit={async ({ password, code }) => {
+          await donate.mutateAsync({ ...donation, password, totpCode: code });
+          closeSheet();
+        }}
         onClose={closeSheet}
       >
-        <Text weight="semibold" className="pb-2">
-          {itemLabels.join('\n')}
-        </Text>
-      </ConfirmSheet>
+        <Text weight="semibold">{itemLabels.join('\n')}</Text>
+      </CredentialsSheet>
     </>
   );
 }

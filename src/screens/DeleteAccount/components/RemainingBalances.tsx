@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { CoinLogo, ListRow } from '@/components';
+import { CoinLogo, IconBadge, ListRow, Text } from '@/components';
 import type { Schemas } from '@/core/api';
 import { ProfileSection } from '@/screens/Profile/components/ProfileSection';
 import { useFormatter } from '@/utils';
@@ -12,11 +13,21 @@ export function RemainingBalances({ balances }: { balances: Balance[] }) {
   const { t } = useTranslation();
   const format = useFormatter();
   const navigation = useNavigation();
-  const largeBalances = balances.filter((balance) => !balance.isSmall);
-  const smallBalances = balances.filter((balance) => balance.isSmall);
+  const liquidBalances = balances.filter(({ liquidity }) => liquidity === 'liquid');
+  const smallBalances = balances.filter(({ liquidity }) => liquidity === 'small');
+  const illiquidBalances = balances.filter(({ liquidity }) => liquidity === 'illiquid');
   // A small cash balance is written like a coin, because less than one cent would read as zero.
-  const formatBalance = ({ available, symbol, isSmall }: Balance) =>
-    symbol === 'USD' && !isSmall ? format.balance(available) : format.coin(available, symbol);
+  const formatBalance = ({ available, symbol, liquidity }: Balance) =>
+    symbol === 'USD' && liquidity !== 'small'
+      ? format.balance(available)
+      : format.coin(available, symbol);
+  const renderBalance = (balance: Balance) => (
+    <ListRow
+      key={balance.symbol}
+      leading={<CoinLogo symbol={balance.symbol} />}
+      title={formatBalance(balance)}
+    />
+  );
 
   function openBalanceScreen({ symbol }: Balance) {
     if (symbol === 'USD') {
@@ -28,9 +39,9 @@ export function RemainingBalances({ balances }: { balances: Balance[] }) {
 
   return (
     <>
-      {largeBalances.length > 0 && (
+      {liquidBalances.length > 0 && (
         <ProfileSection title={t('deletion.blocked.balances')}>
-          {largeBalances.map((balance) => (
+          {liquidBalances.map((balance) => (
             <ListRow
               key={balance.symbol}
               leading={<CoinLogo symbol={balance.symbol} />}
@@ -44,16 +55,29 @@ export function RemainingBalances({ balances }: { balances: Balance[] }) {
       )}
       {smallBalances.length > 0 && (
         <ProfileSection title={t('deletion.blocked.smallBalances')}>
-          {smallBalances.map((balance) => (
-            <ListRow
-              key={balance.symbol}
-              leading={<CoinLogo symbol={balance.symbol} />}
-              title={formatBalance(balance)}
-            />
-          ))}
+          {smallBalances.map(renderBalance)}
           <DonationButton
-            donation={{ symbols: smallBalances.map((balance) => balance.symbol) }}
+            donation={{ smallSymbols: smallBalances.map((balance) => balance.symbol) }}
             itemLabels={smallBalances.map(formatBalance)}
+          />
+        </ProfileSection>
+      )}
+      {illiquidBalances.length > 0 && (
+        <ProfileSection title={t('deletion.illiquid.title')}>
+          {illiquidBalances.map(renderBalance)}
+          <Text variant="label" tone="muted" className="pb-1">
+            {t('deletion.illiquid.advice')}
+          </Text>
+          <ListRow
+            leading={<IconBadge icon={MessageCircle} />}
+            title={t('deletion.illiquid.contact')}
+            chevron
+            onPress={() => navigation.navigate('Support')}
+          />
+          <DonationButton
+            donation={{ illiquidSymbols: illiquidBalances.map((balance) => balance.symbol) }}
+            itemLabels={illiquidBalances.map(formatBalance)}
+            warning={t('deletion.illiquid.warning')}
           />
         </ProfileSection>
       )}

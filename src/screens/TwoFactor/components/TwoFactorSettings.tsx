@@ -2,13 +2,21 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, EmptyState, Icon, ListRow, Screen, useToast } from '@/components';
+import {
+  Button,
+  Card,
+  CredentialsSheet,
+  EmptyState,
+  Icon,
+  ListRow,
+  Screen,
+  useToast,
+} from '@/components';
 import {
   useDisableTwoFactor,
   useRegenerateRecoveryCodes,
   useSecurityStatus,
 } from '@/core/query/security';
-import { CredentialsSheet } from './CredentialsSheet';
 
 interface TwoFactorSettingsProps {
   onNewRecoveryCodes: (codes: string[]) => void;

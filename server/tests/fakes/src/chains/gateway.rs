@@ -135,8 +135,11 @@ impl ChainGateway for FakeChainGateway {
         }
     }
 
-    async fn has_signed_withdrawal(&self, withdrawal_id: &str) -> Result<bool, GatewayError> {
-        Ok(self.find_withdrawal(withdrawal_id).is_some())
+    async fn discard_unsent_withdrawal(&self, withdrawal_id: &str) -> Result<bool, GatewayError> {
+        Ok(self.chains.update_chain(self.network, |chain| {
+            chain.withdrawals.retain(|id, withdrawal| id != withdrawal_id || withdrawal.broadcast_at.is_some());
+            !chain.withdrawals.contains_key(withdrawal_id)
+        }))
     }
 
     async fn broadcast_withdrawal(&self, withdrawal_id: &str) -> Result<(), GatewayError> {

@@ -137,7 +137,7 @@ impl FakeChains {
         self.update_chain(network, |chain| chain.fault = fault);
     }
 
-    /// Every transaction that was signed on `network`.
+    /// Every transaction that was signed on `network` and not discarded.
     pub fn list_withdrawals(&self, network: Network) -> Vec<FakeWithdrawal> {
         self.read_chain(network, |chain| chain.withdrawals.values().cloned().collect())
     }
