@@ -50,6 +50,7 @@ export function NftDetailScreen({ route }: RootScreenProps<'NftDetail'>) {
       <QueryState query={nft} skeleton={skeleton} errorMessage={t('nft.detail.error')}>
         {(item) => (
           <View className="gap-4">
+            <VerificationLock compact />
             <NftImage full item={item} className="w-full rounded-card" />
             <View className="gap-1.5">
               <Text role="heading" variant="title">
@@ -58,7 +59,6 @@ export function NftDetailScreen({ route }: RootScreenProps<'NftDetail'>) {
               {item.description ? <Text tone="muted">{item.description}</Text> : null}
             </View>
             <PriceCard item={item} isOwn={isOwn} />
-            <VerificationLock compact />
             <SaleHistory nftId={item.id} />
             <PurchaseSheets item={item} purchase={purchase} />
           </View>
