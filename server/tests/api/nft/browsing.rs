@@ -73,11 +73,18 @@ async fn only_the_owner_changes_a_listing() {
 }
 
 #[tokio::test]
-async fn list_price_must_be_positive_and_within_the_coins_precision() {
+async fn list_price_must_be_positive() {
     let market = Market::start().await;
     let (seller, path) = market.create_seller().await;
 
     list_item(&seller, &path, "0").await.assert_error(422, "amount_not_positive");
+}
+
+#[tokio::test]
+async fn list_price_must_fit_the_coins_precision() {
+    let market = Market::start().await;
+    let (seller, path) = market.create_seller().await;
+
     list_item(&seller, &path, "0.000000001").await.assert_error(422, "amount_too_precise");
 }
 

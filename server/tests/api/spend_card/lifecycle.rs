@@ -46,12 +46,20 @@ async fn application_is_pending_until_the_issuer_decides() {
 }
 
 #[tokio::test]
-async fn issued_card_is_active_and_its_holder_is_notified() {
+async fn issued_card_is_active() {
     let Cardholder { app: _app, user, .. } = Cardholder::start().await;
 
     let card = get_card(&user).await;
 
     assert_eq!(json!([card["status"], card["expMonth"], card["expYear"]]), json!(["active", 1, 2030]));
+}
+
+#[tokio::test]
+async fn holder_is_notified_of_the_issued_card() {
+    let Cardholder { app: _app, user, .. } = Cardholder::start().await;
+
+    let card = get_card(&user).await;
+
     let expected_body = format!("Your card ending in {} can be used now.", card["last4"].as_str().unwrap());
     assert_eq!(user.list("/notifications").await[0]["body"], expected_body);
 }
