@@ -3,9 +3,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDisplayFiat, useVisiblePrices } from '@/core/money';
-import { useIsOffline, usePriceStore } from '@/stores';
+import { useIsOffline } from '@/stores';
 import { useFormatter } from '@/utils';
 import { Icon } from './Icon';
+import { LiveFigure } from './LiveFigure';
 import { Text, type TextProps } from './Text';
 
 interface LiveTextProps extends Omit<TextProps, 'children'> {
@@ -21,19 +22,8 @@ export function getChangeTone(change: Big.BigSource | null | undefined): 'up' | 
 
 /** Tells whether the price of `symbol` is cached or stale, and so must be greyed. */
 export function useIsPriceGreyed(symbol: string): boolean {
-  const isStale = usePriceStore((state) => state.prices[symbol]?.isStale ?? false);
+  const isStale = useVisiblePrices((state) => state.prices[symbol]?.isStale ?? false);
   return useIsOffline() || isStale;
-}
-
-interface LiveFigureProps {
-  symbol: string;
-  field: 'price' | 'change24h';
-  formatValue: (value: string | undefined) => string;
-}
-
-/** Only the characters. A tick renders this, and not the styled `Text` around it. */
-function LiveFigure({ symbol, field, formatValue }: LiveFigureProps) {
-  return formatValue(useVisiblePrices((state) => state.prices[symbol]?.[field]));
 }
 
 /** The colour of the 24-hour change of `symbol`. */
@@ -48,17 +38,19 @@ export function PriceText({ symbol, tone, ...props }: LiveTextProps) {
   const { formatPrice } = useDisplayFiat();
   const isGreyed = useIsPriceGreyed(symbol);
   const isOffline = useIsOffline();
+  const text = (
+    <Text weight="semibold" tone={isGreyed ? 'muted' : tone} {...props}>
+      <LiveFigure symbol={symbol} field="price" formatValue={formatPrice} />
+    </Text>
+  );
+  if (!isGreyed || isOffline) return text;
 
   return (
     <View className="flex-row items-center gap-1">
-      {isGreyed && !isOffline && (
-        <View accessible role="img" aria-label={t('components.stalePrice')}>
-          <Icon icon={Clock} size={12} tone="warning" />
-        </View>
-      )}
-      <Text weight="semibold" tone={isGreyed ? 'muted' : tone} {...props}>
-        <LiveFigure symbol={symbol} field="price" formatValue={formatPrice} />
-      </Text>
+      <View accessible role="img" aria-label={t('components.stalePrice')}>
+        <Icon icon={Clock} size={12} tone="warning" />
+      </View>
+      {text}
     </View>
   );
 }

@@ -40,6 +40,7 @@ export * from './IconButton';
 export * from './Keypad';
 export * from './LineChart';
 export * from './ListRow';
+export * from './LiveFigure';
 export * from './Logo';
 export * from './ModeToggle';
 export * from './MoneyActionTiles';

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export const MAX_PRICE_AGE_MS = 30_000;
+const MAX_PRICE_AGE_MS = 30_000;
 
 /** Decimal strings. Prices are in USD and `change24h` is a fraction. */
 export interface Price {

@@ -27,6 +27,8 @@ interface Layout extends SignOptions {
 
 export const MISSING_VALUE = '—';
 const MINUS_SIGN = '−';
+// big.js parses a number operand on every call, and prices are formatted on every tick.
+const [ZERO, TEN, HUNDRED] = [Big(0), Big(10), Big(100)];
 const MAX_COIN_DECIMALS = 8;
 const MAX_NUMBER_DECIMALS = 18;
 const PRICE_SIGNIFICANT_DIGITS = { min: 3, max: 5 };
@@ -34,15 +36,15 @@ const PRICE_SIGNIFICANT_DIGITS = { min: 3, max: 5 };
 function toBig(value: Numeric): Big | null {
   if (value === null || value === undefined || value === '') return null;
   if (typeof value === 'number' && !Number.isFinite(value)) return null;
-  return Big(value);
+  return value instanceof Big ? value : Big(value);
 }
 
 function getPriceDecimals(price: Big, currencyDecimals: number) {
   const getDecimals = (significantDigits: number) => significantDigits - 1 - price.e;
-  const minDecimals = price.eq(0)
+  const minDecimals = price.eq(ZERO)
     ? currencyDecimals
     : Math.max(currencyDecimals, getDecimals(PRICE_SIGNIFICANT_DIGITS.min));
-  if (price.abs().gte(10)) return { minDecimals, maxDecimals: minDecimals };
+  if (price.abs().gte(TEN)) return { minDecimals, maxDecimals: minDecimals };
 
   const usefulDecimals = Math.min(getDecimals(PRICE_SIGNIFICANT_DIGITS.max), MAX_COIN_DECIMALS);
   return { minDecimals, maxDecimals: Math.max(minDecimals, usefulDecimals) };
@@ -84,12 +86,12 @@ export function createNumberFormatter(locale: string) {
 
     const decimals = Math.max(layout.minDecimals, rounded.c.length - 1 - rounded.e);
     const text = localizeDigits(rounded.abs().toFixed(decimals), layout.pattern);
-    if (rounded.lt(0)) return MINUS_SIGN + text;
-    return layout.signed && rounded.gt(0) ? `+${text}` : text;
+    if (rounded.lt(ZERO)) return MINUS_SIGN + text;
+    return layout.signed && rounded.gt(ZERO) ? `+${text}` : text;
   }
 
   function formatPercent(fraction: Numeric, layout: Omit<Layout, 'pattern'>): string {
-    return formatDecimal(toBig(fraction)?.times(100), { ...layout, pattern: percentPattern });
+    return formatDecimal(toBig(fraction)?.times(HUNDRED), { ...layout, pattern: percentPattern });
   }
 
   return {

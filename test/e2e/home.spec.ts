@@ -20,6 +20,16 @@ test('the total balance follows the price', async ({ app, page, server }) => {
   await expect(page.getByTestId('total-balance')).toHaveText('$26,100.00');
 });
 
+test('a starred coin is listed', async ({ app, page }) => {
+  await app.openAsNewUser();
+  await app.navigate('Tabs', { screen: 'Markets' });
+  await app.getButton('Add Solana to watchlist').click();
+
+  await app.navigate('Tabs', { screen: 'Home' });
+
+  await expect(page.getByTestId('coins-watchlist')).toContainText('Solana');
+});
+
 test('hiding the balance also hides each holding', async ({ app, page }) => {
   await app.openAsNewUser({ balances: { BTC: '0.5' } });
 

@@ -1,5 +1,8 @@
 import { expect, test } from '../harness';
 
+/** Below the screen's edge, but near enough to be mounted. */
+const OFF_SCREEN_ROW_INDEX = 13;
+
 test.describe('under a Turkish locale', () => {
   test.use({ locale: 'tr-TR' });
 
@@ -41,36 +44,21 @@ test('New listings starts with the latest coin', async ({ app, page, server }) =
   );
 });
 
-test('scrubbing the chart moves the headline price until the finger lifts', async ({
+test('a row shows the current price when it is scrolled into view', async ({
   app,
   page,
   server,
 }) => {
-  await server.setPrice('BTC', '50000');
+  const { items } = await server.request<{ items: { symbol: string }[] }>('GET', '/assets');
+  const symbol = items[OFF_SCREEN_ROW_INDEX]?.symbol ?? '';
+  const row = page.getByTestId(`market-${symbol}`);
+  await server.setPrice(symbol, '11');
   await app.openAsNewUser();
-  await app.navigate('AssetDetail', { symbol: 'BTC' });
-  const headline = page.getByTestId('asset-price');
+  await app.navigate('Tabs', { screen: 'Markets' });
+  await expect(row).toContainText('$11.00');
+  await server.setPrice(symbol, '12');
 
-  await page.getByRole('img', { name: 'Bitcoin price chart' }).hover();
-  await page.mouse.down();
-  await page.mouse.move(60, 260, { steps: 5 });
-  await expect(headline).not.toHaveText('$50,000.00');
-  await page.mouse.up();
+  await row.evaluate((element) => element.scrollIntoView());
 
-  await expect(headline).toHaveText('$50,000.00');
-});
-
-test('the asset detail shows the return on a purchase', async ({ app, server }) => {
-  await server.setPrice('BTC', '50000');
-  const user = await app.openAsNewUser({ card: 'succeeds' });
-  const { id: quoteId } = await server.request<{ id: string }>('POST', '/quotes', {
-    user,
-    body: { side: 'buy', symbol: 'BTC', fiatAmount: '100', paymentMethodId: user.paymentMethodId },
-  });
-  await server.request('POST', '/orders', { user, body: { quoteId } });
-  await server.setPrice('BTC', '100000');
-
-  await app.navigate('AssetDetail', { symbol: 'BTC' });
-
-  await expect(app.getText('+$98.00 (98.00%)')).toBeVisible();
+  await expect(row).toContainText('$12.00');
 });

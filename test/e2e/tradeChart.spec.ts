@@ -64,8 +64,17 @@ test('a long press shows a candle’s figures until it ends', async ({ app, page
   await expect(app.getText(/^Volume$/)).toBeHidden();
 });
 
-test('the last candle follows the price', async ({ app, server }) => {
+test('the price tag follows the price', async ({ app, server }) => {
   await server.setPrice('BTC', '51234');
 
-  await expect(app.getField(/The price is 51,234/)).toBeVisible();
+  await expect(app.getField(/^Candlestick chart/).getByText('51,234')).toBeVisible();
+});
+
+test('another interval changes the time axis', async ({ app }) => {
+  const initialLabels = await getTimeLabels(app);
+
+  await app.getRadio('1D').click();
+
+  await expect.poll(() => getTimeLabels(app)).toHaveLength(3);
+  expect(await getTimeLabels(app)).not.toEqual(initialLabels);
 });

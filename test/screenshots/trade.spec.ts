@@ -1,5 +1,6 @@
 import { expect, test } from '../harness';
 import { captureWhenShown } from '../harness/captureWhenShown';
+import { failRequests, stallRequests } from '../harness/requestFaults';
 import { placeLimitBuy, selectOrderType, switchToPro } from '../harness/tradeFlows';
 
 test.use({ serverFlags: ['--no-rate-limit'] });
@@ -10,7 +11,7 @@ test('trade', async ({ app, page }) => {
   await switchToPro(app);
   await placeLimitBuy(app, '40000', '0.02');
   await expect(app.getText('Order placed')).toBeVisible();
-  await app.getButton(/^Bid/).nth(6).click();
+  await app.getButton(/^Bid/).last().click();
   await app.getButton('25%').click();
   await expect(app.getText('Order placed')).toBeHidden();
   await app.captureScreenshots('trade');
@@ -24,10 +25,81 @@ test('trade', async ({ app, page }) => {
   await selectOrderType(app, 'Market');
   await app.getButton('Buy BTC').click();
   await expect(app.getText(/^Bought/)).toBeVisible();
+  await expect(app.getText(/^Bought/)).toBeHidden();
   await app.getText(/^History$/).click();
+  await app.captureScreenshots('trade-history');
   await app.getButton(/^Buy 0/).click();
   await expect(app.getText(/^Taker fee/).first()).toBeVisible();
   await app.captureScreenshots('trade-order');
+});
+
+test('trade sheets of the form', async ({ app }) => {
+  test.slow();
+  await app.openAsNewUser({ balances: { USD: '5000' } });
+  await switchToPro(app);
+
+  await app.getButton(/Full book$/).click();
+  await captureWhenShown(app, 'Spread', 'trade-book');
+  await app.getButton(/^Ask/).last().click();
+
+  await app.getButton(/^Order type/).click();
+  await captureWhenShown(app, 'Trades at your price', 'trade-order-type');
+  await app.getRadio(/^Limit/).click();
+
+  await app.getButton(/^Time in force/).click();
+  await captureWhenShown(app, 'Fill or kill', 'trade-time-in-force');
+  await app.getRadio(/^Good till cancelled/).click();
+
+  await app.getField('Limit price').fill('90000');
+  await app.getField('Amount in BTC').fill('0.01');
+  await app.getButton('Buy BTC').click();
+  await captureWhenShown(app, 'Buy above the market?', 'trade-unusual-price');
+});
+
+test('trade sheets of an open order', async ({ app }) => {
+  await app.openAsNewUser({ balances: { USD: '5000' } });
+  await switchToPro(app);
+  await placeLimitBuy(app, '40000', '0.02');
+  await expect(app.getText('Order placed')).toBeHidden();
+
+  await app.getButton('Cancel all').click();
+  await captureWhenShown(app, 'Cancel all open orders?', 'trade-cancel-all');
+  await app.getButton('Keep them').click();
+
+  await app.getButton(/^Buy 0.02 BTC/).click();
+  await captureWhenShown(app, 'Good till cancelled', 'trade-open-order');
+});
+
+test('trade while a sell is submitted', async ({ app, page }) => {
+  await app.openAsNewUser({ balances: { BTC: '0.1142' } });
+  await switchToPro(app);
+  await app.getRadio('Sell').click();
+  await selectOrderType(app, 'Market');
+  await app.getButton('50%').click();
+  await stallRequests(page, '**/orders');
+  await app.getButton('Sell BTC').click();
+  await app.captureScreenshots('trade-submitting');
+});
+
+test('trade without cash', async ({ app }) => {
+  await app.openAsNewUser();
+  await switchToPro(app);
+  await app.getButton('Max').click();
+  await captureWhenShown(app, 'An order must be worth', 'trade-no-cash');
+});
+
+test('trade while the chart and the book load', async ({ app, page }) => {
+  await stallRequests(page, /\/markets\/BTC\/(candles|book)/);
+  await app.openAsNewUser({ balances: { USD: '5000' } });
+  await switchToPro(app);
+  await app.captureScreenshots('trade-loading');
+});
+
+test('trade that failed to load', async ({ app, page }) => {
+  await failRequests(page, '**/markets/BTC');
+  await app.openAsNewUser();
+  await app.getRadio('Pro').click();
+  await captureWhenShown(app, 'Try again', 'trade-error');
 });
 
 test('trade in a coin with a small price', async ({ app }) => {
@@ -35,6 +107,7 @@ test('trade in a coin with a small price', async ({ app }) => {
   await app.openAsNewUser({ balances: { USD: '50' } });
   await switchToPro(app);
   await app.getButton('Market: BTC/USD').click();
+  await captureWhenShown(app, 'ETH/USD', 'trade-markets');
   await app.getField('Search coins').fill('pepe');
   await app.getRadio(/PEPE\/USD/).click();
   await expect(app.getField('Choose a market')).toBeHidden();

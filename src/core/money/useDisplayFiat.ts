@@ -14,14 +14,15 @@ export function useDisplayFiat() {
 
   return useMemo(() => {
     const currency = fxRate ? preferredCurrency : 'USD';
-    const fromUsd = (usd: Big.BigSource) => Big(usd).times(fxRate ?? 1);
+    const rate = Big(fxRate ?? 1);
+    const fromUsd = (usd: Big.BigSource) => rate.times(usd);
     const convert = (usd: UsdAmount) => (usd === null || usd === undefined ? null : fromUsd(usd));
 
     return {
       currency,
       decimals: format.getCurrencyDecimals(currency),
       fromUsd,
-      toUsd: (amount: Big.BigSource) => Big(amount).div(fxRate ?? 1),
+      toUsd: (amount: Big.BigSource) => Big(amount).div(rate),
       formatFiat: (usd: UsdAmount, options?: { signed?: boolean; trim?: boolean }) =>
         format.fiat(convert(usd), currency, options),
       formatBalance: (usd: UsdAmount) => format.balance(convert(usd), currency),

@@ -4,6 +4,7 @@ import {
   checkOrder,
   estimateOrder,
   hasUnusualPrice,
+  needsCash,
   type OrderContext,
   type OrderDraft,
 } from './orderRules';
@@ -79,4 +80,13 @@ it.each([
   [{ side: 'sell', limitPrice: '94' }, true],
 ] as const)('classifies the price of %j as unusual: %s', (changes, expected) => {
   expect(hasUnusualPrice(createDraft(changes), '100')).toBe(expected);
+});
+
+it.each([
+  [{ qty: '1' }, '500', false],
+  [{ qty: '5' }, '500', true],
+  [{ qty: undefined }, '0.99', true],
+  [{ side: 'sell' }, '0', false],
+] as const)('for %j with %s available, asks for cash: %s', (changes, available, expected) => {
+  expect(needsCash(createDraft(changes), { ...context, available: Big(available) })).toBe(expected);
 });

@@ -158,3 +158,10 @@ export function hasUnusualPrice(draft: OrderDraft, referencePrice: string | unde
   const premium = Big(draft.limitPrice).div(referencePrice).minus(1);
   return premium.times(draft.side === 'buy' ? 1 : -1).gt(UNUSUAL_PRICE_DISTANCE);
 }
+
+/** Tells whether the cash is too little for this buy, or for the smallest order of the market. */
+export function needsCash(draft: OrderDraft, context: OrderContext): boolean {
+  if (draft.side === 'sell') return false;
+  const isBelowMinimum = context.available.lt(context.rules.minOrderValue);
+  return isBelowMinimum || checkOrder(draft, context).qty?.rule === 'funds';
+}

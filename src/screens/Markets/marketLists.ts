@@ -1,7 +1,7 @@
 import type { Prices } from '@/core/money';
 import type { Asset } from '@/core/query/assets';
 
-export const MARKET_LISTS = ['all', 'watchlist', 'gainers', 'new'] as const;
+export const MARKET_LISTS = ['all', 'watchlist', 'gainers', 'losers', 'new'] as const;
 
 export type MarketListName = (typeof MARKET_LISTS)[number];
 
@@ -27,6 +27,10 @@ export function selectMarketList(
       return assets
         .filter((asset) => getChange(asset) > 0)
         .sort((first, second) => getChange(second) - getChange(first));
+    case 'losers':
+      return assets
+        .filter((asset) => getChange(asset) < 0)
+        .sort((first, second) => getChange(first) - getChange(second));
     case 'new':
       return [...assets].sort(
         (first, second) => Date.parse(second.listedAt) - Date.parse(first.listedAt),

@@ -14,9 +14,12 @@ import {
 import type { Asset } from '@/core/query/assets';
 import { HISTORY_RANGES, type HistoryRange, usePriceHistory } from '@/core/query/markets';
 import { usePriceStore } from '@/stores';
+import { typeScale } from '@/theme';
+import { ExtremeLabel } from './ExtremeLabel';
 import { PriceHeadline } from './PriceHeadline';
 
-const CHART_SHARE_OF_WINDOW = 0.24;
+const CHART_SHARE_OF_WINDOW = 0.22;
+const LABELS_HEIGHT = 2 * typeScale.caption.lineHeight;
 
 export function PriceChart({ asset: { symbol, name } }: { asset: Asset }) {
   const { t } = useTranslation();
@@ -43,7 +46,10 @@ export function PriceChart({ asset: { symbol, name } }: { asset: Asset }) {
         openingPrice={history?.points[0]?.value}
         scrubbedPoint={scrubIndex === null ? undefined : history?.points[scrubIndex]}
       />
-      <View className="-mx-gutter mt-4 justify-center" style={{ minHeight: height }}>
+      <View
+        className="-mx-gutter mt-2 justify-center"
+        style={{ minHeight: height + LABELS_HEIGHT }}
+      >
         <QueryState
           query={historyQuery}
           errorMessage={t('asset.chartError')}
@@ -51,18 +57,24 @@ export function PriceChart({ asset: { symbol, name } }: { asset: Asset }) {
           empty={<EmptyState icon={ChartLine} tone="muted" title={t('asset.noHistory')} />}
           skeleton={
             <SkeletonGroup className="px-gutter">
-              <Skeleton className="h-32 rounded-card" />
+              <View style={{ height }}>
+                <Skeleton className="flex-1 rounded-card" />
+              </View>
             </SkeletonGroup>
           }
         >
           {() => (
-            <LineChart
-              values={values}
-              height={height}
-              tone={isGreyed ? 'muted' : trendTone}
-              label={t('asset.chart', { name })}
-              onScrub={setScrubIndex}
-            />
+            <>
+              <ExtremeLabel values={values} value={Math.max(...values)} />
+              <LineChart
+                values={values}
+                height={height}
+                tone={isGreyed ? 'muted' : trendTone}
+                label={t('asset.chart', { name })}
+                onScrub={setScrubIndex}
+              />
+              <ExtremeLabel values={values} value={Math.min(...values)} />
+            </>
           )}
         </QueryState>
       </View>
@@ -71,7 +83,7 @@ export function PriceChart({ asset: { symbol, name } }: { asset: Asset }) {
         options={HISTORY_RANGES.map((value) => ({ value, label: t(`asset.ranges.${value}`) }))}
         value={range}
         onChange={setRange}
-        className="mt-2"
+        className="mt-1"
       />
     </View>
   );

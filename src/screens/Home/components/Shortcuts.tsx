@@ -25,6 +25,12 @@ export function Shortcuts() {
   return (
     <ChipRow className="mt-2.5">
       <Chip
+        icon={BanknoteArrowDown}
+        label={t('cash.deposit.title')}
+        disabled={isOffline}
+        onPress={() => navigation.navigate('Cash', { direction: 'deposit' })}
+      />
+      <Chip
         icon={Repeat}
         label={t('recurring.shortcut')}
         onPress={() => navigation.navigate('Recurring')}
@@ -42,12 +48,6 @@ export function Shortcuts() {
         />
       )}
       <Chip icon={ImageIcon} label={t('nft.title')} onPress={openNfts} />
-      <Chip
-        icon={BanknoteArrowDown}
-        label={t('cash.deposit.title')}
-        disabled={isOffline}
-        onPress={() => navigation.navigate('Cash', { direction: 'deposit' })}
-      />
       <Chip
         icon={BanknoteArrowUp}
         label={t('cash.withdrawal.title')}

@@ -1,25 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
-import SearchX from 'lucide-react-native/icons/search-x';
-import Star from 'lucide-react-native/icons/star';
-import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { EmptyState, QueryState, SkeletonRows, useRefreshControl } from '@/components';
-import { usePriceSnapshot } from '@/core/money';
+import { useRefreshControl } from '@/components';
+import { useDisplayFiat, usePriceSnapshot } from '@/core/money';
 import type { Asset } from '@/core/query/assets';
 import { useSparklines } from '@/core/query/markets';
 import { useWatchlist } from '@/core/query/watchlist';
 import { searchItems } from '@/utils';
-import { type MarketListName, selectMarketList } from '../marketLists';
+import { useListViewport } from '../hooks/useListViewport';
+import { selectMarketList } from '../marketLists';
+import { EmptyList, type EmptyListProps } from './EmptyList';
 import { MarketRow } from './MarketRow';
-
-interface EmptyListProps {
-  list: MarketListName;
-  query: string;
-  onShowAll: () => void;
-  onClearSearch: () => void;
-}
+import { ViewportItem } from './ViewportItem';
 
 interface MarketListProps extends EmptyListProps {
   assets: Asset[];
@@ -31,6 +23,8 @@ export function MarketList({ assets, onRefresh, ...emptyListProps }: MarketListP
   const watchlist = useWatchlist().data;
   const sparklines = useSparklines().data;
   const prices = usePriceSnapshot();
+  const { formatPrice } = useDisplayFiat();
+  const viewport = useListViewport();
   const refreshControl = useRefreshControl(onRefresh);
 
   const visibleAssets = useMemo(() => {
@@ -44,61 +38,23 @@ export function MarketList({ assets, onRefresh, ...emptyListProps }: MarketListP
       key={query}
       data={visibleAssets}
       keyExtractor={({ symbol }) => symbol}
-      renderItem={({ item }) => (
-        <MarketRow
-          asset={item}
-          sparkline={sparklines?.[item.symbol]}
-          showListingDate={list === 'new'}
-        />
+      renderItem={({ item, index }) => (
+        <ViewportItem store={viewport.store} index={index}>
+          <MarketRow
+            asset={item}
+            priceLength={formatPrice(prices[item.symbol]?.price).length}
+            sparkline={sparklines?.[item.symbol]}
+            showListingDate={list === 'new'}
+          />
+        </ViewportItem>
       )}
+      {...viewport.listProps}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       refreshControl={refreshControl}
       ListEmptyComponent={<EmptyList {...emptyListProps} />}
-    />
-  );
-}
-
-function EmptyList({ list, query, onShowAll, onClearSearch }: EmptyListProps) {
-  const { t } = useTranslation();
-  const watchlistQuery = useWatchlist();
-  const showAll = { label: t('markets.showAll'), onPress: onShowAll };
-
-  if (query.trim() !== '') {
-    const clearSearch = { label: t('markets.noResults.action'), onPress: onClearSearch };
-    return (
-      <EmptyState
-        icon={SearchX}
-        title={t('markets.noResults.title')}
-        message={t('components.noMatches', { query: query.trim() })}
-        action={list === 'all' ? clearSearch : showAll}
-        className="mt-8"
-      />
-    );
-  }
-  if (list === 'watchlist') {
-    return (
-      <QueryState query={watchlistQuery} skeleton={<SkeletonRows className="px-gutter" />}>
-        {() => (
-          <EmptyState
-            icon={Star}
-            title={t('markets.emptyWatchlist.title')}
-            message={t('markets.emptyWatchlist.message')}
-            action={showAll}
-            className="mt-8"
-          />
-        )}
-      </QueryState>
-    );
-  }
-  return (
-    <EmptyState
-      icon={TrendingDown}
-      title={t('markets.noGainers')}
-      action={showAll}
-      className="mt-8"
     />
   );
 }

@@ -2,7 +2,7 @@ import { createAsset } from '@test/fakes/apiData';
 import { renderWithProviders } from '@test/jest/render';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { View } from 'react-native';
+import { IsInViewportContext } from '@/components';
 import * as coinLogoModule from '@/components/CoinLogo';
 import { applyPriceUpdates, markStalePrices } from '@/stores/prices';
 import { MarketRow } from './MarketRow';
@@ -20,17 +20,22 @@ function publishPrices(prices: Record<string, string>) {
 }
 
 /** Renders the BTC and ETH rows, and returns the symbols of the rows that commit afterwards. */
-async function renderRows(): Promise<string[]> {
+async function renderRows({ isInViewport = true } = {}): Promise<string[]> {
   const committedSymbols: string[] = [];
   publishPrices({ BTC: '50000', ETH: '3000' });
   const { queryClient } = renderWithProviders(
-    <View>
+    <IsInViewportContext value={isInViewport}>
       {['BTC', 'ETH'].map((symbol) => (
         <Profiler key={symbol} id={symbol} onRender={() => committedSymbols.push(symbol)}>
-          <MarketRow asset={createAsset(symbol)} sparkline={['1', '2']} showListingDate={false} />
+          <MarketRow
+            asset={createAsset(symbol)}
+            priceLength={10}
+            sparkline={['1', '2']}
+            showListingDate={false}
+          />
         </Profiler>
       ))}
-    </View>,
+    </IsInViewportContext>,
   );
   await waitFor(() => expect(queryClient.isFetching()).toBe(0));
   committedSymbols.length = 0;
@@ -45,6 +50,14 @@ describe('a price tick', () => {
 
     expect(screen.getByText('$50,001.00')).toBeOnTheScreen();
     expect(committedSymbols).toEqual(['BTC']);
+  });
+
+  it('renders nothing in a row that is off screen', async () => {
+    const committedSymbols = await renderRows({ isInViewport: false });
+
+    publishPrices({ BTC: '50001' });
+
+    expect(committedSymbols).toEqual([]);
   });
 
   it('does not render the rest of the row', async () => {

@@ -1,62 +1,82 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from '@/components';
-import { useTheme } from '@/theme';
+import { Pressable, StyleSheet, Text } from 'react-native';
+import { useStore } from 'zustand';
+import { fontFamilies, typeScale, useTheme } from '@/theme';
+import { type BookSideName, SIDE_TONES } from '../bookDepth';
 import type { MarketFormat } from '../hooks/useMarketFormat';
-
-export const ROW_HEIGHT = 20;
-const CONDENSED = { letterSpacing: -0.4 };
-const TONES = { asks: 'down', bids: 'up' } as const;
+import type { BookStore } from '../hooks/useOrderBook';
 
 interface LevelProps {
-  side: keyof typeof TONES;
-  price: string;
-  quantity: string;
+  book: BookStore;
+  side: BookSideName;
+  /** 0 is the best level. */
+  index: number;
   marketFormat: MarketFormat;
+}
+
+interface BookRowProps extends LevelProps {
+  height: number;
   onSelectPrice: (price: string) => void;
 }
 
-/** One change moves every depth bar, so the figures are memoized apart from the bar. */
-export function BookRow({ depthPercent, ...level }: LevelProps & { depthPercent: number }) {
-  const backgroundColor = useTheme().colors[TONES[level.side]];
-  return (
-    <View style={styles.row}>
-      <View style={[styles.bar, { width: `${depthPercent}%`, backgroundColor }]} />
-      <LevelFigures {...level} />
-    </View>
-  );
-}
-
-const LevelFigures = memo(function LevelFigures(props: LevelProps) {
-  const { side, price, quantity, marketFormat, onSelectPrice } = props;
+/** A fixed slot of the book. An update renders only the figures inside it. */
+export function BookRow({ height, onSelectPrice, ...levelProps }: BookRowProps) {
+  const { book, side, index } = levelProps;
   const { t } = useTranslation();
-  const texts = { price: marketFormat.price(price), amount: marketFormat.quantity(quantity) };
+
+  function selectPrice() {
+    const level = book.getState()[side][index];
+    if (level) onSelectPrice(level[0]);
+  }
 
   return (
     <Pressable
       role="button"
-      aria-label={t(`trade.book.${side}.level`, texts)}
-      onPress={() => onSelectPrice(price)}
-      className="flex-1 flex-row items-center justify-between gap-1 active:opacity-60"
+      onPress={selectPrice}
+      className="flex-row items-center justify-between gap-1 active:opacity-60"
+      style={{ height }}
     >
-      <Text variant="caption" tone={TONES[side]} maxFontSizeMultiplier={1} style={CONDENSED}>
-        {texts.price}
-      </Text>
-      <Text
-        variant="caption"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1}
-        className="shrink"
-        style={CONDENSED}
-      >
-        {texts.amount}
-      </Text>
+      <LevelFigures sideLabel={t(`trade.book.${side}.level`)} {...levelProps} />
     </Pressable>
   );
-});
+}
+
+/** One update can change every level, and NativeWind would double its cost: hence plain styles. */
+function LevelFigures(props: LevelProps & { sideLabel: string }) {
+  const { book, side, index, marketFormat, sideLabel } = props;
+  const { colors } = useTheme();
+  const level = useStore(book, (view) => view[side][index]);
+  if (!level) return null;
+
+  const price = marketFormat.price(level[0]);
+  return (
+    <>
+      <Text
+        cssInterop={false}
+        allowFontScaling={false}
+        aria-label={`${sideLabel} ${price}`}
+        style={[styles.figure, { color: colors[SIDE_TONES[side]] }]}
+      >
+        {price}
+      </Text>
+      <Text
+        cssInterop={false}
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={[styles.figure, styles.quantity, { color: colors.text }]}
+      >
+        {marketFormat.quantity(level[1])}
+      </Text>
+    </>
+  );
+}
 
 const styles = StyleSheet.create({
-  row: { height: ROW_HEIGHT },
-  bar: { position: 'absolute', top: 0, right: 0, bottom: 0, opacity: 0.13 },
+  figure: {
+    ...typeScale.caption,
+    letterSpacing: -0.4,
+    fontFamily: fontFamilies.regular,
+    fontVariant: ['tabular-nums'],
+  },
+  quantity: { flexShrink: 1 },
 });

@@ -1,20 +1,25 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip, ConfirmSheet, useToast } from '@/components';
+import { Button, type ButtonProps, ConfirmSheet, useToast } from '@/components';
 import { getErrorMessage } from '@/core/api';
 import { formatPair, useCancelAllOrders, useCancelOrder } from '@/core/query/trading';
 import { useIsOffline } from '@/stores';
 
+interface CancelOrderButtonProps
+  extends Pick<ButtonProps, 'label' | 'variant' | 'size' | 'className'> {
+  orderId: string;
+}
+
 /** Cancels at once: a trader cannot wait for a confirmation, and no funds are lost. */
-export function CancelOrderButton({ orderId }: { orderId: string }) {
+export function CancelOrderButton({ orderId, ...buttonProps }: CancelOrderButtonProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const isOffline = useIsOffline();
   const cancelOrder = useCancelOrder();
 
   return (
-    <Chip
-      label={t('trade.cancel.action')}
+    <Button
+      {...buttonProps}
       aria-label={t('trade.cancel.label')}
       disabled={isOffline || cancelOrder.isSuccess}
       loading={cancelOrder.isPending}

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
-import { useIsPriceGreyed } from '@/components';
-import type { CandleInterval, MarketRules } from '@/core/query/trading';
-import { formatPair } from '@/core/query/trading';
+import { LiveFigure, useIsPriceGreyed } from '@/components';
+import { type CandleInterval, formatPair, type MarketRules } from '@/core/query/trading';
 import { sizes } from '@/theme';
 import { joinClasses } from '@/utils';
 import { buildFrame, type Candle } from '../candleGeometry';
@@ -14,7 +13,8 @@ import { useLiveCandle } from '../hooks/useLiveCandle';
 import { useMarketFormat } from '../hooks/useMarketFormat';
 import { CandlePlot } from './CandlePlot';
 import { ChartAxes } from './ChartAxes';
-import { Crosshair, PriceMarker } from './ChartMarkers';
+import { Crosshair } from './Crosshair';
+import { PriceMarker } from './PriceMarker';
 
 const AXIS_CHARACTER_WIDTH = 7.6;
 const AXIS_PADDING = 12;
@@ -43,9 +43,10 @@ export function CandleChart(props: CandleChartProps) {
   const liveCandle = useLiveCandle({ symbol, interval, fetchedCandle, onIntervalEnd });
   const [width, setWidth] = useState(useWindowDimensions().width - 2 * sizes.gutter);
 
-  const scalePrice = fetchedCandle.close;
-  const priceText = marketFormat.axisPrice(liveCandle.close, scalePrice);
-  const plotWidth = width - priceText.length * AXIS_CHARACTER_WIDTH - AXIS_PADDING;
+  const formatAxisPrice = (price: string | number | undefined) =>
+    marketFormat.axisPrice(price, fetchedCandle.close);
+  const axisWidth = formatAxisPrice(fetchedCandle.high).length * AXIS_CHARACTER_WIDTH;
+  const plotWidth = width - axisWidth - AXIS_PADDING;
   const size = useMemo(() => {
     const volumeBottom = height - TIME_AXIS_HEIGHT;
     const priceBottom = volumeBottom - VOLUME_HEIGHT - PLOT_MARGIN;
@@ -59,11 +60,9 @@ export function CandleChart(props: CandleChartProps) {
   }, [plotWidth, height]);
 
   const { gesture, viewport, selectedIndex } = useChartGestures(history.length + 1, plotWidth);
-  // Separate shared values, so that a tick copies one candle to the UI thread and not the history.
   const sharedHistory = useDerivedValue(() => history);
-  const sharedLiveCandle = useDerivedValue(() => liveCandle);
   const frame = useDerivedValue(() =>
-    buildFrame(sharedLiveCandle.value, sharedHistory.value, viewport.value, size),
+    buildFrame(liveCandle.value, sharedHistory.value, viewport.value, size),
   );
 
   return (
@@ -71,7 +70,7 @@ export function CandleChart(props: CandleChartProps) {
       <View
         accessible
         role="img"
-        aria-label={t('trade.chart.label', { pair: formatPair(symbol), price: priceText })}
+        aria-label={t('trade.chart.label', { pair: formatPair(symbol) })}
         collapsable={false}
         className={joinClasses('flex-1 select-none', isGreyed ? 'opacity-50' : 'opacity-100')}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
@@ -87,21 +86,18 @@ export function CandleChart(props: CandleChartProps) {
           marketFormat={marketFormat}
           onHistoryEnd={onHistoryEnd}
         />
-        <PriceMarker
-          frame={frame}
-          size={size}
-          price={liveCandle.close}
-          text={priceText}
-          tone={liveCandle.close >= liveCandle.open ? 'up' : 'down'}
-        />
+        <PriceMarker frame={frame} size={size} candle={liveCandle}>
+          <LiveFigure symbol={symbol} field="price" formatValue={formatAxisPrice} />
+        </PriceMarker>
         <Crosshair
           frame={frame}
           viewport={viewport}
           selectedIndex={selectedIndex}
           size={size}
           liveCandle={liveCandle}
-          history={history}
+          history={sharedHistory}
           marketFormat={marketFormat}
+          formatAxisPrice={formatAxisPrice}
         />
       </View>
     </GestureDetector>

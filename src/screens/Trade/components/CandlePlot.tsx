@@ -7,7 +7,7 @@ import type { Frame, PlotSize } from '../candleGeometry';
 /** The heights of the grid lines, as fractions of the price range from its top. */
 export const GRID_FRACTIONS = [0, 1 / 3, 2 / 3, 1];
 
-const AnimatedPath = Animated.createAnimatedComponent(Path);
+export const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 export function getGridY(fraction: number, size: PlotSize): number {
   'worklet';

@@ -1,8 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import Info from 'lucide-react-native/icons/info';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, Chips, Skeleton, SkeletonGroup, Text } from '@/components';
+import { Button, Chips, IconButton, Skeleton, SkeletonGroup, Text } from '@/components';
 import type { Schemas } from '@/core/api';
 import {
   CANDLE_INTERVALS,
@@ -13,6 +14,8 @@ import {
 import { setPreferences, usePreferences } from '@/stores';
 import { type Candle, clamp } from '../candleGeometry';
 import { CandleChart } from './CandleChart';
+
+const CHART_HEIGHT = { windowFraction: 0.23, min: 168, max: 240 };
 
 function toCandle({ openTime, open, high, low, close, volume }: Schemas['Candle']): Candle {
   return {
@@ -27,18 +30,34 @@ function toCandle({ openTime, open, high, low, close, volume }: Schemas['Candle'
 
 export function ChartPanel({ rules }: { rules: MarketRules }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const interval = usePreferences((preferences) => preferences.candleInterval);
   const isFocused = useIsFocused();
-  const height = Math.round(clamp(useWindowDimensions().height * 0.24, 168, 240));
+  const { windowFraction, min, max } = CHART_HEIGHT;
+  const height = Math.round(clamp(useWindowDimensions().height * windowFraction, min, max));
 
   return (
     <View>
-      <Chips
-        options={CANDLE_INTERVALS.map((value) => ({ value, label: t(`trade.intervals.${value}`) }))}
-        value={interval}
-        onChange={(candleInterval) => setPreferences({ candleInterval })}
-        className="-mt-1"
-      />
+      <View className="-mt-1 flex-row items-center">
+        <View className="flex-1 pr-gutter">
+          <Chips
+            options={CANDLE_INTERVALS.map((value) => ({
+              value,
+              label: t(`trade.intervals.${value}`),
+            }))}
+            value={interval}
+            onChange={(candleInterval) => setPreferences({ candleInterval })}
+          />
+        </View>
+        <IconButton
+          icon={Info}
+          iconSize={18}
+          tone="muted"
+          label={t('trade.aboutCoin', { symbol: rules.symbol })}
+          onPress={() => navigation.navigate('AssetDetail', { symbol: rules.symbol })}
+          className="-mr-3"
+        />
+      </View>
       <View style={{ height }}>
         {isFocused && (
           <ChartContent key={interval} rules={rules} interval={interval} height={height} />
@@ -58,10 +77,13 @@ function ChartContent({ rules, interval, height }: ChartContentProps) {
   const { t } = useTranslation();
   const query = useCandlePages(rules.symbol, interval);
   const pages = query.data?.pages;
-  const { fetchedCandle, history } = useMemo(() => {
-    const candles = (pages ?? []).flatMap((page) => page.items.map(toCandle).reverse());
-    return { fetchedCandle: candles[0], history: candles.slice(1) };
-  }, [pages]);
+  // Memoized apart from the history, so that loading an older page keeps the live candle.
+  const newestItem = pages?.[0]?.items.at(-1);
+  const fetchedCandle = useMemo(() => newestItem && toCandle(newestItem), [newestItem]);
+  const history = useMemo(
+    () => (pages ?? []).flatMap((page) => page.items.map(toCandle).reverse()).slice(1),
+    [pages],
+  );
 
   if (fetchedCandle) {
     return (

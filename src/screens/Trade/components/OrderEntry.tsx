@@ -2,14 +2,15 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, QueryState } from '@/components';
-import type { MarketRules } from '@/core/query/trading';
-import { formatPair } from '@/core/query/trading';
+import { formatPair, type MarketRules } from '@/core/query/trading';
 import { useUser } from '@/core/query/user';
 import type { OrderContext } from '@/core/trading/orderRules';
-import { MAX_BOOK_ROWS } from '../hooks/useOrderBook';
 import { useOrderForm } from '../hooks/useOrderForm';
 import { OrderBook } from './OrderBook';
 import { OrderForm } from './OrderForm';
+
+/** The rows per side that make the book as tall as the form. */
+const BOOK_ROW_COUNTS = { market: 6, limit: 6, stop_limit: 7 };
 
 /** The order form beside the order book. */
 export function OrderEntry({ rules }: { rules: MarketRules }) {
@@ -36,11 +37,7 @@ function FormAndBook({ rules, fees }: Pick<OrderContext, 'rules' | 'fees'>) {
         <OrderForm rules={rules} model={model} />
       </View>
       <View className="flex-[46]">
-        <OrderBook
-          rules={rules}
-          rowCount={type === 'stop_limit' ? MAX_BOOK_ROWS : MAX_BOOK_ROWS - 1}
-          onSelectPrice={model.fillPrice}
-        />
+        <OrderBook rules={rules} rowCount={BOOK_ROW_COUNTS[type]} onSelectPrice={model.fillPrice} />
       </View>
     </View>
   );

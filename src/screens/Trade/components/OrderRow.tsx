@@ -1,26 +1,12 @@
 import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { Tag, Text } from '@/components';
+import { Text } from '@/components';
 import type { Order } from '@/core/query/trading';
 import { useFormatter } from '@/utils';
 import { isOpenOrder, isWaitingForStop } from '../orderStatus';
 import { CancelOrderButton } from './CancelButtons';
-
-const STATUS_TONES = {
-  open: 'brand',
-  partially_filled: 'brand',
-  filled: 'up',
-  cancelled: 'muted',
-  failed: 'down',
-} as const;
-
-export function OrderStatusTag({ order }: { order: Order }) {
-  const { t } = useTranslation();
-  const isPartial = order.status === 'cancelled' && Big(order.filledQty).gt(0);
-  const label = t(`trade.statuses.${isPartial ? 'partially_filled' : order.status}`);
-  return <Tag label={label} tone={STATUS_TONES[order.status]} />;
-}
+import { OrderStatusTag } from './OrderStatusTag';
 
 export function OrderRow({ order, onPress }: { order: Order; onPress: () => void }) {
   const { t } = useTranslation();
@@ -55,7 +41,16 @@ export function OrderRow({ order, onPress }: { order: Order; onPress: () => void
           {`${t(`trade.types.${order.type}.name`)} · ${describeProgress()}`}
         </Text>
       </Pressable>
-      {isOpen ? <CancelOrderButton orderId={order.id} /> : <OrderStatusTag order={order} />}
+      {isOpen ? (
+        <CancelOrderButton
+          orderId={order.id}
+          label={t('trade.cancel.action')}
+          variant="secondary"
+          size="small"
+        />
+      ) : (
+        <OrderStatusTag order={order} />
+      )}
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { Icon, OptionSheet, Text } from '@/components';
 import type { Schemas } from '@/core/api';
 import type { MarketRules } from '@/core/query/trading';
 import { useFormatter } from '@/utils';
-import { SummaryRow } from './OrderSummary';
+import { SummaryRow } from './SummaryRow';
 
 const ORDER_TYPES = ['limit', 'market', 'stop_limit'] as const;
 const TIMES_IN_FORCE = ['gtc', 'post_only', 'ioc', 'fok'] as const;

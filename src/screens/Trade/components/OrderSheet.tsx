@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   Banner,
-  Button,
   DetailRow,
   Divider,
   ListRow,
+  NextPageFooter,
   QueryState,
   Sheet,
   type SheetControlProps,
@@ -15,8 +15,9 @@ import {
 import { useOrder } from '@/core/query/quotes';
 import { type Order, useOrderFills } from '@/core/query/trading';
 import { useFormatter } from '@/utils';
-import { getEndReason } from '../orderStatus';
-import { OrderStatusTag } from './OrderRow';
+import { getEndReason, isOpenOrder } from '../orderStatus';
+import { CancelOrderButton } from './CancelButtons';
+import { OrderStatusTag } from './OrderStatusTag';
 
 export function OrderSheet({
   listedOrder,
@@ -81,6 +82,14 @@ function OrderDetails({ listedOrder }: { listedOrder: Order }) {
           <FillList order={order} />
         </>
       )}
+      {isOpenOrder(order) && (
+        <CancelOrderButton
+          orderId={order.id}
+          label={t('trade.cancel.label')}
+          variant="danger"
+          className="mt-3"
+        />
+      )}
     </View>
   );
 }
@@ -107,14 +116,7 @@ function FillList({ order }: { order: Order }) {
           ))
         }
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          variant="ghost"
-          label={t('trade.showMore')}
-          loading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
+      <NextPageFooter pagination={query} />
     </>
   );
 }

@@ -1,20 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Checkbox, EmptyState, QueryState, SkeletonRows, Tabs } from '@/components';
-import {
-  formatPair,
-  type MarketRules,
-  type Order,
-  tradingKeys,
-  useProOrders,
-} from '@/core/query/trading';
+import { Checkbox, Tabs } from '@/components';
+import { formatPair, type MarketRules, tradingKeys, useProOrders } from '@/core/query/trading';
 import { useStreamBatches } from '../hooks/useStreamBatches';
 import { CancelAllButton } from './CancelButtons';
-import { OrderRow } from './OrderRow';
-import { OrderSheet } from './OrderSheet';
+import { OrderList } from './OrderList';
 import { RecentTrades } from './RecentTrades';
 
 export function OrdersPanel({ rules }: { rules: MarketRules }) {
@@ -60,55 +52,5 @@ export function OrdersPanel({ rules }: { rules: MarketRules }) {
         </>
       )}
     </View>
-  );
-}
-
-function OrderList({ status, symbol }: { status: 'open' | 'closed'; symbol: string | undefined }) {
-  const { t } = useTranslation();
-  const query = useProOrders(status, symbol);
-  const [selectedOrder, setSelectedOrder] = useState<Order>();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function openOrder(order: Order) {
-    setSelectedOrder(order);
-    setIsSheetOpen(true);
-  }
-
-  return (
-    <>
-      <QueryState
-        query={query}
-        skeleton={<SkeletonRows count={3} />}
-        empty={
-          <EmptyState
-            icon={ListOrdered}
-            tone="muted"
-            title={t(`trade.orders.${status}.emptyTitle`)}
-            message={t(`trade.orders.${status}.emptyMessage`)}
-          />
-        }
-      >
-        {(orders) =>
-          orders.map((order) => (
-            <OrderRow key={order.id} order={order} onPress={() => openOrder(order)} />
-          ))
-        }
-      </QueryState>
-      {query.hasNextPage && (
-        <Button
-          variant="ghost"
-          label={t('trade.showMore')}
-          loading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
-      {selectedOrder && (
-        <OrderSheet
-          visible={isSheetOpen}
-          listedOrder={selectedOrder}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
   );
 }

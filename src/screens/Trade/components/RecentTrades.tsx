@@ -8,6 +8,9 @@ import { countCalendarDaysAgo, useFormatter } from '@/utils';
 import { type MarketFormat, useMarketFormat } from '../hooks/useMarketFormat';
 import { useRecentTrades } from '../hooks/useRecentTrades';
 
+/** Three columns of figures share a line. */
+const MAX_FONT_SCALE = 1.1;
+
 export function RecentTrades({ rules }: { rules: MarketRules }) {
   const { t } = useTranslation();
   const marketFormat = useMarketFormat(rules);
@@ -63,13 +66,28 @@ interface ColumnsProps {
 function Columns({ price, amount, time, tone }: ColumnsProps) {
   return (
     <View accessible className="flex-row gap-2 py-1">
-      <Text variant="label" tone={tone ?? 'muted'} className="flex-1">
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        tone={tone ?? 'muted'}
+        className="flex-[1.3]"
+      >
         {price}
       </Text>
-      <Text variant="label" tone={tone ? 'text' : 'muted'} className="flex-1 text-right">
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        tone={tone ? 'text' : 'muted'}
+        className="flex-1 text-right"
+      >
         {amount}
       </Text>
-      <Text variant="label" tone="muted" className="flex-[1.2] text-right">
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        tone="muted"
+        className="flex-[1.2] text-right"
+      >
         {time}
       </Text>
     </View>

@@ -5,15 +5,15 @@ import { Pressable, View } from 'react-native';
 import {
   AssetPicker,
   CoinLogo,
-  getChangeTone,
   Icon,
+  LiveFigure,
   ModeToggle,
   Text,
-  useIsPriceGreyed,
+  useChangeTone,
 } from '@/components';
 import { formatPair } from '@/core/query/trading';
 import { countDecimals } from '@/core/trading/orderRules';
-import { setPreferences, usePrice } from '@/stores';
+import { setPreferences } from '@/stores';
 import { useFormatter, useIsNarrowWindow } from '@/utils';
 
 interface TradeHeaderProps {
@@ -37,7 +37,12 @@ export function TradeHeader({ symbol, tickSize }: TradeHeaderProps) {
         {!isNarrow && <CoinLogo symbol={symbol} size={28} />}
         <View className="shrink">
           <View className="flex-row items-center gap-1">
-            <Text variant="heading" numberOfLines={1} className="shrink">
+            <Text
+              variant="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+              className="shrink"
+            >
               {formatPair(symbol)}
             </Text>
             <Icon icon={ChevronDown} size={16} />
@@ -61,18 +66,19 @@ export function TradeHeader({ symbol, tickSize }: TradeHeaderProps) {
 
 function Ticker({ symbol, tickSize }: TradeHeaderProps) {
   const format = useFormatter();
-  const price = usePrice(symbol);
-  const tone = useIsPriceGreyed(symbol) ? 'muted' : getChangeTone(price?.change24h);
   const decimals = tickSize === undefined ? undefined : countDecimals(tickSize);
+  const formatPrice = (price: string | undefined) => format.number(price, { decimals });
 
   return (
-    <View className="flex-row flex-wrap gap-x-2">
-      <Text variant="caption" tone={tone}>
-        {format.number(price?.price, { decimals })}
-      </Text>
-      <Text variant="caption" tone={tone}>
-        {format.change(price?.change24h)}
-      </Text>
-    </View>
+    <Text
+      variant="caption"
+      weight="medium"
+      maxFontSizeMultiplier={1.1}
+      tone={useChangeTone(symbol)}
+    >
+      <LiveFigure symbol={symbol} field="price" formatValue={formatPrice} />
+      {' · '}
+      <LiveFigure symbol={symbol} field="change24h" formatValue={format.change} />
+    </Text>
   );
 }

@@ -1,10 +1,11 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import type { CandleInterval } from '@/core/query/trading';
-import { usePriceStore } from '@/stores';
+import { type PriceState, usePriceStore } from '@/stores/prices';
 import type { Candle } from '../candleGeometry';
 import { useNewTrades } from './useRecentTrades';
 
-const MINUTES: Record<CandleInterval, number> = {
+const INTERVAL_MINUTES: Record<CandleInterval, number> = {
   '1m': 1,
   '15m': 15,
   '1h': 60,
@@ -21,47 +22,47 @@ interface LiveCandleOptions {
   onIntervalEnd: () => void;
 }
 
-/** Returns `fetchedCandle`, extended by the prices and trades that have arrived since. */
-export function useLiveCandle({
-  symbol,
-  interval,
-  fetchedCandle,
-  onIntervalEnd,
-}: LiveCandleOptions) {
-  const [state, setState] = useState({ base: fetchedCandle, candle: fetchedCandle });
-  if (state.base !== fetchedCandle) setState({ base: fetchedCandle, candle: fetchedCandle });
+/** `fetchedCandle`, extended by the current price and by later trades. An update renders nothing. */
+export function useLiveCandle(options: LiveCandleOptions): SharedValue<Candle> {
+  const { symbol, interval, fetchedCandle, onIntervalEnd } = options;
+  const sharedCandle = useSharedValue(fetchedCandle);
+  // Reading `sharedCandle` on the JavaScript thread would wait for the UI thread.
+  const candle = useRef(fetchedCandle);
 
-  const updateCandle = (getChanges: (candle: Candle) => Partial<Candle>) =>
-    setState(({ base, candle }) => ({ base, candle: { ...candle, ...getChanges(candle) } }));
+  function setCandle(value: Candle) {
+    candle.current = value;
+    sharedCandle.set(value);
+  }
 
-  const applyPrice = useEffectEvent((price: number, timeMs: number) => {
-    if (timeMs >= fetchedCandle.openTimeMs + MINUTES[interval] * 60_000) {
+  const applyPrice = useEffectEvent(({ prices, timesMs }: PriceState) => {
+    const [price, timeMs] = [Number(prices[symbol]?.price), timesMs[symbol]];
+    const { openTimeMs, high, low, close } = candle.current;
+    if (timeMs === undefined || timeMs < openTimeMs) return;
+    if (timeMs >= openTimeMs + INTERVAL_MINUTES[interval] * 60_000) {
       onIntervalEnd();
-    } else if (price !== state.candle.close) {
-      updateCandle(({ high, low }) => ({
+    } else if (price !== close) {
+      setCandle({
+        ...candle.current,
         close: price,
         high: Math.max(high, price),
         low: Math.min(low, price),
-      }));
+      });
     }
   });
 
-  useEffect(
-    () =>
-      usePriceStore.subscribe(({ prices, timesMs }, previous) => {
-        const [price, timeMs] = [prices[symbol], timesMs[symbol]];
-        if (price && timeMs && timeMs !== previous.timesMs[symbol]) {
-          applyPrice(Number(price.price), timeMs);
-        }
-      }),
-    [symbol],
-  );
+  const restartCandle = useEffectEvent(setCandle);
+  useEffect(() => {
+    restartCandle(fetchedCandle);
+    applyPrice(usePriceStore.getState());
+    return usePriceStore.subscribe((state, previous) => {
+      if (state.timesMs[symbol] !== previous.timesMs[symbol]) applyPrice(state);
+    });
+  }, [symbol, fetchedCandle]);
 
-  useNewTrades(symbol, (trades) =>
-    updateCandle(({ volume }) => ({
-      volume: trades.reduce((sum, trade) => sum + Number(trade.qty), volume),
-    })),
-  );
+  useNewTrades(symbol, (trades) => {
+    const volume = trades.reduce((sum, trade) => sum + Number(trade.qty), candle.current.volume);
+    setCandle({ ...candle.current, volume });
+  });
 
-  return state.candle;
+  return sharedCandle;
 }

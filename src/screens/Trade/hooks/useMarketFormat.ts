@@ -35,7 +35,7 @@ export function useMarketFormat({ tickSize, lotSize }: MarketRules) {
         format.number(price, { decimals: priceDecimals }),
 
       /** `67,412`, with the decimals that suit `scalePrice`. */
-      axisPrice: (price: number, scalePrice: number) =>
+      axisPrice: (price: string | number | undefined, scalePrice: number) =>
         format.number(price, {
           decimals: getShortDecimals(scalePrice, priceDecimals, AXIS_DIGITS),
         }),

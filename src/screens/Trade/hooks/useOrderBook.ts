@@ -1,24 +1,34 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { createStore, type StoreApi, useStore } from 'zustand';
 import { api, stream } from '@/core/api';
 import { OrderBookReplica } from '@/core/trading/OrderBookReplica';
+import { useIsOffline } from '@/stores';
 import { RENDER_INTERVAL_MS } from './useStreamBatches';
 
 /** Levels beyond the snapshot are unknown until they change, so it is the deepest on offer. */
 const SNAPSHOT_DEPTH = 1000;
-export const MAX_BOOK_ROWS = 8;
+export const MAX_BOOK_ROWS = 10;
 
 type BookView = Pick<OrderBookReplica, 'bids' | 'asks' | 'status'>;
+export type BookStore = StoreApi<BookView>;
 
-/** The best levels of a market, kept current while the screen is focused. */
-export function useOrderBook(symbol: string): BookView {
+const EMPTY_BOOK: BookView = { bids: [], asks: [], status: 'loading' };
+
+export function useBookStatus(book: BookStore): BookView['status'] {
+  const status = useStore(book, (view) => view.status);
+  return useIsOffline() ? 'stale' : status;
+}
+
+/** A store of a market's best levels, kept current while the screen is focused. */
+export function useOrderBook(symbol: string): BookStore {
   const isFocused = useIsFocused();
-  const [view, setView] = useState<BookView>({ bids: [], asks: [], status: 'loading' });
+  const [book] = useState(() => createStore(() => EMPTY_BOOK));
 
   useEffect(() => {
     if (!isFocused) return;
     const channel = `book:${symbol}`;
-    let renderTimer: ReturnType<typeof setTimeout> | undefined;
+    let publishTimer: ReturnType<typeof setTimeout> | undefined;
 
     const replica = new OrderBookReplica({
       fetchSnapshot: (signal) =>
@@ -28,16 +38,16 @@ export function useOrderBook(symbol: string): BookView {
           signal,
         }),
       onChange() {
-        renderTimer ??= setTimeout(renderBook, RENDER_INTERVAL_MS);
+        publishTimer ??= setTimeout(publishLevels, RENDER_INTERVAL_MS);
       },
     });
 
-    function renderBook() {
-      renderTimer = undefined;
+    function publishLevels() {
+      publishTimer = undefined;
       const { status } = replica;
       const bids = replica.bids.slice(0, MAX_BOOK_ROWS);
       const asks = replica.asks.slice(0, MAX_BOOK_ROWS);
-      setView((previous) => (status === 'live' ? { bids, asks, status } : { ...previous, status }));
+      book.setState(status === 'live' ? { bids, asks, status } : { status });
     }
 
     const subscriptions = [
@@ -53,12 +63,10 @@ export function useOrderBook(symbol: string): BookView {
     return () => {
       for (const unsubscribe of subscriptions) unsubscribe();
       replica.suspend();
-      clearTimeout(renderTimer);
-      setView((previous) =>
-        previous.status === 'live' ? { ...previous, status: 'stale' } : previous,
-      );
+      clearTimeout(publishTimer);
+      if (book.getState().status === 'live') book.setState({ status: 'stale' });
     };
-  }, [symbol, isFocused]);
+  }, [book, symbol, isFocused]);
 
-  return view;
+  return book;
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect } from 'react';
+import { useEffect } from 'react';
 import { type FieldErrors, type Resolver, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CASH_SYMBOL, useAvailableAmount } from '@/core/query/balances';
@@ -102,13 +102,10 @@ export function useOrderForm(rules: MarketRules, fees: OrderContext['fees']) {
     return subscription.unsubscribe;
   }, [form]);
 
-  const fillPrice = useCallback(
-    (price: string) => {
-      if (form.getValues('type') === 'market') form.setValue('type', 'limit');
-      form.setValue('limitPrice', format.input(price));
-    },
-    [form, format],
-  );
+  function fillPrice(price: string) {
+    if (form.getValues('type') === 'market') form.setValue('type', 'limit');
+    form.setValue('limitPrice', format.input(price));
+  }
 
   function fillQuantity(fraction: string) {
     const draft = parseDraft(form.getValues());

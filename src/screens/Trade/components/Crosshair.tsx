@@ -5,8 +5,8 @@ import Animated, {
   type DerivedValue,
   useAnimatedReaction,
   useAnimatedStyle,
+  useDerivedValue,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from '@/components';
 import { useDeviceServices } from '@/core/device';
@@ -14,83 +14,59 @@ import { useTheme } from '@/theme';
 import { joinClasses, useFormatter } from '@/utils';
 import {
   type Candle,
-  clamp,
   type Frame,
   getCandleX,
-  getPriceY,
   type PlotSize,
   type Viewport,
 } from '../candleGeometry';
 import { NO_SELECTION } from '../hooks/useChartGestures';
 import type { MarketFormat } from '../hooks/useMarketFormat';
+import { PriceMarker } from './PriceMarker';
 
-const MARKER_HEIGHT = 18;
 const PRICE_FIELDS = ['open', 'high', 'low', 'close'] as const;
-
-interface PriceMarkerProps {
-  frame: DerivedValue<Frame>;
-  size: PlotSize;
-  price: number;
-  text: string;
-  tone: 'up' | 'down' | 'text';
-}
-
-/** A dashed line at `price` with a tag on the axis. Out of range, only the tag stays, at the edge. */
-export function PriceMarker({ frame, size, price, text, tone }: PriceMarkerProps) {
-  const color = useTheme().colors[tone];
-  const positionStyle = useAnimatedStyle(() => {
-    const y = clamp(getPriceY(price, frame.value.range, size), size.priceTop, size.priceBottom);
-    return { transform: [{ translateY: y - MARKER_HEIGHT / 2 }] };
-  });
-  const lineStyle = useAnimatedStyle(() => ({
-    opacity: price >= frame.value.range.low && price <= frame.value.range.high ? 1 : 0,
-  }));
-
-  return (
-    <Animated.View style={[styles.marker, positionStyle]}>
-      <Animated.View style={lineStyle}>
-        <Svg width={size.width + 2} height={2}>
-          <Path d={`M0 1H${size.width + 2}`} stroke={color} strokeDasharray="3 3" />
-        </Svg>
-      </Animated.View>
-      <View
-        className="flex-1 items-center justify-center self-stretch rounded"
-        style={{ backgroundColor: color }}
-      >
-        <Text variant="caption" weight="semibold" tone="background" maxFontSizeMultiplier={1}>
-          {text}
-        </Text>
-      </View>
-    </Animated.View>
-  );
-}
+/** Left of this fraction of the plot's width, the details would cover the selected candle. */
+const DETAILS_WIDTH_FRACTION = 0.6;
 
 interface CrosshairProps {
   frame: DerivedValue<Frame>;
   viewport: DerivedValue<Viewport>;
   selectedIndex: DerivedValue<number>;
   size: PlotSize;
-  liveCandle: Candle;
-  history: Candle[];
+  liveCandle: DerivedValue<Candle>;
+  history: DerivedValue<Candle[]>;
   marketFormat: MarketFormat;
+  formatAxisPrice: (price: number) => string;
+}
+
+interface Selection {
+  candle: Candle | undefined;
+  isOnLeft: boolean;
 }
 
 export function Crosshair(props: CrosshairProps) {
   const { frame, viewport, selectedIndex, size, liveCandle, history, marketFormat } = props;
   const { colors } = useTheme();
   const { haptics } = useDeviceServices();
-  const [selection, setSelection] = useState({ index: NO_SELECTION, isOnLeft: false });
+  const [{ candle, isOnLeft }, setSelection] = useState<Selection>({
+    candle: undefined,
+    isOnLeft: false,
+  });
+  const selectedCandle = useDerivedValue<Candle | undefined>(() =>
+    selectedIndex.value === 0 ? liveCandle.value : history.value[selectedIndex.value - 1],
+  );
 
-  function reportSelection(index: number, isOnLeft: boolean) {
-    if (index !== NO_SELECTION) haptics.trigger('selection');
-    setSelection({ index, isOnLeft });
+  function reportSelection(selection: Selection, hasMoved: boolean) {
+    if (selection.candle && hasMoved) haptics.trigger('selection');
+    setSelection(selection);
   }
 
   useAnimatedReaction(
-    () => selectedIndex.value,
-    (index, previousIndex) => {
-      if (index === (previousIndex ?? NO_SELECTION)) return;
-      scheduleOnRN(reportSelection, index, getCandleX(index, viewport.value, 1) < 0.6);
+    () => selectedCandle.value,
+    (current, previous) => {
+      if (current === (previous ?? undefined)) return;
+      const xFraction = getCandleX(selectedIndex.value, viewport.value, 1);
+      const selection = { candle: current, isOnLeft: xFraction < DETAILS_WIDTH_FRACTION };
+      scheduleOnRN(reportSelection, selection, current?.openTimeMs !== previous?.openTimeMs);
     },
   );
   const lineStyle = useAnimatedStyle(() => ({
@@ -98,7 +74,6 @@ export function Crosshair(props: CrosshairProps) {
     transform: [{ translateX: getCandleX(selectedIndex.value, viewport.value, size.width) }],
   }));
 
-  const candle = selection.index === 0 ? liveCandle : history[selection.index - 1];
   return (
     <>
       <Animated.View
@@ -110,17 +85,13 @@ export function Crosshair(props: CrosshairProps) {
       />
       {candle && (
         <>
-          <PriceMarker
-            frame={frame}
-            size={size}
-            price={candle.close}
-            text={marketFormat.axisPrice(candle.close, liveCandle.close)}
-            tone="text"
-          />
+          <PriceMarker frame={frame} size={size} candle={selectedCandle} color={colors.text}>
+            {props.formatAxisPrice(candle.close)}
+          </PriceMarker>
           <CandleDetails
             candle={candle}
             marketFormat={marketFormat}
-            className={selection.isOnLeft ? 'right-0' : 'left-0'}
+            className={isOnLeft ? 'right-0' : 'left-0'}
           />
         </>
       )}
@@ -167,15 +138,4 @@ function CandleDetails({ candle, marketFormat, className }: CandleDetailsProps) 
   );
 }
 
-const styles = StyleSheet.create({
-  marker: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    height: MARKER_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
-  line: { position: 'absolute', top: 0, left: -0.5, width: 1 },
-});
+const styles = StyleSheet.create({ line: { position: 'absolute', top: 0, left: -0.5, width: 1 } });
