@@ -33,6 +33,9 @@ CREATE TABLE users (
     created_at          INTEGER NOT NULL
 ) STRICT;
 
+CREATE INDEX users_by_fee_tier ON users (fee_tier);
+CREATE INDEX staff_members ON users (id) WHERE role != 'user';
+
 -- AUTOINCREMENT: a token of a deleted session must never match a later session.
 CREATE TABLE sessions (
     id                INTEGER NOT NULL PRIMARY KEY AUTOINCREMENT,

@@ -7,12 +7,13 @@ ALTER TABLE orders ADD COLUMN priority INTEGER;
 
 CREATE INDEX open_orders_by_user ON orders (user_id, symbol) WHERE status IN ('open', 'partially_filled');
 
--- quantity is in the coin; the fees are in USD.
+-- quantity is in the coin; value and the fees are in USD.
 CREATE TABLE trades (
     id             INTEGER NOT NULL PRIMARY KEY,
     symbol         TEXT NOT NULL,
     price          TEXT NOT NULL,
     quantity       INTEGER NOT NULL,
+    value          INTEGER NOT NULL,
     taker_side     TEXT NOT NULL,
     maker_order_id INTEGER NOT NULL,
     taker_order_id INTEGER NOT NULL,

@@ -53,6 +53,7 @@ CREATE TABLE transfers (
 
 CREATE UNIQUE INDEX transfers_by_output ON transfers (network, tx_hash, output_index) WHERE output_index IS NOT NULL;
 CREATE INDEX transfers_by_user ON transfers (user_id);
+CREATE INDEX transfers_without_owner ON transfers (status) WHERE user_id IS NULL;
 CREATE INDEX transfers_by_symbol ON transfers (symbol, network);
 CREATE INDEX transfers_by_status ON transfers (status, kind, network);
 

@@ -1,7 +1,8 @@
 CREATE TABLE nft_collections (
     id          INTEGER NOT NULL PRIMARY KEY,
     name        TEXT NOT NULL UNIQUE COLLATE NOCASE,
-    description TEXT NOT NULL
+    description TEXT NOT NULL,
+    item_count  INTEGER NOT NULL DEFAULT 0
 ) STRICT;
 
 -- owner_id is a user's id or, when negative, a house account. image and thumbnail are names in the uploads directory.
@@ -23,7 +24,17 @@ CREATE TABLE nft_items (
 ) STRICT;
 
 CREATE INDEX nft_items_by_owner ON nft_items (owner_id);
-CREATE INDEX nft_items_by_collection ON nft_items (collection_id);
+-- Each order of the list, with and without the collection filter.
+CREATE INDEX nft_items_by_time ON nft_items (coalesce(listed_at, created_at));
+CREATE INDEX nft_items_by_collection_and_time ON nft_items (collection_id, coalesce(listed_at, created_at));
+CREATE INDEX nft_listings_by_time ON nft_items (listed_at) WHERE list_price IS NOT NULL;
+CREATE INDEX nft_listings_by_collection_and_time ON nft_items (collection_id, listed_at) WHERE list_price IS NOT NULL;
+CREATE INDEX nft_items_by_price ON nft_items (price_symbol, list_price);
+CREATE INDEX nft_items_by_collection_and_price ON nft_items (collection_id, price_symbol, list_price);
+
+CREATE TRIGGER nft_items_add_to_collection AFTER INSERT ON nft_items BEGIN
+    UPDATE nft_collections SET item_count = item_count + 1 WHERE id = new.collection_id;
+END;
 
 CREATE TABLE nft_sales (
     id         INTEGER NOT NULL PRIMARY KEY,

@@ -14,3 +14,4 @@ CREATE TABLE house_fundings (
 ) STRICT;
 
 CREATE INDEX staff_log_by_target ON staff_log (target);
+CREATE INDEX staff_log_by_action ON staff_log (action);

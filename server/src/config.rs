@@ -2,7 +2,7 @@
 
 use std::{
     net::{IpAddr, SocketAddr},
-    num::NonZeroUsize,
+    num::{NonZeroU32, NonZeroUsize},
     path::{Path, PathBuf},
 };
 
@@ -52,6 +52,10 @@ pub struct Config {
     /// Seconds after which a connection is closed when its client accepts no more data. It applies on Linux.
     #[arg(long, env = "STERNA_SEND_TIMEOUT_SECONDS", default_value_t = 60)]
     pub send_timeout_seconds: u64,
+
+    /// Seconds after which a WebSocket is closed when its client sends nothing, not even a pong.
+    #[arg(long, env = "STERNA_STREAM_IDLE_TIMEOUT_SECONDS", default_value = "60")]
+    pub stream_idle_timeout_seconds: NonZeroU32,
 
     /// USD that one user may trade with the treasury in 24 hours.
     #[arg(long, env = "STERNA_LITE_DAILY_LIMIT_USD", default_value = "100000")]

@@ -10,7 +10,7 @@ use std::{
 
 use anyhow::Context;
 use sqlx::{
-    Sqlite, SqliteConnection, SqlitePool, Transaction,
+    AssertSqlSafe, Sqlite, SqliteConnection, SqlitePool, Transaction,
     sqlite::{SqliteConnectOptions, SqliteJournalMode, SqliteOperation, SqlitePoolOptions, SqliteSynchronous},
 };
 use tokio::sync::{Mutex, OwnedMutexGuard};
@@ -53,6 +53,7 @@ impl Database {
             .await
             .with_context(|| format!("cannot open the database in {}", data_directory.display()))?;
         sqlx::migrate!().run(&writer).await.context("cannot migrate the database")?;
+        enable_secure_search_deletes(&writer).await?;
         let readers = open_read_pool(data_directory).await?;
         let checkpointer = SqlitePoolOptions::new().max_connections(1).connect_lazy_with(options);
         let access_version = AtomicU64::new(0);
@@ -89,6 +90,17 @@ impl Database {
         self.checkpointer.close().await;
         self.writer.close().await;
     }
+}
+
+/// Makes the search tables erase a deleted account's e-mail address at once, instead of at a later merge.
+/// It is not in the migration, so that `sqlite3` before 3.42 can still create the schema.
+async fn enable_secure_search_deletes(writer: &SqlitePool) -> sqlx::Result<()> {
+    let mut transaction = writer.begin_with("BEGIN IMMEDIATE").await?;
+    for table in ["user_search", "kyc_search", "closed_chat_search", "staff_log_search"] {
+        let sql = format!("INSERT INTO {table} ({table}, rank) VALUES ('secure-delete', 1)");
+        sqlx::raw_sql(AssertSqlSafe(sql)).execute(&mut *transaction).await?;
+    }
+    transaction.commit().await
 }
 
 /// Sets `has_access_change` on every write that can change what a token or an API key may do.

@@ -14,8 +14,8 @@ use crate::{
 // Cron expressions, starting with seconds.
 const EVERY_SECOND: &str = "* * * * * *";
 const EVERY_3_SECONDS: &str = "*/3 * * * * *";
-const EVERY_10_SECONDS: &str = "*/10 * * * * *";
 const EVERY_5_SECONDS: &str = "*/5 * * * * *";
+const EVERY_10_SECONDS: &str = "*/10 * * * * *";
 const EVERY_MINUTE: &str = "0 * * * * *";
 const EVERY_HOUR: &str = "0 0 * * * *";
 

@@ -6,7 +6,13 @@ use std::{
 };
 
 use actix_cors::Cors;
-use actix_web::{App, HttpRequest, HttpResponse, HttpServer, dev::Server, middleware::from_fn, web};
+use actix_web::{
+    App, HttpRequest, HttpResponse, HttpServer,
+    dev::Server,
+    http::header,
+    middleware::{DefaultHeaders, from_fn},
+    web,
+};
 use anyhow::Context;
 use tokio::{
     signal::unix::{SignalKind, signal},
@@ -17,7 +23,7 @@ use crate::{
     config::Config,
     error::{ApiError, ApiResult},
     http::{MAX_JSON_BYTES, ServiceConfig, middleware},
-    jobs, operations,
+    jobs, markets, operations,
     providers::Providers,
     routes::configure_routes,
     staff,
@@ -25,6 +31,8 @@ use crate::{
 };
 
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
+/// The standard library's 128 would drop connections when every client returns after a restart.
+const CONNECTION_BACKLOG: i32 = 4096;
 
 pub struct Application {
     pub state: AppState,
@@ -42,13 +50,7 @@ pub fn bind_server(
     state: AppState,
     configure: impl Fn(&mut web::ServiceConfig) + Clone + Send + 'static,
 ) -> anyhow::Result<Application> {
-    let listener = TcpListener::bind(state.config.listen_address)
-        .with_context(|| format!("cannot listen on {}", state.config.listen_address))?;
-    // Accepted sockets inherit it. Actix Web has no write timeout, so without it a client that stops reading would
-    // keep its socket and its buffers for ever.
-    #[cfg(target_os = "linux")]
-    socket2::SockRef::from(&listener)
-        .set_tcp_user_timeout(Some(Duration::from_secs(state.config.send_timeout_seconds)))?;
+    let listener = bind_listener(&state.config)?;
     let address = listener.local_addr()?;
     let worker_state = state.clone();
     let mut server = HttpServer::new(move || {
@@ -68,6 +70,8 @@ pub fn bind_server(
             .wrap(from_fn(middleware::limit_request_rate))
             .wrap(from_fn(middleware::render_errors))
             .wrap(from_fn(middleware::log_request))
+            // Otherwise a phone's HTTP cache writes balances and tokens to disk. A handler's own header is kept.
+            .wrap(DefaultHeaders::new().add((header::CACHE_CONTROL, "no-store")))
             .wrap(cors)
             .default_service(web::to(refuse_unknown_route))
     })
@@ -78,6 +82,18 @@ pub fn bind_server(
         server = server.workers(worker_count.get());
     }
     Ok(Application { state, address, server: server.listen(listener)?.run() })
+}
+
+fn bind_listener(config: &Config) -> anyhow::Result<TcpListener> {
+    let address = config.listen_address;
+    let listener = TcpListener::bind(address).with_context(|| format!("cannot listen on {address}"))?;
+    let socket = socket2::SockRef::from(&listener);
+    socket.listen(CONNECTION_BACKLOG)?;
+    // Accepted sockets inherit it. Actix Web has no write timeout, so without it a client that stops reading would
+    // keep its socket and its buffers for ever.
+    #[cfg(target_os = "linux")]
+    socket.set_tcp_user_timeout(Some(Duration::from_secs(config.send_timeout_seconds)))?;
+    Ok(listener)
 }
 
 pub fn configure_api(config: &mut web::ServiceConfig) {
@@ -111,7 +127,7 @@ impl Application {
         scheduler.shutdown().await?;
         state.hub.disconnect_all();
         handle.stop(true).await;
-        crate::markets::save_prices(state.clone()).await?;
+        markets::save_prices(state.clone()).await?;
         let _job_guards = timeout(SHUTDOWN_TIMEOUT, state.job_locks.lock_all()).await;
         state.database.close().await;
         Ok(())

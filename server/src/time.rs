@@ -13,6 +13,10 @@ use utoipa::ToSchema;
 pub struct Timestamp(pub i64);
 
 impl Timestamp {
+    pub fn get_utc_day_start(self) -> Self {
+        Self(self.0 - self.0.rem_euclid(TimeDelta::days(1).num_milliseconds()))
+    }
+
     pub fn to_date_time(self) -> DateTime<Utc> {
         DateTime::from_timestamp_millis(self.0).unwrap_or(DateTime::<Utc>::MAX_UTC)
     }

@@ -1,7 +1,6 @@
 //! One list of everything that happened in an account.
 
 mod event;
-mod indexes;
 mod list;
 mod routes;
 mod statement;

@@ -1,6 +1,6 @@
 use actix_web::{
     HttpResponse, get,
-    http::header::{CacheControl, CacheDirective, ContentDisposition},
+    http::header::ContentDisposition,
     web::{Path, Query},
 };
 
@@ -42,7 +42,6 @@ async fn download_statement(
     Ok(HttpResponse::Ok()
         .content_type("text/csv; charset=utf-8")
         .insert_header(ContentDisposition::attachment("sterna-statement.csv"))
-        .insert_header(CacheControl(vec![CacheDirective::NoStore]))
         .streaming(stream_statement(state, user.id, filter.into_inner())))
 }
 

@@ -7,7 +7,6 @@ use crate::{
     auth::CurrentUser,
     error::ApiResult,
     http::{Json, ServiceConfig},
-    id::Id,
     staff_log,
     state::AppState,
     users,
@@ -45,20 +44,10 @@ async fn update_country(
     )
     .execute(transaction.connection())
     .await?;
-    let user_ids = sqlx::query_scalar!(r#"SELECT id AS "id!: Id" FROM users WHERE country = ?"#, before.iso2)
-        .fetch_all(transaction.connection())
-        .await?;
-    users::publish_user_changes(&mut transaction, user_ids);
+    users::publish_shared_change(&mut transaction);
     let after = CountryConfig { iso2: before.iso2.clone(), allowed, card_enabled };
-    staff_log::record(
-        &mut transaction,
-        admin.id,
-        "country.update",
-        &format!("country:{}", after.iso2),
-        &before,
-        &after,
-    )
-    .await?;
+    let target = format!("country:{}", after.iso2);
+    staff_log::record(&mut transaction, admin.id, "country.update", &target, &before, &after).await?;
     transaction.commit().await?;
     Ok(Json(after))
 }

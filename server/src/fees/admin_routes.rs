@@ -8,7 +8,6 @@ use crate::{
     auth::CurrentUser,
     error::{ApiError, ApiResult},
     http::{Json, Page, ServiceConfig},
-    id::Id,
     money::DecimalString,
     staff_log,
     state::AppState,
@@ -56,8 +55,7 @@ async fn list_fee_tiers(state: AppState) -> ApiResult<Json<Page<FeeTier>>> {
     let rows = sqlx::query!(
         r#"SELECT tier, maker_rate AS "maker_rate: DecimalString", taker_rate AS "taker_rate: DecimalString",
                   card_rate AS "card_rate: DecimalString",
-                  (SELECT count(*) FROM users WHERE fee_tier = tier AND role = 'user' AND status != 'deleted')
-                      AS "user_count!: i64"
+                  (SELECT coalesce(sum(user_count), 0) FROM user_counts WHERE fee_tier = tier) AS "user_count!: i64"
            FROM fee_schedules ORDER BY tier != ?, tier"#,
         DEFAULT_TIER
     )
@@ -103,17 +101,9 @@ async fn save_fee_tier(
     )
     .execute(transaction.connection())
     .await?;
-    let user_ids = list_tier_users(&mut transaction, &after.tier).await?;
-    users::publish_user_changes(&mut transaction, user_ids);
-    staff_log::record(
-        &mut transaction,
-        admin.id,
-        "fee_tier.save",
-        &format!("fee_tier:{}", after.tier),
-        &before,
-        &after,
-    )
-    .await?;
+    users::publish_shared_change(&mut transaction);
+    let target = format!("fee_tier:{}", after.tier);
+    staff_log::record(&mut transaction, admin.id, "fee_tier.save", &target, &before, &after).await?;
     transaction.commit().await?;
     Ok(Json(after))
 }
@@ -125,7 +115,7 @@ async fn delete_fee_tier(state: AppState, admin: CurrentUser, tier: Path<String>
     let mut transaction = state.begin_write().await?;
     let before = find_fee_schedule(transaction.connection(), &tier).await?;
     let before = before.ok_or_else(|| ApiError::not_found("tier", &tier))?;
-    if before.tier == DEFAULT_TIER || !list_tier_users(&mut transaction, &before.tier).await?.is_empty() {
+    if before.tier == DEFAULT_TIER || has_users(&mut transaction, &before.tier).await? {
         return Err(ApiError::conflict("fee_tier_in_use", format!("tier {tier:?} is the default or has users")));
     }
     // Deleted accounts still refer to their tier.
@@ -133,23 +123,18 @@ async fn delete_fee_tier(state: AppState, admin: CurrentUser, tier: Path<String>
         .execute(transaction.connection())
         .await?;
     sqlx::query!("DELETE FROM fee_schedules WHERE tier = ?", before.tier).execute(transaction.connection()).await?;
-    staff_log::record(
-        &mut transaction,
-        admin.id,
-        "fee_tier.delete",
-        &format!("fee_tier:{}", before.tier),
-        &before,
-        &(),
-    )
-    .await?;
+    let target = format!("fee_tier:{}", before.tier);
+    staff_log::record(&mut transaction, admin.id, "fee_tier.delete", &target, &before, &()).await?;
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
 }
 
-async fn list_tier_users(transaction: &mut WriteTransaction, tier: &str) -> ApiResult<Vec<Id>> {
-    let query =
-        sqlx::query_scalar!(r#"SELECT id AS "id!: Id" FROM users WHERE fee_tier = ? AND status != 'deleted'"#, tier);
-    Ok(query.fetch_all(transaction.connection()).await?)
+async fn has_users(transaction: &mut WriteTransaction, tier: &str) -> ApiResult<bool> {
+    let query = sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT 1 FROM user_counts WHERE fee_tier = ? AND user_count > 0) AS "has_users!: bool""#,
+        tier
+    );
+    Ok(query.fetch_one(transaction.connection()).await?)
 }
 
 fn parse_tier_name(text: &str) -> ApiResult<String> {
@@ -173,7 +158,7 @@ fn check_rates(rates: &FeeRates) -> ApiResult<()> {
     for (name, rate, _) in named_rates {
         if !(Decimal::ZERO..=MAX_RATE).contains(&rate) || rate.normalize().scale() > MAX_RATE_DECIMALS {
             let detail =
-                format!("{name} must be from 0 to {MAX_RATE} with at most {MAX_RATE_DECIMALS} places, got {rate}");
+                format!("{name} must be from 0 to {MAX_RATE} with at most {MAX_RATE_DECIMALS} decimals, got {rate}");
             return Err(
                 ApiError::unprocessable("rate_out_of_range", detail).with_argument("percent", to_percent(MAX_RATE))
             );

@@ -12,6 +12,6 @@ pub use client_address::get_client_address;
 pub use json::{Json, MAX_JSON_BYTES};
 pub use page::{Page, PageQuery};
 pub use rate_limit::{RateLimit, RateLimits, prune_rate_limits};
-pub use search::SearchQuery;
+pub use search::{SearchQuery, build_search_pattern};
 pub use text::parse_text;
 pub use utoipa_actix_web::service_config::ServiceConfig;

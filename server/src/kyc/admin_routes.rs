@@ -15,7 +15,7 @@ use super::{
 use crate::{
     auth::CurrentUser,
     error::{ApiError, ApiResult},
-    http::{Json, Page, PageQuery, ServiceConfig, parse_text},
+    http::{Json, Page, PageQuery, ServiceConfig, build_search_pattern, parse_text},
     id::Id,
     staff_log,
     state::AppState,
@@ -71,12 +71,13 @@ async fn list_kyc_submissions(
         r#"SELECT submissions.id, user_id, email, country, legal_name, date_of_birth,
                   submissions.status AS "status: _", rejection_reason, submitted_at, reviewed_at AS "reviewed_at: _"
            FROM kyc_submissions AS submissions JOIN users ON users.id = user_id
-           WHERE submissions.status = ? AND submissions.id > ? AND users.status != 'deleted'
-               AND instr(email || ' ' || search_name, ?)
-           ORDER BY submissions.id LIMIT ?"#,
+           WHERE submissions.id IN (
+               SELECT rowid FROM kyc_search WHERE status GLOB ? AND rowid > ? AND text GLOB ? ORDER BY rowid LIMIT ?
+           )
+           ORDER BY submissions.id"#,
         filter.status.unwrap_or(KycStatus::Pending),
         after_id,
-        fold_case(filter.search.as_deref().unwrap_or_default().trim()),
+        build_search_pattern(&fold_case(filter.search.as_deref().unwrap_or_default().trim())),
         page.get_row_limit()?
     )
     .fetch_all(state.readers())

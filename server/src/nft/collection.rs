@@ -33,9 +33,7 @@ pub async fn list_nft_collections(state: AppState, _: CurrentUser) -> ApiResult<
 pub async fn read_collections(executor: impl SqliteExecutor<'_>) -> ApiResult<Vec<NftCollection>> {
     let collections = sqlx::query_as!(
         NftCollection,
-        r#"SELECT id AS "id!: Id", name, description,
-                  (SELECT count(*) FROM nft_items WHERE collection_id = nft_collections.id) AS "item_count!: i64"
-           FROM nft_collections ORDER BY name"#
+        r#"SELECT id AS "id!: Id", name, description, item_count FROM nft_collections ORDER BY name"#
     );
     Ok(collections.fetch_all(executor).await?)
 }

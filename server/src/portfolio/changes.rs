@@ -18,7 +18,9 @@ use crate::{
 pub(super) const VALUE_DECIMALS: u32 = 4;
 /// Only a wrong price gives a larger value. Its overflow would stop [`sum_holding_changes`] for every user.
 const MAX_CHANGE_USD: Decimal = dec!(100_000_000_000);
-const MAX_ENTRIES_PER_BATCH: i64 = 50_000;
+/// Orders wait for each transaction.
+const ENTRIES_PER_TRANSACTION: i64 = 5000;
+const DELETED_ROWS_PER_TRANSACTION: u32 = 5000;
 
 /// The net change of one user's holding over the period that starts at `open_time`.
 pub(super) struct QuantityChange {
@@ -45,9 +47,9 @@ pub async fn sum_holding_changes(state: AppState) -> ApiResult<()> {
     )
     .fetch_one(state.readers())
     .await?;
-    for after_id in (cursor.last_entry_id..cursor.newest_entry_id).step_by(MAX_ENTRIES_PER_BATCH as usize) {
-        let last_id = cursor.newest_entry_id.min(after_id + MAX_ENTRIES_PER_BATCH);
-        let changes = value_changes(&state, sum_entries(&state, after_id, last_id).await?).await?;
+    for after_id in (cursor.last_entry_id..cursor.newest_entry_id).step_by(ENTRIES_PER_TRANSACTION as usize) {
+        let last_id = cursor.newest_entry_id.min(after_id + ENTRIES_PER_TRANSACTION);
+        let changes = add_usd_values(&state, sum_entries(&state, after_id, last_id).await?).await?;
         store_changes(&state, &changes, after_id, last_id).await?;
     }
     Ok(())
@@ -55,17 +57,27 @@ pub async fn sum_holding_changes(state: AppState) -> ApiResult<()> {
 
 /// Deletes the changes that no chart reaches any more.
 pub async fn prune_holding_changes(state: AppState) -> ApiResult<()> {
-    let mut transaction = state.begin_write().await?;
     for range in ChartRange::ALL {
-        sqlx::query!(
-            "DELETE FROM holding_changes WHERE interval = ? AND open_time < ?",
-            range.get_interval(),
-            range.get_start(transaction.now)
-        )
-        .execute(transaction.connection())
-        .await?;
+        while delete_expired_changes(&state, range).await? == u64::from(DELETED_ROWS_PER_TRANSACTION) {}
     }
-    transaction.commit().await
+    Ok(())
+}
+
+/// Returns the number of deleted rows.
+async fn delete_expired_changes(state: &AppState, range: ChartRange) -> ApiResult<u64> {
+    let mut transaction = state.begin_write().await?;
+    let result = sqlx::query!(
+        "DELETE FROM holding_changes WHERE (interval, open_time, user_id, symbol) IN (
+             SELECT interval, open_time, user_id, symbol FROM holding_changes WHERE interval = ? AND open_time < ? LIMIT ?
+         )",
+        range.get_interval(),
+        range.get_start(transaction.now),
+        DELETED_ROWS_PER_TRANSACTION
+    )
+    .execute(transaction.connection())
+    .await?;
+    transaction.commit().await?;
+    Ok(result.rows_affected())
 }
 
 /// The user's summed changes over `range`.
@@ -117,7 +129,7 @@ pub(super) async fn load_recent_changes(
 }
 
 /// Values each change at the price of its time. A coin that has never had a price counts as zero.
-pub(super) async fn value_changes(state: &AppState, changes: Vec<QuantityChange>) -> ApiResult<Vec<HoldingChange>> {
+pub(super) async fn add_usd_values(state: &AppState, changes: Vec<QuantityChange>) -> ApiResult<Vec<HoldingChange>> {
     let mut prices: HashMap<(String, Timestamp), Decimal> = HashMap::new();
     let day_start = ChartRange::Day.get_start(state.now());
     let mut valued_changes = Vec::with_capacity(changes.len());

@@ -4,7 +4,7 @@ use rust_decimal::Decimal;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::changes::{HoldingChange, VALUE_DECIMALS, load_recent_changes, load_summed_changes, value_changes};
+use super::changes::{HoldingChange, VALUE_DECIMALS, add_usd_values, load_recent_changes, load_summed_changes};
 use crate::{
     error::ApiResult,
     id::Id,
@@ -83,7 +83,7 @@ async fn load_holdings(
         .filter(|(_, quantity)| !quantity.is_zero())
         .collect();
     let mut changes: BTreeMap<Timestamp, Vec<HoldingChange>> = BTreeMap::new();
-    for change in summed_changes.into_iter().chain(value_changes(state, recent_changes).await?) {
+    for change in summed_changes.into_iter().chain(add_usd_values(state, recent_changes).await?) {
         // An entry can be newer than `now`, which was read before the snapshot.
         let open_time = range.get_interval().get_open_time(change.open_time.min(now));
         if open_time >= range.get_start(now) {

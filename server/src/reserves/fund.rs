@@ -5,7 +5,6 @@ use rust_decimal::Decimal;
 use serde::Serialize;
 use utoipa::ToSchema;
 
-use super::get_utc_day_start;
 use crate::{
     error::ApiResult,
     http::{Json, Page, PageQuery, ServiceConfig},
@@ -60,7 +59,7 @@ pub async fn contribute_to_fund(state: AppState) -> ApiResult<()> {
            WHERE owner_id = ?1 AND (contributed_at IS NULL OR contributed_at < ?3)"#,
         Id::from(HouseAccount::Fees),
         Id::from(HouseAccount::ProtectionFund),
-        get_utc_day_start(state.now())
+        state.now().get_utc_day_start()
     )
     .fetch_all(state.readers())
     .await?;

@@ -9,16 +9,10 @@ mod tree;
 pub use fund::contribute_to_fund;
 pub use snapshot::take_daily_snapshot;
 
-use crate::{http::ServiceConfig, time::Timestamp};
-
-const DAY_MS: i64 = 24 * 60 * 60 * 1000;
+use crate::http::ServiceConfig;
 
 pub fn configure_routes(routes: &mut ServiceConfig) {
     fund::configure_routes(routes);
     proof::configure_routes(routes);
     report::configure_routes(routes);
-}
-
-fn get_utc_day_start(time: Timestamp) -> Timestamp {
-    Timestamp(time.0 - time.0.rem_euclid(DAY_MS))
 }

@@ -9,7 +9,6 @@ use futures_util::{TryStreamExt, future::join_all};
 use rust_decimal::Decimal;
 
 use super::{
-    get_utc_day_start,
     report::find_latest_snapshot,
     tree::{Node, build_levels, compute_root_hash},
 };
@@ -59,7 +58,7 @@ impl AssetTree {
 /// Takes one snapshot per UTC day. An interrupted one is never shown, and the next run replaces it.
 pub async fn take_daily_snapshot(state: AppState) -> ApiResult<()> {
     let latest = find_latest_snapshot(&mut *state.readers().acquire().await?).await?;
-    if latest.is_some_and(|snapshot| snapshot.taken_at >= get_utc_day_start(state.now())) {
+    if latest.is_some_and(|snapshot| snapshot.taken_at >= state.now().get_utc_day_start()) {
         return Ok(());
     }
 

@@ -1,5 +1,7 @@
 //! Reads the log that [`crate::staff_log`] writes.
 
+use std::collections::BTreeSet;
+
 use actix_web::{get, web::Query};
 use serde::{Deserialize, Serialize};
 use serde_json::Value;
@@ -51,23 +53,34 @@ async fn list_audit_entries(
     search: Query<SearchQuery>,
     page: Query<PageQuery>,
 ) -> ApiResult<Json<Page<AuditEntry>>> {
+    let actions: BTreeSet<_> = filter.actions.iter().flat_map(|actions| actions.split(',')).collect();
+    // Each branch of the union gives one page from an index.
     let entries = sqlx::query_as!(
         AuditEntry,
-        r#"SELECT staff_log.id AS "id!: Id", staff.email AS staff_email, action, target,
-                  subject.email AS "target_email?", before_json AS "before: Value", after_json AS "after: Value",
-                  staff_log.created_at
-           FROM staff_log JOIN users AS staff ON staff.id = staff_id
-           LEFT JOIN users AS subject ON subject.id = CASE
-               WHEN target GLOB 'user:*' OR target GLOB 'staff:*' THEN substr(target, instr(target, ':') + 1)
-           END
-           WHERE staff_log.id < ? AND target = coalesce(?, target)
-               AND (instr(lower(concat_ws(' ', staff.email, action, target, subject.email)), ?)
-                   OR instr(',' || ? || ',', ',' || action || ','))
-           ORDER BY staff_log.id DESC LIMIT ?"#,
-        page.get_before_id()?,
+        r#"SELECT id AS "id!: Id", staff_email AS "staff_email!", action AS "action!", target AS "target!",
+                  target_email AS "target_email?", before_json AS "before!: Value", after_json AS "after!: Value",
+                  created_at AS "created_at!: Timestamp"
+           FROM staff_log_entries WHERE id IN (
+               SELECT * FROM (
+                   SELECT id FROM staff_log_entries
+                   WHERE target = ?1 AND id < ?2 AND (search_text GLOB ?3 OR action IN (SELECT value FROM jsonb_each(?4)))
+                   ORDER BY id DESC LIMIT ?5
+               )
+               UNION ALL
+               SELECT * FROM (
+                   SELECT rowid FROM staff_log_search WHERE ?1 IS NULL AND rowid < ?2 AND text GLOB ?3
+                   ORDER BY rowid DESC LIMIT ?5
+               )
+               UNION ALL
+               SELECT entry.id FROM jsonb_each(?4) CROSS JOIN staff_log AS entry
+               WHERE ?1 IS NULL
+                   AND entry.id IN (SELECT id FROM staff_log WHERE action = value AND id < ?2 ORDER BY id DESC LIMIT ?5)
+           )
+           ORDER BY id DESC LIMIT ?5"#,
         filter.target,
-        search.get_term(),
-        filter.actions,
+        page.get_before_id()?,
+        search.get_pattern(),
+        serde_json::to_string(&actions)?,
         page.get_row_limit()?
     )
     .fetch_all(state.readers())

@@ -6,6 +6,7 @@ mod house;
 mod member_routes;
 mod members;
 mod overview;
+mod waiting_work;
 
 pub use console_files::configure_console_files;
 pub use members::create_admin;
@@ -17,4 +18,5 @@ pub fn configure_admin_routes(routes: &mut ServiceConfig) {
     house::configure_admin_routes(routes);
     member_routes::configure_admin_routes(routes);
     overview::configure_admin_routes(routes);
+    waiting_work::configure_admin_routes(routes);
 }

@@ -1,11 +1,11 @@
-use std::{collections::HashSet, net::IpAddr, time::Duration};
+use std::{collections::HashSet, net::IpAddr, pin::pin, time::Duration};
 
 use actix_web::{HttpRequest, HttpResponse, get, web};
 use actix_ws::{AggregatedMessage, AggregatedMessageStream, Session};
 use bytestring::ByteString;
 use tokio::{
     sync::mpsc,
-    time::{Instant, interval_at, timeout},
+    time::{Instant, interval_at, sleep, timeout},
 };
 
 use super::{ClientMessage, ServerMessage, Topic, hub::Subscriber};
@@ -22,9 +22,7 @@ use crate::{
 
 const MAX_MESSAGE_BYTES: usize = 32 * 1024;
 const MAX_SUBSCRIPTION_COUNT: usize = 50;
-const PING_INTERVAL: Duration = Duration::from_secs(20);
-/// A client that sends nothing for this long, not even a pong, is disconnected.
-const IDLE_TIMEOUT: Duration = Duration::from_secs(60);
+const PINGS_PER_IDLE_TIMEOUT: u32 = 3;
 const CLOSE_TIMEOUT: Duration = Duration::from_secs(1);
 
 pub fn configure_routes(routes: &mut ServiceConfig) {
@@ -83,13 +81,17 @@ impl Connection {
         mut messages: AggregatedMessageStream,
         mut queue: mpsc::Receiver<ByteString>,
     ) -> Result<(), actix_ws::Closed> {
-        let mut ping_timer = interval_at(Instant::now() + PING_INTERVAL, PING_INTERVAL);
-        let mut last_received_at = Instant::now();
+        let idle_timeout = Duration::from_secs(self.state.config.stream_idle_timeout_seconds.get().into());
+        let ping_interval = idle_timeout / PINGS_PER_IDLE_TIMEOUT;
+        // A random phase spreads the pings of clients that connected together, as they do after a restart.
+        let first_ping_delay = rand::random_range(ping_interval / 2..=ping_interval);
+        let mut ping_timer = interval_at(Instant::now() + first_ping_delay, ping_interval);
+        let mut idle_timer = pin!(sleep(idle_timeout));
         loop {
             tokio::select! {
                 Some(text) = queue.recv() => session.text(text).await?,
                 message = messages.recv() => {
-                    last_received_at = Instant::now();
+                    idle_timer.as_mut().reset(Instant::now() + idle_timeout);
                     if self.state.rate_limits.check(RateLimit::StreamMessagePerAddress, self.client_address).is_err() {
                         return Ok(());
                     }
@@ -100,12 +102,8 @@ impl Connection {
                         _ => return Ok(()),
                     }
                 }
-                _ = ping_timer.tick() => {
-                    if last_received_at.elapsed() > IDLE_TIMEOUT {
-                        return Ok(());
-                    }
-                    session.ping(b"").await?;
-                }
+                _ = ping_timer.tick() => session.ping(b"").await?,
+                () = &mut idle_timer => return Ok(()),
             }
         }
     }
@@ -161,6 +159,7 @@ impl Connection {
             let user = auth::authenticate_token(&self.state, token).await?;
             self.bind_caller(Caller { user_id: user.id, credential: Credential::Session(user.session_id) })?;
             self.add_topic(Topic::User(user.id));
+            self.add_topic(Topic::SignedIn);
             if user.role != Role::User {
                 self.add_topic(Topic::Staff);
             }

@@ -23,6 +23,8 @@ pub enum Topic {
     ApiKey(Id),
     /// The connections that one session authenticated.
     Session(Id),
+    /// Every connection that a session authenticated.
+    SignedIn,
     /// Every connected agent and admin.
     Staff,
 }

@@ -12,6 +12,7 @@ use super::{
     Draft, list_agent_languages,
     message::{ChatMessage, ChatSender, list_messages, serve_attachment},
     queue::{claim_thread, get_own_thread, get_visible_thread, release_thread},
+    search::{ChatQueue, list_closed_thread_ids, list_open_thread_ids},
     send_agent_message,
     thread::{ChatStatus, ChatThread, ReadReceipt, ThreadRow, get_thread_row},
 };
@@ -24,21 +25,8 @@ use crate::{
     staff_log,
     state::AppState,
     uploads::{ImageFile, UploadForm},
-    users::{self, Role},
+    users,
 };
-
-#[derive(Clone, Copy, PartialEq, Deserialize, ToSchema, sqlx::Type)]
-#[serde(rename_all = "snake_case")]
-#[sqlx(rename_all = "snake_case")]
-enum ChatQueue {
-    /// Open and unclaimed, in the caller's languages, oldest first.
-    Waiting,
-    /// Open and claimed by the caller.
-    Mine,
-    /// Open and claimed by someone else. It is empty for an agent.
-    Others,
-    Closed,
-}
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
@@ -118,31 +106,10 @@ async fn list_agent_chats(
     page: Query<PageQuery>,
 ) -> ApiResult<Json<Page<AgentChat>>> {
     let mut connection = state.readers().acquire().await?;
-    let languages = list_agent_languages(&mut *connection, agent.id).await?;
-    let status = if filter.queue == ChatQueue::Closed { ChatStatus::Closed } else { ChatStatus::Open };
-    let cursor = page.cursor.is_some().then(|| page.get_before_id()).transpose()?;
-    let thread_ids = sqlx::query_scalar!(
-        r#"SELECT threads.id AS "id!: Id" FROM chat_threads AS threads JOIN users ON users.id = user_id
-           WHERE threads.status = ?1 AND instr(email, ?2)
-               AND CASE ?3
-                   WHEN 'waiting' THEN agent_id IS NULL AND threads.language IN (SELECT value FROM jsonb_each(?4))
-                   WHEN 'mine' THEN agent_id = ?5
-                   WHEN 'others' THEN agent_id != ?5 AND ?6
-                   ELSE agent_id = ?5 OR ?6
-               END
-               AND (?7 IS NULL OR iif(?3 = 'waiting', threads.id > ?7, threads.id < ?7))
-           ORDER BY iif(?3 = 'waiting', threads.id, -threads.id) LIMIT ?8"#,
-        status,
-        search.get_term(),
-        filter.queue,
-        serde_json::to_string(&languages)?,
-        agent.id,
-        agent.role == Role::Admin,
-        cursor,
-        page.get_row_limit()?
-    )
-    .fetch_all(&mut *connection)
-    .await?;
+    let thread_ids = match filter.queue {
+        ChatQueue::Closed => list_closed_thread_ids(&mut connection, &agent, &search, &page).await?,
+        queue => list_open_thread_ids(&mut connection, &agent, queue, &search, &page).await?,
+    };
     let mut chats = Vec::new();
     for thread_id in thread_ids {
         let row = get_thread_row(&mut *connection, thread_id).await?;

@@ -5,6 +5,7 @@ mod languages;
 mod message;
 mod queue;
 mod routes;
+mod search;
 mod sending;
 mod thread;
 

@@ -69,6 +69,7 @@ impl Funds {
         let trade = NewTrade {
             price: scale.to_price(fill.price),
             quantity: scale.to_amount(fill.quantity)?,
+            value,
             taker_side: taker.side,
             maker_order_id: maker.id,
             taker_order_id: taker.id,

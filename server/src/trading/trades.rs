@@ -19,6 +19,8 @@ use crate::{
 pub struct NewTrade {
     pub price: DecimalString,
     pub quantity: Amount,
+    /// In USD.
+    pub value: Amount,
     pub taker_side: Side,
     pub maker_order_id: Id,
     pub taker_order_id: Id,
@@ -60,14 +62,16 @@ pub async fn insert_trades(
     }
     let rows: Vec<_> = trades
         .iter()
-        .map(|NewTrade { price, quantity, taker_side, maker_order_id, taker_order_id, maker_fee, taker_fee }| {
-            (price, quantity, taker_side, maker_order_id.0, taker_order_id.0, maker_fee, taker_fee)
+        .map(|NewTrade { price, quantity, value, taker_side, maker_order_id, taker_order_id, maker_fee, taker_fee }| {
+            (price, quantity, value, taker_side, maker_order_id.0, taker_order_id.0, maker_fee, taker_fee)
         })
         .collect();
     let result = sqlx::query!(
         "INSERT INTO trades
-             (price, quantity, taker_side, maker_order_id, taker_order_id, maker_fee, taker_fee, symbol, created_at)
-         SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6, ?, ?
+             (price, quantity, value, taker_side, maker_order_id, taker_order_id, maker_fee, taker_fee, symbol,
+              created_at)
+         SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6,
+                value ->> 7, ?, ?
          FROM jsonb_each(?)",
         market.symbol,
         transaction.now,

@@ -9,6 +9,6 @@ pub use email::Email;
 pub use routes::{DISPLAY_FIATS, configure_routes};
 pub use staff_routes::{configure_admin_routes, configure_agent_routes};
 pub use user::{
-    KycStatus, NewUser, Role, UiMode, User, UserStatus, check_can_move_money, get_user, insert_user, publish_user,
-    publish_user_changes,
+    KycStatus, NewUser, Role, UiMode, User, UserStatus, check_can_move_money, get_user, insert_user,
+    publish_shared_change, publish_user,
 };

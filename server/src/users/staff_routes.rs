@@ -91,12 +91,19 @@ async fn list_users(
         UserSummary,
         r#"SELECT id, email, country, status AS "status: _", kyc_status AS "kyc_status: _", fee_tier, created_at
            FROM users
-           WHERE role = 'user' AND id < ?1 AND status = coalesce(?2, status)
-               AND (instr(email, ?3) OR CAST(id AS TEXT) = ?3)
-           ORDER BY id DESC LIMIT ?4"#,
+           WHERE role = 'user' AND id < ?1 AND status = coalesce(?2, status) AND id IN (
+               SELECT ?3
+               UNION ALL
+               SELECT * FROM (
+                   SELECT rowid FROM user_search WHERE rowid < ?1 AND status GLOB coalesce(?2, '*') AND email GLOB ?4
+                   ORDER BY rowid DESC LIMIT ?5
+               )
+           )
+           ORDER BY id DESC LIMIT ?5"#,
         page.get_before_id()?,
         filter.status,
-        search.get_term(),
+        search.get_term().parse::<i64>().ok(),
+        search.get_pattern(),
         page.get_row_limit()?
     )
     .fetch_all(state.readers())

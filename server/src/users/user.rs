@@ -138,13 +138,10 @@ pub async fn publish_user(transaction: &mut WriteTransaction, user_id: Id) -> Ap
     Ok(user)
 }
 
-/// Tells many users' devices to fetch `/me` again, after a change to their fee tier's rates or their country.
-pub fn publish_user_changes(transaction: &mut WriteTransaction, user_ids: Vec<Id>) {
-    transaction.after_commit(move |state| {
-        for user_id in user_ids {
-            state.hub.publish(&Topic::User(user_id), &ServerMessage::Changed { resource: "user" });
-        }
-    });
+/// Tells every signed-in device to fetch `/me` again, after a change to a fee tier's rates or to a country.
+/// Listing the affected users would hold the write connection for longer the more users there are.
+pub fn publish_shared_change(transaction: &mut WriteTransaction) {
+    transaction.publish(Topic::SignedIn, ServerMessage::Changed { resource: "user" });
 }
 
 pub struct NewUser {

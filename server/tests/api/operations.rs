@@ -142,3 +142,15 @@ async fn forwarded_address_is_used_behind_a_trusted_proxy() {
     .await;
     assert_eq!(sign_in_from_40_forwarded_addresses(&app).await, 422);
 }
+
+#[actix_web::test]
+async fn account_data_is_not_cacheable() {
+    let (_app, user) = start_with_one_order().await;
+    assert_eq!(user.get("/balances").await.headers["cache-control"], "no-store");
+}
+
+#[actix_web::test]
+async fn logo_is_cacheable() {
+    let response = TestApp::start().await.anonymous.get("/assets/BTC/logo").await;
+    assert!(response.headers["cache-control"].to_str().unwrap().contains("max-age"), "{:?}", response.headers);
+}

@@ -1,6 +1,7 @@
 mod browsing;
 mod deletion;
 mod purchases;
+mod search;
 mod staff;
 
 use std::io::Cursor;

@@ -1,5 +1,5 @@
-use super::start_with_admin;
-use crate::harness::{Client, Value, json};
+use super::{list_field, start_with_admin};
+use crate::harness::{Client, TestUser, Value, json};
 
 fn build_rates(taker_rate: &str) -> Value {
     json!({ "makerRate": "0.0002", "takerRate": taker_rate, "cardRate": "0.01" })
@@ -8,6 +8,12 @@ fn build_rates(taker_rate: &str) -> Value {
 async fn get_quote_fee(user: &Client) -> Value {
     let request = json!({ "side": "buy", "symbol": "BTC", "fiatAmount": "100" });
     user.post("/quotes", request).await.expect_success()["fee"].take()
+}
+
+async fn move_to_new_tier(admin: &Client, user: &TestUser) {
+    admin.put("/admin/fees/VIP%201", build_rates("0.0003")).await.expect_success();
+    let path = format!("/admin/users/{}/fee-tier", user.account.user_id);
+    admin.put(&path, json!({ "tier": "vip-1" })).await.expect_success();
 }
 
 #[actix_web::test]
@@ -22,9 +28,7 @@ async fn changed_rate_applies_to_the_next_quote() {
 async fn user_moved_to_a_tier_pays_its_rate() {
     let (app, admin) = start_with_admin().await;
     let user = app.create_user(json!({ "balances": { "USD": "500" } })).await;
-    admin.put("/admin/fees/VIP%201", build_rates("0.0003")).await.expect_success();
-    let path = format!("/admin/users/{}/fee-tier", user.account.user_id);
-    admin.put(&path, json!({ "tier": "vip-1" })).await.expect_success();
+    move_to_new_tier(&admin, &user).await;
     assert_eq!(get_quote_fee(&user).await, "0.03");
 }
 
@@ -73,4 +77,26 @@ async fn unused_tier_can_be_deleted() {
 async fn standard_tier_cannot_be_deleted() {
     let (_app, admin) = start_with_admin().await;
     admin.delete("/admin/fees/standard").await.assert_error(409, "fee_tier_in_use");
+}
+
+#[actix_web::test]
+async fn tier_with_a_user_cannot_be_deleted() {
+    let (app, admin) = start_with_admin().await;
+    move_to_new_tier(&admin, &app.create_user(json!({})).await).await;
+    admin.delete("/admin/fees/vip-1").await.assert_error(409, "fee_tier_in_use");
+}
+
+#[actix_web::test]
+async fn user_counts_follow_a_change_of_tier() {
+    let (app, admin) = start_with_admin().await;
+    move_to_new_tier(&admin, &app.create_user(json!({})).await).await;
+    assert_eq!(list_field(&admin, "/admin/fees", "/userCount").await, [0, 1]);
+}
+
+#[actix_web::test]
+async fn changed_rate_tells_open_apps_to_fetch_the_user() {
+    let (app, admin) = start_with_admin().await;
+    let mut socket = app.create_user(json!({})).await.open_socket().await;
+    admin.put("/admin/fees/standard", build_rates("0.004")).await.expect_success();
+    assert_eq!(socket.wait_for_message("changed").await["resource"], "user");
 }

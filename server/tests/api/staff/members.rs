@@ -14,7 +14,7 @@ async fn sign_in(app: &TestApp, body: Value) -> Client {
     app.anonymous.with_token(tokens["accessToken"].as_str().unwrap())
 }
 
-async fn sign_in_and_enrol(app: &TestApp, password: &Value) -> Client {
+async fn sign_in_and_set_up_totp(app: &TestApp, password: &Value) -> Client {
     let member = sign_in(app, json!({ "email": EMAIL, "password": password })).await;
     let setup = member.post("/auth/two-factor/setup", json!({ "password": password })).await.expect_success();
     let code = generate_totp_code(setup["secret"].as_str().unwrap(), app.state.now()).unwrap();
@@ -36,7 +36,7 @@ async fn deactivate_member(admin: &Client, member: &TestUser) -> Response {
 async fn first_admin_works_after_setting_up_totp() {
     let app = TestApp::start().await;
     let password = staff::create_admin(&app.state, EMAIL, false).await.unwrap();
-    let admin = sign_in_and_enrol(&app, &password.into()).await;
+    let admin = sign_in_and_set_up_totp(&app, &password.into()).await;
     assert_eq!(admin.list("/admin/staff").await[0]["role"], "admin");
 }
 
@@ -45,6 +45,12 @@ async fn create_admin_does_not_take_over_a_users_account() {
     let app = TestApp::start().await;
     app.create_user(json!({ "email": EMAIL })).await;
     assert_eq!(staff::create_admin(&app.state, EMAIL, false).await.unwrap_err().code, "email_taken");
+}
+
+#[actix_web::test]
+async fn reset_from_the_command_line_refuses_a_users_account() {
+    let app = TestApp::start().await;
+    app.create_user(json!({ "email": EMAIL })).await;
     assert_eq!(staff::create_admin(&app.state, EMAIL, true).await.unwrap_err().code, "not_found");
 }
 
@@ -67,7 +73,7 @@ async fn new_member_must_set_up_totp_first() {
 #[actix_web::test]
 async fn new_agent_answers_the_chosen_languages() {
     let (app, admin) = start_with_admin().await;
-    let agent = sign_in_and_enrol(&app, &add_agent(&admin).await).await;
+    let agent = sign_in_and_set_up_totp(&app, &add_agent(&admin).await).await;
     assert_eq!(agent.get("/agent/support/summary").await.expect_success()["languages"], json!(["tr"]));
 }
 
@@ -126,5 +132,5 @@ async fn reset_replaces_the_password_and_totp() {
     let path = format!("/admin/staff/{}/reset-access", agent.account.user_id);
     let credentials = admin.post(&path, json!({})).await.expect_success();
     assert_eq!(agent.get("/agent/users").await.status, 401);
-    assert_eq!(sign_in_and_enrol(&app, &credentials["password"]).await.get("/agent/users").await.status, 200);
+    assert_eq!(sign_in_and_set_up_totp(&app, &credentials["password"]).await.get("/agent/users").await.status, 200);
 }

@@ -1,14 +1,18 @@
 //! The staff routes behind the console.
 
 mod assets;
+mod audit_log;
 mod console_files;
+mod countries;
 mod fees;
 mod house;
 mod members;
+mod overview;
 mod route_access;
+mod search;
 mod users;
 
-use crate::harness::{Client, TestApp, TestUser, Value};
+use crate::harness::{Client, Response, TestApp, TestUser, Value, json};
 
 async fn start_with_admin() -> (TestApp, TestUser) {
     let app = TestApp::start().await;
@@ -23,4 +27,8 @@ async fn get_last_audit_entry(admin: &Client) -> Value {
 /// One field of each item of the list at `path`.
 async fn list_field(client: &Client, path: &str, pointer: &str) -> Vec<Value> {
     client.list(path).await.iter().map(|item| item.pointer(pointer).unwrap().clone()).collect()
+}
+
+async fn change_status(admin: &Client, user: &TestUser, action: &str) -> Response {
+    admin.post(&format!("/admin/users/{}/{action}", user.account.user_id), json!({ "reason": "Chargeback" })).await
 }

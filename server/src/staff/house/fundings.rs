@@ -1,10 +1,11 @@
-//! The operator's own accounts: their balances, and the money that the operator pays in or takes out.
+//! The money that the operator pays in or takes out.
 
 use actix_web::{get, post, web::Query};
 use serde::{Deserialize, Serialize};
 use serde_json::json;
-use utoipa::{IntoParams, ToSchema};
+use utoipa::ToSchema;
 
+use super::OperatorAccount;
 use crate::{
     auth::CurrentUser,
     error::{ApiError, ApiResult},
@@ -12,7 +13,7 @@ use crate::{
     id::Id,
     idempotency::IdempotencyKey,
     ledger::{self, EntryKind, HouseAccount, Reference},
-    money::{self, Amount, DecimalString},
+    money::{Amount, DecimalString},
     staff_log,
     state::AppState,
     time::Timestamp,
@@ -21,53 +22,12 @@ use crate::{
 
 const MAX_REFERENCE_LENGTH: usize = 200;
 
-/// The house accounts that hold the operator's money. Suspense holds users' money, and clearing holds none.
-#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema, sqlx::Type, strum::Display)]
-#[serde(rename_all = "snake_case")]
-#[sqlx(rename_all = "snake_case")]
-#[strum(serialize_all = "snake_case")]
-enum OperatorAccount {
-    Treasury,
-    EarnInterest,
-    ProtectionFund,
-    Fees,
-}
-
-impl From<OperatorAccount> for HouseAccount {
-    fn from(account: OperatorAccount) -> Self {
-        match account {
-            OperatorAccount::Treasury => Self::Treasury,
-            OperatorAccount::EarnInterest => Self::EarnInterest,
-            OperatorAccount::ProtectionFund => Self::ProtectionFund,
-            OperatorAccount::Fees => Self::Fees,
-        }
-    }
-}
-
 #[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(rename_all = "snake_case")]
 enum FundingDirection {
     Deposit,
     Withdrawal,
-}
-
-#[derive(Deserialize, IntoParams)]
-#[into_params(parameter_in = Query)]
-struct AccountFilter {
-    #[param(inline)]
-    account: OperatorAccount,
-}
-
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-struct HouseBalance {
-    symbol: String,
-    available: DecimalString,
-    /// Reserved for card orders whose charge is pending.
-    locked: DecimalString,
-    /// Of `available`, at the last price. Null when the coin has none.
-    value_usd: Option<DecimalString>,
 }
 
 #[derive(Serialize, Deserialize, ToSchema)]
@@ -96,36 +56,7 @@ struct HouseFunding {
 }
 
 pub fn configure_admin_routes(routes: &mut ServiceConfig) {
-    routes.service(list_house_balances).service(list_house_fundings).service(record_house_funding);
-}
-
-/// One account's balances, by symbol.
-#[utoipa::path(params(AccountFilter, SearchQuery, PageQuery), responses((status = OK, body = Page<HouseBalance>)))]
-#[get("/house/balances")]
-async fn list_house_balances(
-    state: AppState,
-    filter: Query<AccountFilter>,
-    search: Query<SearchQuery>,
-    page: Query<PageQuery>,
-) -> ApiResult<Json<Page<HouseBalance>>> {
-    let term = search.get_term().to_uppercase();
-    let after_symbol = page.cursor.as_deref().unwrap_or_default();
-    let mut balances =
-        ledger::list_balances(state.readers(), &state.catalog, HouseAccount::from(filter.account)).await?;
-    balances.retain(|balance| balance.symbol.as_str() > after_symbol && balance.symbol.contains(&term));
-    balances.sort_by(|first, second| first.symbol.cmp(&second.symbol));
-    let mut items = Vec::new();
-    for balance in balances.into_iter().take(page.get_row_limit()? as usize) {
-        let price = state.prices.find_last_price(&balance.symbol);
-        let value_usd = price.map(|price| money::multiply(price, balance.available.0)).transpose()?.map(DecimalString);
-        items.push(HouseBalance {
-            symbol: balance.symbol,
-            available: balance.available,
-            locked: balance.locked,
-            value_usd,
-        });
-    }
-    Ok(Json(page.build_page(items, |balance| balance.symbol.clone())))
+    routes.service(list_house_fundings).service(record_house_funding);
 }
 
 /// Recorded payments, newest first. `search` covers the symbol and the reference.

@@ -1,0 +1,68 @@
+-- Trigram indexes for the lists that grow without limit. A row's rowid is the id of the row that it describes.
+-- GLOB on any column uses the index when the pattern has three characters in a row, and scans the table otherwise.
+-- A list's filters are columns too, so that a rare status and a rare search term are equally fast.
+-- FTS5 skips whole pages and reads the inside of one, so small pages make it fast to skip a common trigram.
+
+CREATE VIRTUAL TABLE user_search USING fts5 (email, status, tokenize = 'trigram case_sensitive 1', detail = none);
+INSERT INTO user_search (user_search, rank) VALUES ('pgsz', 96);
+
+CREATE TRIGGER users_add_to_search AFTER INSERT ON users WHEN new.role = 'user' BEGIN
+    INSERT INTO user_search (rowid, email, status) VALUES (new.id, new.email, new.status);
+END;
+
+CREATE TRIGGER users_update_search AFTER UPDATE OF email, status ON users BEGIN
+    UPDATE user_search SET email = new.email, status = new.status WHERE rowid = new.id;
+END;
+
+-- text is the e-mail address and the folded legal name. A deleted account's submissions have no row.
+CREATE VIRTUAL TABLE kyc_search USING fts5 (text, status, tokenize = 'trigram case_sensitive 1', detail = none);
+INSERT INTO kyc_search (kyc_search, rank) VALUES ('pgsz', 96);
+
+CREATE TRIGGER kyc_submissions_add_to_search AFTER INSERT ON kyc_submissions BEGIN
+    INSERT INTO kyc_search (rowid, text, status)
+    SELECT new.id, email || ' ' || new.search_name, new.status FROM users WHERE id = new.user_id;
+END;
+
+CREATE TRIGGER kyc_submissions_update_search AFTER UPDATE OF status ON kyc_submissions BEGIN
+    UPDATE kyc_search SET status = new.status WHERE rowid = new.id;
+END;
+
+-- Closed threads only. agent is the agent's id in parentheses.
+CREATE VIRTUAL TABLE closed_chat_search USING fts5 (email, agent, tokenize = 'trigram case_sensitive 1', detail = none);
+INSERT INTO closed_chat_search (closed_chat_search, rank) VALUES ('pgsz', 96);
+
+CREATE TRIGGER chat_threads_add_to_search AFTER UPDATE OF status ON chat_threads WHEN new.status = 'closed' BEGIN
+    REPLACE INTO closed_chat_search (rowid, email, agent)
+    SELECT new.id, email, '(' || coalesce(new.agent_id, '') || ')' FROM users WHERE id = new.user_id;
+END;
+
+-- target_email is null unless the target is a user or a staff member.
+CREATE VIEW staff_log_entries AS
+SELECT staff_log.*, staff.email AS staff_email, subject.email AS target_email,
+       lower(staff.email || ' ' || action || ' ' || target || ' ' || coalesce(subject.email, '')) AS search_text
+FROM staff_log JOIN users AS staff ON staff.id = staff_id
+LEFT JOIN users AS subject ON subject.id = CASE
+    WHEN target GLOB 'user:*' OR target GLOB 'staff:*' THEN substr(target, instr(target, ':') + 1)
+END;
+
+CREATE VIRTUAL TABLE staff_log_search USING fts5 (text, tokenize = 'trigram case_sensitive 1', detail = none);
+INSERT INTO staff_log_search (staff_log_search, rank) VALUES ('pgsz', 96);
+
+CREATE TRIGGER staff_log_add_to_search AFTER INSERT ON staff_log BEGIN
+    INSERT INTO staff_log_search (rowid, text) SELECT id, search_text FROM staff_log_entries WHERE id = new.id;
+END;
+
+-- An address changes only when its account is deleted.
+CREATE TRIGGER users_erase_from_search AFTER UPDATE OF email ON users BEGIN
+    DELETE FROM kyc_search WHERE rowid IN (SELECT id FROM kyc_submissions WHERE user_id = new.id);
+    UPDATE closed_chat_search SET email = new.email WHERE rowid IN (SELECT id FROM chat_threads WHERE user_id = new.id);
+    REPLACE INTO staff_log_search (rowid, text)
+    SELECT id, search_text FROM staff_log_entries WHERE target = 'user:' || new.id;
+END;
+
+CREATE VIRTUAL TABLE nft_search USING fts5 (text, tokenize = 'trigram case_sensitive 1', detail = none);
+INSERT INTO nft_search (nft_search, rank) VALUES ('pgsz', 96);
+
+CREATE TRIGGER nft_items_add_to_search AFTER INSERT ON nft_items BEGIN
+    INSERT INTO nft_search (rowid, text) VALUES (new.id, new.search_text);
+END;
