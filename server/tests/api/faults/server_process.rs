@@ -5,14 +5,15 @@ use std::{fs, net::SocketAddr, path::PathBuf, process::Command};
 use chrono::TimeDelta;
 use sqlx::SqlitePool;
 use sterna_chains::Network;
-use sterna_fakes::{FakeClock, Fakes, TestAccount, create_test_account};
-use sterna_server::{audit, config::Config, database, startup::build_server};
+use sterna_fakes::{FakeClock, Fakes, TestAccount, create_test_account, fund_account};
+use sterna_server::{audit, config::Config, database, ledger::HouseAccount, startup::build_server, state::AppState};
 use tempfile::TempDir;
 use tokio::{
     io::{AsyncBufReadExt, AsyncWriteExt, BufReader},
     net::{TcpListener, TcpStream},
 };
 
+use super::fixtures::{create_earn_product, create_owned_nft};
 use crate::harness::{
     Client, Value, json,
     process::{Process, build_server_command, wait_until},
@@ -26,11 +27,15 @@ pub struct Installation {
     pub admin: TestAccount,
     /// Each holds USD, ETH and BTC.
     pub users: Vec<TestAccount>,
-    /// Holds nothing.
+    /// Holds ETH.
     pub recipient: TestAccount,
     /// The recipient's Bitcoin deposit address.
     pub recipient_address: String,
-    pub directory: TempDir,
+    /// A flexible product in ETH.
+    pub earn_product_id: String,
+    /// One NFT of each user.
+    pub nft_ids: Vec<String>,
+    directory: TempDir,
     config: Config,
     smtp_address: SocketAddr,
 }
@@ -53,18 +58,25 @@ impl Installation {
         tokio::spawn(application.server);
         let create_account =
             async |options: Value| create_test_account(&state, serde_json::from_value(options).unwrap()).await.unwrap();
+        let connect = |account: &TestAccount| Client::new(application.address).with_token(&account.access_token);
 
-        let mut users = Vec::new();
+        fund_house(&state).await;
+        let admin = create_account(json!({ "role": "admin" })).await;
+        let earn_product_id = create_earn_product(&connect(&admin), "ETH", None).await;
+        let (mut users, mut nft_ids) = (Vec::new(), Vec::new());
         for _ in 0..USER_COUNT {
-            users.push(create_account(json!({ "balances": { "USD": "1000000", "ETH": "500", "BTC": "50" } })).await);
+            let user = create_account(json!({ "balances": { "USD": "1000000", "ETH": "500", "BTC": "50" } })).await;
+            nft_ids.push(create_owned_nft(&connect(&admin), &connect(&user)).await);
+            users.push(user);
         }
-        let (admin, recipient) = (create_account(json!({ "role": "admin" })).await, create_account(json!({})).await);
-        let client = Client::new(application.address).with_token(&recipient.access_token);
-        let response = client.post("/deposit-addresses", json!({ "symbol": "BTC", "network": Network::Bitcoin })).await;
+        let recipient = create_account(json!({ "balances": { "ETH": "500" } })).await;
+        let request = json!({ "symbol": "BTC", "network": Network::Bitcoin });
+        let response = connect(&recipient).post("/deposit-addresses", request).await;
         let recipient_address = response.expect_success()["address"].as_str().unwrap().to_owned();
         server.stop(false).await;
         state.database.close().await;
-        Self { admin, users, recipient, recipient_address, directory, config, smtp_address: start_smtp_server().await }
+        let smtp_address = start_smtp_server().await;
+        Self { admin, users, recipient, recipient_address, earn_product_id, nft_ids, directory, config, smtp_address }
     }
 
     /// Starts a server that logs to a file beside its data.
@@ -92,14 +104,22 @@ impl Installation {
         let anonymous = Client::new(find_address().unwrap());
         let database = database::open_read_pool(&self.config.data_directory).await.unwrap();
         let server = ServerProcess { process, anonymous, database, log_path };
-        self.publish_price(&server).await;
+        server.connect(&self.admin).put("/admin/prices", build_feed_update()).await.expect_success();
         server
     }
+}
 
-    pub async fn publish_price(&self, server: &ServerProcess) {
-        let prices = json!({ "prices": { "ETH": "2000", "BTC": "50000" } });
-        server.connect(&self.admin).put("/admin/prices", prices).await.expect_success();
+pub fn build_feed_update() -> Value {
+    json!({ "prices": { "ETH": "2000", "BTC": "50000" } })
+}
+
+async fn fund_house(state: &AppState) {
+    let mut transaction = state.begin_write().await.unwrap();
+    for account in [HouseAccount::Treasury, HouseAccount::EarnInterest] {
+        let amounts = ["ETH", "USD"].map(|symbol| (symbol.to_owned(), "1000000".parse().unwrap()));
+        fund_account(&mut transaction, account, amounts).await.unwrap();
     }
+    transaction.commit().await.unwrap();
 }
 
 impl ServerProcess {

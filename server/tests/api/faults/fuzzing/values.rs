@@ -59,7 +59,8 @@ const ODD_TEXTS: &[&str] = &[
 
 pub struct Generator<'a> {
     pub document: &'a Value,
-    pub random: &'a mut StdRng,
+    /// Without it, every choice is the first option and optional fields are left out.
+    pub random: Option<&'a mut StdRng>,
 }
 
 impl Generator<'_> {
@@ -69,11 +70,11 @@ impl Generator<'_> {
             return self.generate_plausible(name, self.document.pointer(&reference[1..]).unwrap());
         }
         if let Some(options) = schema["enum"].as_array() {
-            return options.choose(self.random).unwrap().clone();
+            return self.choose(options);
         }
         if let Some(variants) = schema["oneOf"].as_array() {
             let variants: Vec<_> = variants.iter().filter(|variant| variant["type"] != "null").collect();
-            let variant = *variants.choose(self.random).unwrap();
+            let variant = self.choose(&variants);
             return self.generate_plausible(name, variant);
         }
         if let Some(parts) = schema["allOf"].as_array() {
@@ -83,8 +84,8 @@ impl Generator<'_> {
         match schema["type"].as_str().or(schema["type"][0].as_str()) {
             Some("string") if schema["format"] == "binary" => IMAGE_PLACEHOLDER.into(),
             Some("string") => self.generate_text(name, schema).into(),
-            Some("integer") => (*[2, 8, 30].choose(self.random).unwrap()).into(),
-            Some("boolean") => self.random.random_bool(0.7).into(),
+            Some("integer") => self.choose(&[2, 8, 30]).into(),
+            Some("boolean") => self.choose(&[true, true, false]).into(),
             Some("array") => json!([self.generate_plausible(name, &schema["items"])]),
             _ if name == "prices" => json!({ "ETH": "2000" }),
             _ if name == "fxRates" => json!({ "EUR": "0.9" }),
@@ -92,34 +93,19 @@ impl Generator<'_> {
         }
     }
 
-    /// Replaces `value`, or one value inside it, with an invalid or extreme one.
-    pub fn corrupt(&mut self, value: &mut Value) {
-        let mut children: Vec<&mut Value> = match value {
-            Value::Object(fields) => fields.values_mut().collect(),
-            Value::Array(items) => items.iter_mut().collect(),
-            _ => Vec::new(),
-        };
-        if !children.is_empty() && self.random.random_bool(0.95) {
-            let index = self.random.random_range(0..children.len());
-            return self.corrupt(children.swap_remove(index));
-        }
-        let is_numeric = value.is_number() || value.as_str().is_some_and(|text| text.parse::<f64>().is_ok());
-        let number = *EXTREME_NUMBERS.choose(self.random).unwrap();
-        *value = match self.random.random_range(0..10) {
-            0 => [json!(null), json!(true), json!(1.5), json!([[]]), json!({})].choose(self.random).unwrap().clone(),
-            1 => ["é", "9", "😀"].choose(self.random).unwrap().repeat(self.random.random_range(20..2000)).into(),
-            2..8 if value.is_number() => serde_json::from_str(number).unwrap_or(Value::Null),
-            2..8 if is_numeric => number.into(),
-            2 => number.into(),
-            _ => (*ODD_TEXTS.choose(self.random).unwrap()).into(),
-        };
+    pub fn includes_optional_field(&mut self) -> bool {
+        self.random.as_mut().is_some_and(|random| random.random_bool(0.5))
+    }
+
+    fn choose<T: Clone>(&mut self, options: &[T]) -> T {
+        options[self.random.as_mut().map_or(0, |random| random.random_range(0..options.len()))].clone()
     }
 
     fn generate_object(&mut self, schema: &Value) -> Value {
         let mut object = json!({});
         for (name, property) in schema["properties"].as_object().into_iter().flatten() {
             let is_required = schema["required"].as_array().is_some_and(|names| names.contains(&json!(name)));
-            if is_required || self.random.random_bool(0.5) {
+            if is_required || self.includes_optional_field() {
                 object[name] = self.generate_plausible(name, property);
             }
         }
@@ -151,6 +137,29 @@ impl Generator<'_> {
             _ if schema["example"].is_string() || schema["examples"].is_array() => &["0.01"],
             _ => &["Example"],
         };
-        (*options.choose(self.random).unwrap()).to_owned()
+        self.choose(options).to_owned()
     }
+}
+
+/// Replaces `value`, or one value inside it, with an invalid or extreme one.
+pub fn corrupt_value(value: &mut Value, random: &mut StdRng) {
+    let mut children: Vec<&mut Value> = match value {
+        Value::Object(fields) => fields.values_mut().collect(),
+        Value::Array(items) => items.iter_mut().collect(),
+        _ => Vec::new(),
+    };
+    if !children.is_empty() && random.random_bool(0.95) {
+        let index = random.random_range(0..children.len());
+        return corrupt_value(children.swap_remove(index), random);
+    }
+    let is_numeric = value.is_number() || value.as_str().is_some_and(|text| text.parse::<f64>().is_ok());
+    let number = *EXTREME_NUMBERS.choose(random).unwrap();
+    *value = match random.random_range(0..10) {
+        0 => [json!(null), json!(true), json!(1.5), json!([[]]), json!({})].choose(random).unwrap().clone(),
+        1 => ["é", "9", "😀"].choose(random).unwrap().repeat(random.random_range(20..2000)).into(),
+        2..8 if value.is_number() => serde_json::from_str(number).unwrap_or(Value::Null),
+        2..8 if is_numeric => number.into(),
+        2 => number.into(),
+        _ => (*ODD_TEXTS.choose(random).unwrap()).into(),
+    };
 }

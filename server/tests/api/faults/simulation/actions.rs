@@ -5,10 +5,10 @@ use rand::{RngExt, rngs::StdRng, seq::IndexedRandom};
 use reqwest::Method;
 use rust_decimal::Decimal;
 use sterna_fakes::FakeOutput;
-use sterna_server::spend_card::SIGNATURE_HEADER;
 
 use super::world::{COINS, Coin, World};
 use crate::{
+    faults::fixtures::{CARD_WEBHOOK_PATH, build_card_authorization, build_card_refund, build_card_webhook},
     harness::{Response, TestUser, Value, json},
     transfers::{build_output, create_external_address},
 };
@@ -142,22 +142,17 @@ impl Actor<'_> {
     /// The issuer reports a spend or a refund, and delivers the webhook twice.
     async fn use_spend_card(&mut self) -> Option<Value> {
         let world = self.world;
-        let (id, usd) = (format!("event-{}", world.generate_serial_number()), self.generate_usd());
+        let usd = self.generate_usd();
         let refunded_id = world.authorization_ids.lock().choose(&mut self.random).cloned();
         let event = match refunded_id.filter(|_| self.random.random_bool(0.3)) {
-            Some(spend_id) => json!({ "type": "refund", "id": id, "authorizationId": spend_id, "fiatAmount": usd }),
+            Some(authorization_id) => build_card_refund(&authorization_id, &usd),
             None => {
-                let query = sqlx::query_scalar("SELECT issuer_card_id FROM spend_cards WHERE user_id = ?");
-                let card_id: String =
-                    query.bind(self.user.account.user_id).fetch_one(world.app.state.readers()).await.unwrap();
-                world.authorization_ids.lock().push(id.clone());
-                json!({ "type": "authorization", "id": id, "cardId": card_id, "merchant": "Shop", "fiatAmount": usd })
+                let event = build_card_authorization(&world.app, self.user.account.user_id, &usd).await;
+                world.authorization_ids.lock().push(event["id"].clone());
+                event
             }
         };
-        let (path, body) = ("/webhooks/card-issuer", event.to_string());
-        let signature = world.app.fakes.card_issuer.sign(body.as_bytes());
-        let request = world.app.anonymous.build_request(Method::POST, path).header(SIGNATURE_HEADER, signature);
-        self.send_twice(path, request.body(body)).await
+        self.send_twice(CARD_WEBHOOK_PATH, build_card_webhook(&world.app, &event)).await
     }
 
     async fn get_deposit_address(&self, owner: &TestUser, coin: Coin) -> Option<Value> {

@@ -64,7 +64,7 @@ impl World {
         }
     }
 
-    pub async fn clear_faults(&self) {
+    async fn clear_faults(&self) {
         let fakes = &self.app.fakes;
         fakes.payments.set_losing_responses(false);
         fakes.payments.set_response_delay(Duration::ZERO);

@@ -5,10 +5,6 @@ use std::collections::BTreeMap;
 use futures_util::future::{join, join_all};
 use parking_lot::Mutex;
 use rand::{RngExt, SeedableRng, rngs::StdRng};
-use reqwest::{
-    Method,
-    multipart::{Form, Part},
-};
 use rust_decimal::{Decimal, dec, prelude::ToPrimitive};
 use sterna_chains::Network;
 use sterna_fakes::{CARD_REVIEW_TIME, FakeOutput};
@@ -16,8 +12,11 @@ use sterna_server::{audit, ledger::HouseAccount};
 
 use super::actions::Actor;
 use crate::{
-    harness::{Response, TestApp, TestUser, json},
-    nft::draw_image,
+    faults::{
+        fixtures::{create_earn_product, create_nft},
+        is_server_fault,
+    },
+    harness::{Response, TestApp, TestUser, Value, json},
 };
 
 const CARD_BEHAVIORS: [&str; 6] = ["succeeds", "succeeds", "succeeds", "pending", "pending", "declines"];
@@ -40,11 +39,13 @@ pub struct World {
     pub app: TestApp,
     pub admin: TestUser,
     pub users: Vec<TestUser>,
+    /// An Earn product in ETH.
+    pub flexible_product_id: String,
     /// By route, with `{id}` for each number.
     pub success_counts: Mutex<BTreeMap<String, usize>>,
     /// The outputs that no reorganisation has removed.
     pub(super) deposits: Mutex<Vec<(Network, FakeOutput)>>,
-    pub(super) authorization_ids: Mutex<Vec<String>>,
+    pub(super) authorization_ids: Mutex<Vec<Value>>,
     last_serial_number: Mutex<i64>,
 }
 
@@ -62,12 +63,16 @@ impl World {
         }
         app.advance_time(CARD_REVIEW_TIME).await;
         let admin = app.create_admin().await;
-        create_earn_products(&admin).await;
-        create_nfts(&admin).await;
+        let flexible_product_id = create_earn_product(&admin, "ETH", None).await;
+        create_earn_product(&admin, "BTC", Some(7)).await;
+        for _ in 0..NFT_COUNT {
+            create_nft(&admin).await;
+        }
         Self {
             app,
             admin,
             users,
+            flexible_product_id,
             success_counts: Mutex::default(),
             deposits: Mutex::default(),
             authorization_ids: Mutex::default(),
@@ -89,9 +94,9 @@ impl World {
         assert_eq!(audit::find_violations(self.app.state.readers()).await.unwrap(), Vec::<String>::new());
     }
 
-    /// Fails on a server error, and counts a success.
+    /// Fails on a server fault, and counts a success.
     pub(super) fn check_response(&self, path: &str, response: &Response) {
-        assert!(response.status < 500 || response.status == 503, "{path} answered {response:?}");
+        assert!(!is_server_fault(response), "{path} answered {response:?}");
         assert_ne!(response.status, 400, "the simulation sent a malformed request to {path}: {response:?}");
         if response.status < 300 {
             let segments = path.split('/').map(|segment| if segment.parse::<u64>().is_ok() { "{id}" } else { segment });
@@ -99,7 +104,7 @@ impl World {
         }
     }
 
-    pub(super) fn generate_serial_number(&self) -> i64 {
+    pub fn generate_serial_number(&self) -> i64 {
         let mut number = self.last_serial_number.lock();
         *number += 1;
         *number
@@ -113,26 +118,4 @@ impl World {
 /// USD, BTC and ETH all have 8 ledger decimals.
 pub fn convert_to_minor_units(amount: Decimal) -> i64 {
     (amount * dec!(100_000_000)).to_i64().unwrap()
-}
-
-async fn create_earn_products(admin: &TestUser) {
-    for (symbol, product_type, term_days) in [("ETH", "flexible", None), ("BTC", "locked", Some(7))] {
-        let product = json!({
-            "symbol": symbol, "type": product_type, "apr": "0.05", "termDays": term_days, "minAmount": "0.0001",
-        });
-        admin.post("/admin/earn/products", product).await.expect_success();
-    }
-}
-
-async fn create_nfts(admin: &TestUser) {
-    let collection_id = admin.post("/admin/nft/collections", json!({ "name": "Horizons" })).await.expect_id();
-    for index in 0..NFT_COUNT {
-        let form = Form::new()
-            .text("collectionId", collection_id.clone())
-            .text("title", format!("Horizon {index}"))
-            .text("listPrice", "0.05")
-            .text("priceSymbol", "ETH")
-            .part("image", Part::bytes(draw_image(4, 4)));
-        Response::receive(admin.build_request(Method::POST, "/admin/nft").multipart(form)).await.expect_success();
-    }
 }
