@@ -11,7 +11,7 @@ use sterna_fakes::{FakeOutput, Fakes, generate_tx_hash};
 use sterna_server::{
     error::{ApiError, ApiResult},
     http::Json,
-    money::{Amount, DecimalString, Rounding},
+    money::{Amount, DecimalString, Rounding, check_positive},
     state::AppState,
     transfers::{self, get_asset_network, parse_network},
 };
@@ -62,12 +62,8 @@ pub async fn process_deposit(state: &AppState, fakes: &Fakes, request: DepositRe
         .map_err(|error| ApiError::invalid_request(format!("address {:?}: {error}", request.address)))?;
     // No chain can carry a negative amount or more than the coin's supply.
     let amount = request.amount;
-    if Amount::from_decimal(amount.0, asset.decimals, Rounding::Up)? <= Amount::ZERO {
-        return Err(ApiError::unprocessable(
-            "amount_not_positive",
-            format!("amount must be greater than 0, got {amount}"),
-        ));
-    }
+    check_positive("amount", amount)?;
+    Amount::from_decimal(amount.0, asset.decimals, Rounding::Up)?;
 
     let tx_hash = request.tx_hash.unwrap_or_else(|| generate_tx_hash(network));
     let output = FakeOutput {

@@ -9,7 +9,9 @@ use super::{
     alert::{AlertDirection, format_sortable_price},
     delivery::deliver_batch,
 };
-use crate::{error::ApiResult, money::DecimalString, state::AppState, transaction::WriteTransaction};
+use crate::{
+    error::ApiResult, markets::MAX_PRICE, money::DecimalString, state::AppState, transaction::WriteTransaction,
+};
 
 /// The nearest active target in each direction, by symbol. A tick that reaches none does not touch the database.
 /// A deleted alert can leave its target here, which costs one transaction when the price reaches it.
@@ -96,7 +98,7 @@ pub(super) async fn refresh_threshold(
 async fn fire_alerts(transaction: &mut WriteTransaction, crossing: &Crossing<'_>) -> ApiResult<()> {
     let (min_target, max_target) = match crossing.direction {
         AlertDirection::Above => (Decimal::ZERO, crossing.price),
-        AlertDirection::Below => (crossing.price, crate::markets::MAX_PRICE),
+        AlertDirection::Below => (crossing.price, MAX_PRICE),
     };
     let (min_target, max_target) = (format_sortable_price(min_target), format_sortable_price(max_target));
     sqlx::query!(

@@ -5,7 +5,7 @@ use rust_decimal::Decimal;
 
 use crate::{
     error::{ApiError, ApiResult},
-    money::{Amount, DecimalString},
+    money::{Amount, DecimalString, build_overflow_error},
 };
 
 pub(super) const DAY: TimeDelta = TimeDelta::days(1);
@@ -45,9 +45,8 @@ impl Apr {
     /// The interest on `principal` for `day_count` days, with the `remainder` carried from the days before.
     pub fn compute_interest(self, principal: Amount, day_count: i64, remainder: i64) -> ApiResult<Interest> {
         let numerator = i128::from(principal.0) * i128::from(self.0) * i128::from(day_count) + i128::from(remainder);
-        let minor_units = i64::try_from(numerator / DIVISOR).map_err(|_| {
-            ApiError::unprocessable("amount_too_large", format!("the interest on {} overflows", principal.0))
-        })?;
+        let minor_units = i64::try_from(numerator / DIVISOR)
+            .map_err(|_| build_overflow_error(format!("the interest on {} overflows", principal.0)))?;
         Ok(Interest { amount: Amount(minor_units), remainder: (numerator % DIVISOR) as i64 })
     }
 }

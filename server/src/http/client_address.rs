@@ -19,7 +19,8 @@ pub fn get_client_address(request: &HttpRequest) -> IpAddr {
     forwarded_addresses
         .iter()
         .rev()
-        .map_while(|text| text.trim().parse().ok())
+        .map_while(|text| text.trim().parse::<IpAddr>().ok())
+        .map(|address| address.to_canonical())
         .find(|address| !trusted_proxies.contains(address))
         .unwrap_or(peer_address)
 }

@@ -1,4 +1,8 @@
-use std::{collections::HashMap, num::NonZeroU32};
+use std::{
+    collections::HashMap,
+    net::{IpAddr, Ipv6Addr},
+    num::NonZeroU32,
+};
 
 use actix_web::http::StatusCode;
 use governor::{DefaultKeyedRateLimiter, Quota, RateLimiter, clock::Clock};
@@ -6,8 +10,11 @@ use strum::IntoEnumIterator;
 
 use crate::{
     error::{ApiError, ApiResult},
+    id::Id,
     state::AppState,
 };
+
+const IPV6_PREFIX_MASK: u128 = u128::MAX << 64;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, strum::EnumIter)]
 pub enum RateLimit {
@@ -61,6 +68,33 @@ impl RateLimit {
     }
 }
 
+/// Whose requests a limit counts together.
+pub trait RateLimitKey {
+    fn to_key(&self) -> String;
+}
+
+impl RateLimitKey for Id {
+    fn to_key(&self) -> String {
+        self.to_string()
+    }
+}
+
+impl RateLimitKey for &str {
+    fn to_key(&self) -> String {
+        (*self).to_owned()
+    }
+}
+
+/// An IPv6 client can use any address of its /64 network, so the network has one quota.
+impl RateLimitKey for IpAddr {
+    fn to_key(&self) -> String {
+        match self.to_canonical() {
+            Self::V4(address) => address.to_string(),
+            Self::V6(address) => Ipv6Addr::from_bits(address.to_bits() & IPV6_PREFIX_MASK).to_string(),
+        }
+    }
+}
+
 pub struct RateLimits(HashMap<RateLimit, DefaultKeyedRateLimiter<String>>);
 
 impl RateLimits {
@@ -70,9 +104,9 @@ impl RateLimits {
     }
 
     /// Counts one request of `key`, and refuses it with 429 when the quota is used up.
-    pub fn check(&self, limit: RateLimit, key: impl ToString) -> ApiResult<()> {
+    pub fn check(&self, limit: RateLimit, key: impl RateLimitKey) -> ApiResult<()> {
         let Some(limiter) = self.0.get(&limit) else { return Ok(()) };
-        limiter.check_key(&key.to_string()).map_err(|refusal| {
+        limiter.check_key(&key.to_key()).map_err(|refusal| {
             let seconds = refusal.wait_time_from(limiter.clock().now()).as_secs() + 1;
             let detail = format!("rate limit {limit:?} is exceeded; retry after {seconds} s");
             ApiError::new(StatusCode::TOO_MANY_REQUESTS, "rate_limited", detail).with_retry_after(seconds)
@@ -87,4 +121,28 @@ pub async fn prune_rate_limits(state: AppState) -> ApiResult<()> {
         limiter.shrink_to_fit();
     }
     Ok(())
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn have_same_key(first: &str, second: &str) -> bool {
+        first.parse::<IpAddr>().unwrap().to_key() == second.parse::<IpAddr>().unwrap().to_key()
+    }
+
+    #[test]
+    fn addresses_of_one_ipv6_network_share_a_quota() {
+        assert!(have_same_key("2001:db8:0:1::1", "2001:db8:0:1:ffff::2"));
+    }
+
+    #[test]
+    fn ipv6_networks_have_separate_quotas() {
+        assert!(!have_same_key("2001:db8:0:1::1", "2001:db8:0:2::1"));
+    }
+
+    #[test]
+    fn ipv4_addresses_in_ipv6_notation_have_separate_quotas() {
+        assert!(!have_same_key("::ffff:192.0.2.1", "::ffff:192.0.2.2"));
+    }
 }

@@ -1,5 +1,6 @@
 //! Lite trades: quotes, and orders that the treasury fills at the reference price.
 
+mod daily_limit;
 mod orders;
 mod quotes;
 mod terms;

@@ -1,14 +1,13 @@
-use chrono::TimeDelta;
 use sqlx::SqliteConnection;
 
-use super::{quotes::redeem_quote, terms::Terms};
+use super::{daily_limit::check_daily_limit, quotes::redeem_quote, terms::Terms};
 use crate::{
     activity,
-    error::{ApiError, ApiResult},
+    error::ApiResult,
     id::Id,
     idempotency::IdempotentRequest,
     ledger::{self, Account, Entry, EntryKind, Hold, HouseAccount, Reference},
-    money::{Amount, DecimalString, USD, USD_DECIMALS},
+    money::{Amount, DecimalString, USD},
     orders::{FailureReason, Order, OrderSource, Side, get_order_row},
     payments::{self, Card, NewPayment},
     recurring,
@@ -53,9 +52,7 @@ pub async fn confirm_quote(state: &AppState, request: IdempotentRequest, quote_i
     if let Some(payment_id) = placed.payment_id {
         payments::process_payment(state, payment_id).await;
     }
-    let row = get_order_row(state.readers(), user_id, placed.order_id).await?;
-    let decimals = state.catalog.get_decimals(&row.symbol)?;
-    row.into_order(decimals)
+    get_order_row(state.readers(), user_id, placed.order_id).await?.into_order(&state.catalog)
 }
 
 /// Stores an order at the quoted `terms`. A card buy stays open with its coins reserved; any other fills at once.
@@ -134,29 +131,6 @@ pub async fn list_holds(connection: &mut SqliteConnection) -> ApiResult<Vec<Hold
         .await?;
     let account = Account::locked(HouseAccount::Treasury);
     Ok(rows.into_iter().map(|row| Hold { account, symbol: row.symbol, amount: row.quantity.into() }).collect())
-}
-
-pub(super) async fn check_daily_limit(
-    transaction: &mut WriteTransaction,
-    user_id: Id,
-    amount: Amount,
-) -> ApiResult<()> {
-    let traded_amount = sqlx::query_scalar!(
-        r#"SELECT coalesce(sum(fiat_amount), 0) AS "sum!: Amount" FROM orders
-           WHERE user_id = ? AND created_at > ? AND fiat_amount IS NOT NULL AND status != 'failed'"#,
-        user_id,
-        transaction.now - TimeDelta::days(1)
-    )
-    .fetch_one(transaction.connection())
-    .await?;
-    let limit = transaction.state.config.lite_daily_limit_usd;
-    let remainder = DecimalString((limit.0 - traded_amount.to_decimal(USD_DECIMALS)).max(0.into()));
-    if amount.to_usd_string() > remainder {
-        let detail =
-            format!("fiatAmount {} exceeds the {remainder} USD left of the daily limit", amount.to_usd_string());
-        return Err(ApiError::unprocessable("daily_limit_exceeded", detail).with_argument("remainder", remainder));
-    }
-    Ok(())
 }
 
 impl OpenOrder {
@@ -259,7 +233,7 @@ async fn store_failure(transaction: &mut WriteTransaction, order: &OpenOrder, re
 /// Every change of a Lite or recurring order's status ends here.
 async fn publish_order(transaction: &mut WriteTransaction, order: &OpenOrder) -> ApiResult<()> {
     let row = get_order_row(transaction.connection(), order.user_id, order.id).await?;
-    let order = row.into_order(order.terms.coin_decimals)?;
+    let order = row.into_order(&transaction.state.catalog)?;
     activity::record(transaction, &[order.to_activity_event()]).await?;
     if order.source == OrderSource::Recurring {
         recurring::settle_order_run(transaction, order.id).await?;

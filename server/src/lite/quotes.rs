@@ -4,7 +4,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::{
-    orders::check_daily_limit,
+    daily_limit::check_daily_limit,
     terms::{Terms, parse_cents},
 };
 use crate::{
@@ -85,7 +85,7 @@ async fn create_quote(state: AppState, user: VerifiedUser, Json(body): Json<Quot
     let fee_rate = if is_card_buy { fees.card_rate } else { fees.taker_rate };
     let price = state.prices.get_fresh_price(&asset.symbol, transaction.now)?;
 
-    let terms = fill_in_amount(Terms::new(body.side, price, fee_rate.0, asset.decimals), &body)?;
+    let terms = apply_requested_amount(Terms::new(body.side, price, fee_rate.0, asset.decimals), &body)?;
     terms.check_minimums()?;
     check_daily_limit(&mut transaction, user.id, terms.fiat_amount).await?;
     check_funds(&mut transaction, user.id, &asset.symbol, &terms, is_card_buy).await?;
@@ -129,7 +129,7 @@ async fn create_quote(state: AppState, user: VerifiedUser, Json(body): Json<Quot
     Ok(Json(quote))
 }
 
-fn fill_in_amount(terms: Terms, request: &QuoteRequest) -> ApiResult<Terms> {
+fn apply_requested_amount(terms: Terms, request: &QuoteRequest) -> ApiResult<Terms> {
     match (request.fiat_amount, request.coin_amount) {
         (Some(usd), None) => terms.with_fiat_amount(parse_cents("fiatAmount", usd)?),
         (None, Some(coins)) => terms.with_coin_amount(Amount::from_input("coinAmount", coins, terms.coin_decimals)?),

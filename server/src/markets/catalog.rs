@@ -72,11 +72,13 @@ impl Catalog {
 }
 
 /// Adds the shipped coins that the database lacks, leaving staff's edits alone, and loads the catalogue.
+/// Added coins rank after the stored ones, because a rank is also a list's cursor and must be unique.
 pub async fn install_catalog(transaction: &mut WriteTransaction) -> ApiResult<()> {
     sqlx::query!(
-        "INSERT OR IGNORE INTO assets (symbol, name, decimals, tick_size, lot_size, color, rank, tradable, listed_at)
-         SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, key + 1, TRUE, ?
-         FROM jsonb_each(?)",
+        "INSERT INTO assets (symbol, name, decimals, tick_size, lot_size, color, rank, tradable, listed_at)
+         SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+                (SELECT coalesce(max(rank), 0) FROM assets) + row_number() OVER (ORDER BY key), TRUE, ?
+         FROM jsonb_each(?) WHERE value ->> 0 NOT IN (SELECT symbol FROM assets)",
         transaction.now,
         convert_csv_to_json(include_str!("../../catalog/assets.csv"))?
     )

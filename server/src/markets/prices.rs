@@ -61,9 +61,10 @@ impl PriceBoard {
     }
 
     /// The price of a coin or USD, refused when it is older than 30 seconds.
+    /// A price dated further than that in the future predates a backward step of the clock, so its age is unknown.
     pub fn get_fresh_price(&self, symbol: &str, now: Timestamp) -> ApiResult<Decimal> {
         match self.markets.read().get(symbol).and_then(|market| market.last_price) {
-            Some(last) if now - last.published_at <= MAX_PRICE_AGE => Ok(last.price.0),
+            Some(last) if (now - last.published_at).abs() <= MAX_PRICE_AGE => Ok(last.price.0),
             _ if symbol == USD => Ok(Decimal::ONE),
             _ => Err(ApiError::conflict("price_stale", format!("symbol {symbol} has no price from the last 30 s"))),
         }

@@ -4,10 +4,12 @@ use rust_decimal::{Decimal, dec};
 
 use super::prices::LastPrice;
 use crate::{
+    alerts,
     error::{ApiError, ApiResult},
     money::{DecimalString, USD},
     state::AppState,
     stream::{ServerMessage, Topic},
+    trading,
     users::DISPLAY_FIATS,
 };
 
@@ -16,19 +18,7 @@ const MAX_PRICE_DECIMALS: u32 = 18;
 
 /// Publishes reference prices, given as symbol and USD price. One invalid entry refuses them all.
 pub async fn publish_prices(state: &AppState, prices: Vec<(String, Decimal)>) -> ApiResult<()> {
-    let prices = parse_prices(state, prices)?;
-    if prices.is_empty() {
-        return Ok(());
-    }
-    let _guard = state.prices.publication_lock.lock().await;
-    state.hub.publish(&Topic::Prices, &record_prices(state, &prices));
-    run_price_triggers(state, &prices).await
-}
-
-/// Everything that a price change sets off. It sees each tick once, in order, when the board already holds it.
-async fn run_price_triggers(state: &AppState, prices: &[(String, Decimal)]) -> ApiResult<()> {
-    let stop_order_result = crate::trading::trigger_stop_orders(state, prices).await;
-    stop_order_result.and(crate::alerts::fire_crossed_alerts(state, prices).await)
+    publish_feed_update(state, prices, Vec::new()).await
 }
 
 /// Publishes `prices` and `fx_rates`, the latter as currency and units per USD. One invalid entry refuses them all.
@@ -41,7 +31,18 @@ pub async fn publish_feed_update(
         fx_rates.iter().map(|(currency, rate)| parse_fx_rate(currency, *rate)).collect::<ApiResult<Vec<_>>>()?;
     let prices = parse_prices(state, prices)?;
     state.prices.fx_rates.write().extend(fx_rates);
-    publish_prices(state, prices).await
+    if prices.is_empty() {
+        return Ok(());
+    }
+    let _guard = state.prices.publication_lock.lock().await;
+    state.hub.publish(&Topic::Prices, &record_prices(state, &prices));
+    run_price_triggers(state, &prices).await
+}
+
+/// Everything that a price change sets off. It sees each tick once, in order, when the board already holds it.
+async fn run_price_triggers(state: &AppState, prices: &[(String, Decimal)]) -> ApiResult<()> {
+    let stop_order_result = trading::trigger_stop_orders(state, prices).await;
+    stop_order_result.and(alerts::fire_crossed_alerts(state, prices).await)
 }
 
 /// Adds a committed trade's `quantity`, in whole coins, to the current candles. It does not touch the database.

@@ -1,7 +1,7 @@
 use rust_decimal::{Decimal, RoundingStrategy, prelude::ToPrimitive};
 use serde::{Deserialize, Serialize};
 
-use super::{DecimalString, USD_DECIMALS, build_overflow_error, multiply};
+use super::{DecimalString, USD_DECIMALS, build_overflow_error, check_positive, multiply};
 use crate::error::{ApiError, ApiResult};
 
 /// A count of an asset's minor units. It serialises as an integer, for bulk SQL; the API uses [`DecimalString`].
@@ -32,10 +32,7 @@ impl Amount {
 
     /// Converts the request parameter `name`, which must be positive and have at most `decimals` places.
     pub fn from_input(name: &str, input: DecimalString, decimals: u32) -> ApiResult<Self> {
-        if input.0 <= Decimal::ZERO {
-            let detail = format!("{name} must be greater than 0, got {input}");
-            return Err(ApiError::unprocessable("amount_not_positive", detail));
-        }
+        check_positive(name, input)?;
         if input.0.normalize().scale() > decimals {
             let detail = format!("{name} allows {decimals} decimal places, got {input}");
             return Err(

@@ -26,6 +26,14 @@ pub fn divide(dividend: Decimal, divisor: Decimal) -> ApiResult<Decimal> {
     dividend.checked_div(divisor).ok_or_else(|| build_overflow_error(format!("{dividend} / {divisor} overflows")))
 }
 
-fn build_overflow_error(detail: String) -> ApiError {
+/// Refuses the request parameter `name` unless it is above zero.
+pub fn check_positive(name: &str, input: DecimalString) -> ApiResult<()> {
+    if input.0 > Decimal::ZERO {
+        return Ok(());
+    }
+    Err(ApiError::unprocessable("amount_not_positive", format!("{name} must be greater than 0, got {input}")))
+}
+
+pub fn build_overflow_error(detail: String) -> ApiError {
     ApiError::unprocessable("amount_too_large", detail)
 }

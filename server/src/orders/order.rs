@@ -6,6 +6,7 @@ use crate::{
     activity::{ActivityDetails, ActivityEvent, ActivityKind, ActivityStatus},
     error::{ApiError, ApiResult},
     id::Id,
+    markets::Catalog,
     money::{Amount, DecimalString, USD, USD_DECIMALS},
     time::Timestamp,
 };
@@ -152,8 +153,13 @@ pub struct OrderRow {
 }
 
 impl OrderRow {
+    pub fn into_order(self, catalog: &Catalog) -> ApiResult<Order> {
+        let decimals = catalog.get_decimals(&self.symbol)?;
+        self.into_order_with_decimals(decimals)
+    }
+
     /// `decimals` is the precision of the order's coin.
-    pub fn into_order(self, decimals: u32) -> ApiResult<Order> {
+    pub fn into_order_with_decimals(self, decimals: u32) -> ApiResult<Order> {
         let average_price = (self.filled_value.to_decimal(USD_DECIMALS))
             .checked_div(self.filled_quantity.to_decimal(decimals))
             .and_then(|price| price.round_sf(AVERAGE_PRICE_SIGNIFICANT_DIGITS));

@@ -6,7 +6,7 @@ use serde::{Deserialize, Deserializer, Serialize, de};
 use serde_json::Value;
 use utoipa::{IntoParams, ToSchema};
 
-use super::{Order, OrderRow, OrderSource, get_order_row, list_order_rows};
+use super::{Order, OrderSource, get_order_row, list_order_rows};
 use crate::{
     api_keys::{ReadAccess, TradeAccess},
     error::ApiResult,
@@ -16,7 +16,6 @@ use crate::{
     lite,
     state::AppState,
     trading::{self, ProOrderRequest},
-    users,
 };
 
 #[derive(Serialize, ToSchema)]
@@ -81,7 +80,6 @@ async fn create_order(
         OrderRequest::Quote(request) => {
             // A quote can charge a card or pay out to one.
             caller.check_is_session()?;
-            users::get_user(state.readers(), caller.user_id).await?.check_can_move_money()?;
             lite::confirm_quote(&state, key, request.quote_id).await.map(Json)
         }
     }
@@ -98,14 +96,14 @@ async fn list_orders(
 ) -> ApiResult<Json<Page<Order>>> {
     let order_ids = list_order_ids(&state, caller.user_id, &filter, &page).await?;
     let rows = list_order_rows(state.readers(), caller.user_id, &order_ids).await?;
-    let orders = rows.into_iter().map(|row| convert_row(&state, row)).collect::<ApiResult<_>>()?;
+    let orders = rows.into_iter().map(|row| row.into_order(&state.catalog)).collect::<ApiResult<_>>()?;
     Ok(Json(page.build_page(orders, |order: &Order| order.id)))
 }
 
 #[utoipa::path(params(("id" = String, Path)), responses((status = OK, body = Order)))]
 #[get("/orders/{id}")]
 async fn get_order(state: AppState, caller: ReadAccess, id: Path<Id>) -> ApiResult<Json<Order>> {
-    convert_row(&state, get_order_row(state.readers(), caller.user_id, *id).await?).map(Json)
+    get_order_row(state.readers(), caller.user_id, *id).await?.into_order(&state.catalog).map(Json)
 }
 
 async fn list_order_ids(state: &AppState, user_id: Id, filter: &OrderFilter, page: &PageQuery) -> ApiResult<Vec<Id>> {
@@ -144,9 +142,4 @@ async fn list_order_ids(state: &AppState, user_id: Id, filter: &OrderFilter, pag
         .await?
     };
     Ok(order_ids)
-}
-
-fn convert_row(state: &AppState, row: OrderRow) -> ApiResult<Order> {
-    let decimals = state.catalog.get_decimals(&row.symbol)?;
-    row.into_order(decimals)
 }

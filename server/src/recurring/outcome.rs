@@ -39,6 +39,8 @@ pub(super) enum RunFailureReason {
     CardDeclined,
     ChargeTimedOut,
     DailyLimitExceeded,
+    // No treasury holds an amount of coins that is past the ledger's range.
+    #[strum(to_string = "insufficient_liquidity", serialize = "amount_too_large")]
     InsufficientLiquidity,
     PriceChanged,
     TradingHalted,

@@ -120,8 +120,8 @@ impl Batch {
         };
         market.check_order_count(&order)?;
         let required_amount = match &terms.band {
-            Some(band) if order.side == Side::Buy => market.calculate_market_cost(&order, band)?,
-            _ => order.calculate_hold(&market.scale)?,
+            Some(band) if order.side == Side::Buy => market.compute_market_cost(&order, band)?,
+            _ => order.compute_hold(&market.scale)?,
         };
         self.funds.check_available(user_id, order.get_funding_symbol(&market.symbol), required_amount)?;
         Ok(AcceptedOrder { symbol: request.symbol.clone(), order, band: terms.band })

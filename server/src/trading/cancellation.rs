@@ -23,8 +23,7 @@ pub async fn cancel_order(state: &AppState, user_id: Id, order_id: Id) -> ApiRes
         let detail = format!("order {order_id} has source {} and status {:?}", row.source, row.status);
         return Err(ApiError::conflict("order_not_cancellable", detail));
     }
-    let decimals = state.catalog.get_decimals(&row.symbol)?;
-    row.into_order(decimals)
+    row.into_order(&state.catalog)
 }
 
 /// Cancels the user's open Pro orders in the market of `symbol`, or in every market, and counts them.

@@ -8,7 +8,7 @@ use sterna_order_book::Fill;
 
 use super::{
     live_order::LiveOrder,
-    scale::{Scale, calculate_fee},
+    scale::{Scale, compute_fee},
     trades::NewTrade,
 };
 use crate::{
@@ -45,7 +45,7 @@ impl Funds {
 
     /// Moves funds between available and locked, until `order` holds exactly what its remainder needs.
     pub fn adjust_hold(&mut self, symbol: &str, scale: &Scale, order: &mut LiveOrder) -> ApiResult<()> {
-        let hold = order.calculate_hold(scale)?;
+        let hold = order.compute_hold(scale)?;
         let (available, locked) = (Account::available(order.user_id), Account::locked(order.user_id));
         let (from, to, amount) = if hold >= order.locked {
             (available, locked, hold.checked_sub(order.locked)?)
@@ -65,7 +65,7 @@ impl Funds {
         taker: &mut LiveOrder,
         fill: &Fill,
     ) -> ApiResult<NewTrade> {
-        let value = scale.calculate_value(fill.price, fill.quantity)?;
+        let value = scale.compute_value(fill.price, fill.quantity)?;
         let trade = NewTrade {
             price: scale.to_price(fill.price),
             quantity: scale.to_amount(fill.quantity)?,
@@ -73,8 +73,8 @@ impl Funds {
             taker_side: taker.side,
             maker_order_id: maker.id,
             taker_order_id: taker.id,
-            maker_fee: calculate_fee(value, maker.maker_rate)?,
-            taker_fee: calculate_fee(value, taker.taker_rate)?,
+            maker_fee: compute_fee(value, maker.maker_rate)?,
+            taker_fee: compute_fee(value, taker.taker_rate)?,
         };
         maker.add_fill(fill.quantity, value, trade.maker_fee)?;
         taker.add_fill(fill.quantity, value, trade.taker_fee)?;

@@ -61,10 +61,10 @@ impl LiveOrder {
     }
 
     /// The most that the unfilled part can cost: the coins of a sell, or the USD and fee of a buy.
-    pub fn calculate_hold(&self, scale: &Scale) -> ApiResult<Amount> {
+    pub fn compute_hold(&self, scale: &Scale) -> ApiResult<Amount> {
         let lots = if self.is_open() { self.get_remaining_lots() } else { 0 };
         match self.side {
-            Side::Buy => scale.calculate_cost(self.limit_price, lots, self.maker_rate.max(self.taker_rate)),
+            Side::Buy => scale.compute_cost(self.limit_price, lots, self.maker_rate.max(self.taker_rate)),
             Side::Sell => scale.to_amount(lots),
         }
     }
@@ -99,7 +99,7 @@ impl LiveOrder {
     }
 
     pub fn to_order(self, symbol: &str, scale: &Scale) -> ApiResult<Order> {
-        self.to_row(symbol, scale)?.into_order(scale.decimals)
+        self.to_row(symbol, scale)?.into_order_with_decimals(scale.decimals)
     }
 
     pub fn to_row(self, symbol: &str, scale: &Scale) -> ApiResult<OrderRow> {

@@ -128,7 +128,7 @@ async fn load_open_orders(
             created_at: Timestamp(row.created_at),
             triggered_at: row.triggered_at.map(Timestamp),
         };
-        order.locked = order.calculate_hold(scale)?;
+        order.locked = order.compute_hold(scale)?;
         orders.push(order);
     }
     Ok(markets)

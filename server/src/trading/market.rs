@@ -94,13 +94,13 @@ impl Market {
     }
 
     /// What a market buy needs: the cost of its fills, and of any remainder at the expected price.
-    pub fn calculate_market_cost(&self, order: &LiveOrder, band: &PriceBand) -> ApiResult<Amount> {
+    pub fn compute_market_cost(&self, order: &LiveOrder, band: &PriceBand) -> ApiResult<Amount> {
         let (mut cost, mut remaining_lots) = (Amount::ZERO, order.lots);
         for fill in self.book.preview_fills(&order.to_book_order()) {
-            cost = cost.checked_add(self.scale.calculate_cost(fill.price, fill.quantity, order.taker_rate)?)?;
+            cost = cost.checked_add(self.scale.compute_cost(fill.price, fill.quantity, order.taker_rate)?)?;
             remaining_lots -= fill.quantity;
         }
-        cost.checked_add(self.scale.calculate_cost(band.expected_price, remaining_lots, order.taker_rate)?)
+        cost.checked_add(self.scale.compute_cost(band.expected_price, remaining_lots, order.taker_rate)?)
     }
 
     /// Executes a funded order and the stop orders that its trades trigger. Returns its state after all of them.

@@ -28,7 +28,7 @@ pub async fn record_changes(
         let mut orders = Vec::with_capacity(changes.orders.len());
         for live_order in changes.orders.into_values() {
             let row = live_order.to_row(&market.symbol, &market.scale)?;
-            let order = row.clone().into_order(market.scale.decimals)?;
+            let order = row.clone().into_order_with_decimals(market.scale.decimals)?;
             // Orders that are placed and cancelled without a fill would bury everything else in Activity.
             if live_order.filled_lots > 0 || live_order.status == OrderStatus::Failed {
                 activity_events.push(order.to_activity_event());

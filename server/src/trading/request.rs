@@ -81,7 +81,7 @@ impl ProOrderRequest {
             check_stop_not_reached(self.side, stop_price, reference_price)?;
         }
         let valuation_price = band.as_ref().map_or(limit_price, |band| band.expected_price);
-        check_minimum_value(scale.calculate_value(valuation_price, lots)?.to_decimal(USD_DECIMALS))?;
+        check_minimum_value(scale.compute_value(valuation_price, lots)?.to_decimal(USD_DECIMALS))?;
         Ok(OrderTerms { lots, limit_price, stop_price, time_in_force, band })
     }
 

@@ -5,7 +5,7 @@ use sterna_order_book::{Lots, Ticks};
 
 use crate::{
     error::{ApiError, ApiResult},
-    money::{self, Amount, DecimalString, Rounding, USD_DECIMALS},
+    money::{self, Amount, DecimalString, Rounding, USD_DECIMALS, build_overflow_error},
 };
 
 /// A rate with this many decimals times any `Amount` fits an `i128`.
@@ -47,7 +47,7 @@ impl Scale {
 
     pub fn round_to_ticks(&self, price: Decimal, rounding: Rounding) -> ApiResult<Ticks> {
         let ticks = rounding.apply(money::divide(price, self.tick_size)?, 0).to_u64();
-        ticks.ok_or_else(|| build_range_error(format!("price {price} exceeds the book's range")))
+        ticks.ok_or_else(|| build_overflow_error(format!("price {price} exceeds the book's range")))
     }
 
     pub fn to_price(self, ticks: Ticks) -> DecimalString {
@@ -69,44 +69,37 @@ impl Scale {
     }
 
     /// The exact USD value of `lots` at `price`.
-    pub fn calculate_value(&self, price: Ticks, lots: Lots) -> ApiResult<Amount> {
+    pub fn compute_value(&self, price: Ticks, lots: Lots) -> ApiResult<Amount> {
         multiply_amount(multiply_amount(self.lot_tick_value, price)?, lots)
     }
 
     /// What a buyer pays for `lots` at `price`, fee included.
-    pub fn calculate_cost(&self, price: Ticks, lots: Lots, fee_rate: Decimal) -> ApiResult<Amount> {
-        let value = self.calculate_value(price, lots)?;
-        value.checked_add(calculate_fee(value, fee_rate)?)
+    pub fn compute_cost(&self, price: Ticks, lots: Lots, fee_rate: Decimal) -> ApiResult<Amount> {
+        let value = self.compute_value(price, lots)?;
+        value.checked_add(compute_fee(value, fee_rate)?)
     }
 }
 
 /// Rounds down, so that the fees of an order's fills never add up to more than the fee that it locked.
-pub fn calculate_fee(value: Amount, rate: Decimal) -> ApiResult<Amount> {
+pub fn compute_fee(value: Amount, rate: Decimal) -> ApiResult<Amount> {
     let rate = Rounding::Down.apply(rate, MAX_RATE_DECIMALS);
     let fee = rate.mantissa().checked_mul(value.0.into()).map(|product| product / 10_i128.pow(rate.scale()));
     let fee = fee.and_then(|fee| i64::try_from(fee).ok()).map(Amount);
-    fee.ok_or_else(|| build_range_error(format!("the fee of {value:?} at rate {rate} overflows")))
+    fee.ok_or_else(|| build_overflow_error(format!("the fee of {value:?} at rate {rate} overflows")))
 }
 
 fn count_steps(name: &str, value: DecimalString, step: Decimal, code: &'static str) -> ApiResult<u64> {
-    if value.0 <= Decimal::ZERO {
-        let detail = format!("{name} must be greater than 0, got {value}");
-        return Err(ApiError::unprocessable("amount_not_positive", detail));
-    }
+    money::check_positive(name, value)?;
     if value.0.checked_rem(step) != Some(Decimal::ZERO) {
         let step = DecimalString(step);
         let detail = format!("{name} must be a multiple of {step}, got {value}");
         return Err(ApiError::unprocessable(code, detail).with_argument("step", step));
     }
     let count = value.0.checked_div(step).and_then(|count| count.to_u64());
-    count.ok_or_else(|| build_range_error(format!("{name} is too large, got {value}")))
+    count.ok_or_else(|| build_overflow_error(format!("{name} is too large, got {value}")))
 }
 
 fn multiply_amount(amount: Amount, factor: u64) -> ApiResult<Amount> {
     let product = i64::try_from(i128::from(amount.0) * i128::from(factor)).map(Amount);
-    product.map_err(|_| build_range_error(format!("qty or price is too large: {} * {factor} overflows", amount.0)))
-}
-
-fn build_range_error(detail: String) -> ApiError {
-    ApiError::unprocessable("amount_too_large", detail)
+    product.map_err(|_| build_overflow_error(format!("qty or price is too large: {} * {factor} overflows", amount.0)))
 }

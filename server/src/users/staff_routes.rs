@@ -217,8 +217,7 @@ async fn list_recent_orders(state: &AppState, user_id: Id) -> ApiResult<Vec<Orde
     .await?;
     let mut recent_orders = Vec::new();
     for row in orders::list_order_rows(state.readers(), user_id, &order_ids).await? {
-        let decimals = state.catalog.get_decimals(&row.symbol)?;
-        recent_orders.push(row.into_order(decimals)?);
+        recent_orders.push(row.into_order(&state.catalog)?);
     }
     Ok(recent_orders)
 }

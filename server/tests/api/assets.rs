@@ -30,6 +30,17 @@ async fn assets_are_listed_by_rank() {
 }
 
 #[tokio::test]
+async fn coin_added_by_an_upgrade_ranks_after_the_stored_ones() {
+    let mut app = TestApp::start().await;
+    app.execute_sql("DELETE FROM asset_networks WHERE symbol = 'SOL'; DELETE FROM assets WHERE symbol = 'SOL'").await;
+
+    app.restart().await;
+
+    let last_asset = app.anonymous.list("/assets").await.pop().unwrap();
+    assert_eq!([&last_asset["symbol"], &last_asset["rank"]], [&json!("SOL"), &json!(241)]);
+}
+
+#[tokio::test]
 async fn every_shipped_asset_has_a_logo() {
     let app = TestApp::start().await;
 

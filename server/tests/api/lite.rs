@@ -17,7 +17,7 @@ async fn confirm_quote(user: &TestUser, quote_id: &str) -> Response {
     user.post("/orders", json!({ "quoteId": quote_id })).await
 }
 
-async fn trade(user: &TestUser, quote_request: Value) -> Value {
+async fn execute_trade(user: &TestUser, quote_request: Value) -> Value {
     let quote_id = user.post("/quotes", quote_request).await.expect_id();
     confirm_quote(user, &quote_id).await.expect_success()
 }
@@ -25,7 +25,7 @@ async fn trade(user: &TestUser, quote_request: Value) -> Value {
 #[actix_web::test]
 async fn buy_from_the_balance_pays_the_taker_rate() {
     let (_app, user) = start_with_balances(json!({ "USD": "500" })).await;
-    trade(&user, json!({ "side": "buy", "symbol": "BTC", "fiatAmount": "100" })).await;
+    execute_trade(&user, json!({ "side": "buy", "symbol": "BTC", "fiatAmount": "100" })).await;
     assert_eq!(user.get_balance("BTC").await, ["0.001999", "0", "0"]);
     assert_eq!(user.get_balance("USD").await, ["400", "0", "0"]);
 }
@@ -33,14 +33,14 @@ async fn buy_from_the_balance_pays_the_taker_rate() {
 #[actix_web::test]
 async fn buy_of_a_coin_amount_delivers_exactly_that_amount() {
     let (_app, user) = start_with_balances(json!({ "USD": "500" })).await;
-    let order = trade(&user, json!({ "side": "buy", "symbol": " btc ", "coinAmount": "0.002" })).await;
+    let order = execute_trade(&user, json!({ "side": "buy", "symbol": " btc ", "coinAmount": "0.002" })).await;
     assert_eq!([&order["filledQty"], &order["total"]], ["0.002", "100.06"]);
 }
 
 #[actix_web::test]
 async fn sell_credits_the_proceeds_less_the_fee() {
     let (_app, user) = start_with_balances(json!({ "BTC": "0.01" })).await;
-    trade(&user, json!({ "side": "sell", "symbol": "BTC", "fiatAmount": "100" })).await;
+    execute_trade(&user, json!({ "side": "sell", "symbol": "BTC", "fiatAmount": "100" })).await;
     assert_eq!(user.get_balance("BTC").await[0], "0.008");
     assert_eq!(user.get_balance("USD").await[0], "99.95");
 }
@@ -49,10 +49,10 @@ async fn sell_credits_the_proceeds_less_the_fee() {
 async fn sale_keeps_the_average_cost() {
     let (app, user) = start_with_balances(json!({ "USD": "500" })).await;
     app.execute_sql("UPDATE fee_schedules SET taker_rate = '0'").await;
-    trade(&user, json!({ "side": "buy", "symbol": "BTC", "coinAmount": "0.002" })).await;
+    execute_trade(&user, json!({ "side": "buy", "symbol": "BTC", "coinAmount": "0.002" })).await;
     app.set_price("BTC", "60000").await;
-    trade(&user, json!({ "side": "buy", "symbol": "BTC", "coinAmount": "0.002" })).await;
-    trade(&user, json!({ "side": "sell", "symbol": "BTC", "coinAmount": "0.003" })).await;
+    execute_trade(&user, json!({ "side": "buy", "symbol": "BTC", "coinAmount": "0.002" })).await;
+    execute_trade(&user, json!({ "side": "sell", "symbol": "BTC", "coinAmount": "0.003" })).await;
     assert_eq!(user.list("/balances").await[0]["averageCost"], "55000");
 }
 
@@ -83,6 +83,13 @@ async fn unverified_user_gets_no_quote() {
 async fn price_older_than_30_seconds_gives_no_quote() {
     let (app, user) = start_with_balances(json!({ "USD": "500" })).await;
     app.fakes.clock.advance(TimeDelta::seconds(31));
+    request_buy_quote(&user, "100").await.assert_error(409, "price_stale");
+}
+
+#[actix_web::test]
+async fn price_from_before_a_backward_clock_step_gives_no_quote() {
+    let (app, user) = start_with_balances(json!({ "USD": "500" })).await;
+    app.fakes.clock.advance(TimeDelta::seconds(-31));
     request_buy_quote(&user, "100").await.assert_error(409, "price_stale");
 }
 
@@ -120,7 +127,7 @@ async fn another_users_quote_is_not_found() {
 #[actix_web::test]
 async fn another_users_order_is_not_found() {
     let (app, user) = start_with_balances(json!({ "USD": "500" })).await;
-    let order = trade(&user, json!({ "side": "buy", "symbol": "BTC", "fiatAmount": "100" })).await;
+    let order = execute_trade(&user, json!({ "side": "buy", "symbol": "BTC", "fiatAmount": "100" })).await;
     let path = format!("/orders/{}", order["id"].as_str().unwrap());
     app.create_user(json!({})).await.get(&path).await.assert_error(404, "not_found");
 }
@@ -129,7 +136,7 @@ async fn another_users_order_is_not_found() {
 async fn confirmation_without_funds_creates_no_order() {
     let (_app, user) = start_with_balances(json!({ "USD": "100" })).await;
     let quote_id = request_buy_quote(&user, "100").await.expect_id();
-    trade(&user, json!({ "side": "buy", "symbol": "ETH", "fiatAmount": "50" })).await;
+    execute_trade(&user, json!({ "side": "buy", "symbol": "ETH", "fiatAmount": "50" })).await;
     confirm_quote(&user, &quote_id).await.assert_error(422, "insufficient_funds");
     assert_eq!(user.list("/orders").await.len(), 1);
 }
@@ -144,6 +151,23 @@ async fn repeated_key_returns_the_first_order() {
 }
 
 #[actix_web::test]
+async fn repeated_key_returns_the_first_order_after_a_freeze() {
+    let (app, user) = start_with_balances(json!({ "USD": "500" })).await;
+    let body = json!({ "quoteId": request_buy_quote(&user, "100").await.expect_id() });
+    let first_id = user.post_with_key("/orders", "key", body.clone()).await.expect_id();
+    app.execute_sql("UPDATE users SET status = 'frozen'").await;
+    assert_eq!(user.post_with_key("/orders", "key", body).await.expect_id(), first_id);
+}
+
+#[actix_web::test]
+async fn frozen_user_cannot_confirm_a_quote() {
+    let (app, user) = start_with_balances(json!({ "USD": "500" })).await;
+    let quote_id = request_buy_quote(&user, "100").await.expect_id();
+    app.execute_sql("UPDATE users SET status = 'frozen'").await;
+    confirm_quote(&user, &quote_id).await.assert_error(403, "account_frozen");
+}
+
+#[actix_web::test]
 async fn key_reused_with_another_body_is_a_conflict() {
     let (_app, user) = start_with_balances(json!({ "USD": "500" })).await;
     let first_body = json!({ "quoteId": request_buy_quote(&user, "100").await.expect_id() });
@@ -153,15 +177,19 @@ async fn key_reused_with_another_body_is_a_conflict() {
 }
 
 #[actix_web::test]
-async fn move_past_the_fee_rate_fills_at_the_current_price() {
+async fn move_within_the_fee_rate_fills_at_the_quoted_price() {
     let (app, user) = start_with_balances(json!({ "USD": "500" })).await;
     let quote_id = request_buy_quote(&user, "100").await.expect_id();
     app.set_price("BTC", "49975").await;
-    let at_quoted_price = confirm_quote(&user, &quote_id).await.expect_success();
+    assert_eq!(confirm_quote(&user, &quote_id).await.expect_success()["avgPrice"], "50000");
+}
+
+#[actix_web::test]
+async fn move_past_the_fee_rate_fills_at_the_current_price() {
+    let (app, user) = start_with_balances(json!({ "USD": "500" })).await;
     let quote_id = request_buy_quote(&user, "100").await.expect_id();
-    app.set_price("BTC", "50250").await;
-    let at_current_price = confirm_quote(&user, &quote_id).await.expect_success();
-    assert_eq!([&at_quoted_price["avgPrice"], &at_current_price["avgPrice"]], ["50000", "50250"]);
+    app.set_price("BTC", "50026").await;
+    assert_eq!(confirm_quote(&user, &quote_id).await.expect_success()["avgPrice"], "50026");
 }
 
 #[actix_web::test]
@@ -177,6 +205,6 @@ async fn move_past_one_percent_fails_the_order() {
 async fn daily_limit_counts_orders_confirmed_after_the_quote() {
     let (_app, user) = start_with_balances(json!({ "USD": "200000" })).await;
     let quote_id = request_buy_quote(&user, "60000").await.expect_id();
-    trade(&user, json!({ "side": "buy", "symbol": "BTC", "fiatAmount": "60000" })).await;
+    execute_trade(&user, json!({ "side": "buy", "symbol": "BTC", "fiatAmount": "60000" })).await;
     confirm_quote(&user, &quote_id).await.assert_error(422, "daily_limit_exceeded");
 }

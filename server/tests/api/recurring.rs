@@ -207,7 +207,23 @@ async fn run_that_cannot_create_an_order_appears_in_activity() {
 }
 
 #[actix_web::test]
-async fn paused_plan_does_not_run_and_resumes_on_its_schedule() {
+async fn run_whose_coins_exceed_the_ledger_range_fails() {
+    let saver = Saver::start("succeeds", "weekly").await;
+    saver.app.set_price("BTC", "0.0000000001").await;
+    saver.advance_days(&[7]).await;
+    assert_eq!(saver.list_runs().await[0]["failureReason"], "insufficient_liquidity");
+}
+
+#[actix_web::test]
+async fn paused_plan_does_not_run() {
+    let saver = Saver::start("succeeds", "weekly").await;
+    saver.update(json!({ "status": "paused" })).await.expect_success();
+    saver.advance_days(&[10]).await;
+    assert_eq!(saver.count_charges(), 0);
+}
+
+#[actix_web::test]
+async fn resumed_plan_continues_on_its_schedule() {
     let saver = Saver::start("succeeds", "weekly").await;
     saver.update(json!({ "status": "paused" })).await.expect_success();
     saver.advance_days(&[10]).await;
@@ -279,10 +295,16 @@ async fn repeated_request_creates_one_plan() {
 }
 
 #[actix_web::test]
-async fn another_users_plan_and_card_are_not_found() {
+async fn another_users_plan_is_not_found() {
     let saver = Saver::start("succeeds", "weekly").await;
-    let stranger = saver.app.create_user(json!({})).await;
-    stranger.patch(&saver.path, json!({ "status": "paused" })).await.assert_error(404, "not_found");
-    stranger.get(&format!("{}/runs", saver.path)).await.assert_error(404, "not_found");
-    stranger.post("/recurring", build_plan_body(&saver.user, json!({}))).await.assert_error(404, "not_found");
+    let other_user = saver.app.create_user(json!({})).await;
+    other_user.patch(&saver.path, json!({ "status": "paused" })).await.assert_error(404, "not_found");
+    other_user.get(&format!("{}/runs", saver.path)).await.assert_error(404, "not_found");
+}
+
+#[actix_web::test]
+async fn another_users_card_is_not_found() {
+    let saver = Saver::start("succeeds", "weekly").await;
+    let other_user = saver.app.create_user(json!({})).await;
+    other_user.post("/recurring", build_plan_body(&saver.user, json!({}))).await.assert_error(404, "not_found");
 }

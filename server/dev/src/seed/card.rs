@@ -2,6 +2,7 @@
 
 use chrono::TimeDelta;
 use rust_decimal::{Decimal, dec};
+use sterna_fakes::Fakes;
 use sterna_server::{
     id::Id,
     spend_card::{
@@ -11,6 +12,7 @@ use sterna_server::{
     state::AppState,
 };
 
+use super::past::PastState;
 use crate::card_spends::get_issuer_card_id;
 
 /// Hours ago, merchant, category and USD, oldest first. The flight costs more than the login holds.
@@ -24,19 +26,22 @@ const SPENDS: [(i64, &str, MerchantCategory, Decimal); 8] = [
     (26, "Fresh Market", Groceries, dec!(62.15)),
     (2, "Corner Coffee", Dining, dec!(4.80)),
 ];
+const FUNDING_SYMBOL: &str = "USDT";
 const SHOPPING_REFUND_DELAY: TimeDelta = TimeDelta::days(2);
 
-pub async fn seed_card(state: &AppState, user_id: Id) -> anyhow::Result<()> {
+pub async fn seed_card(state: &AppState, fakes: &Fakes, user_id: Id) -> anyhow::Result<()> {
     let mut transaction = state.begin_write().await?;
     transaction.now = state.now() - TimeDelta::days(20);
-    spend_card::insert_application(&mut transaction, user_id, "USDT").await?;
+    spend_card::insert_application(&mut transaction, user_id, FUNDING_SYMBOL).await?;
     transaction.commit().await?;
     spend_card::sync_spend_cards(state.clone()).await?;
     let card_id = get_issuer_card_id(state, user_id).await?;
 
-    let mut transaction = state.begin_write().await?;
+    let past = PastState::open(state, fakes).await?;
     for (hours_ago, merchant, category, usd) in SPENDS {
-        transaction.now = state.now() - TimeDelta::hours(hours_ago);
+        past.set_time_ago(TimeDelta::hours(hours_ago));
+        past.publish_price(FUNDING_SYMBOL).await?;
+        let mut transaction = past.state.begin_write().await?;
         let authorization = CardAuthorization {
             id: format!("seed-spend-{hours_ago}"),
             card_id: card_id.clone(),
@@ -51,6 +56,8 @@ pub async fn seed_card(state: &AppState, user_id: Id) -> anyhow::Result<()> {
             let refund = CardRefund { id, authorization_id: authorization.id, fiat_amount: usd.into() };
             spend_card::refund_spend(&mut transaction, &refund).await?;
         }
+        transaction.commit().await?;
     }
-    Ok(transaction.commit().await?)
+    past.close().await;
+    Ok(())
 }

@@ -46,7 +46,7 @@ pub async fn seed_once(state: &AppState, fakes: &Fakes) -> anyhow::Result<()> {
             savings::seed_alerts(state, &account).await?;
             transfers::seed_transfers(state, fakes, &account).await?;
             nft::seed_marketplace(state, account.user_id).await?;
-            card::seed_card(state, account.user_id).await?;
+            card::seed_card(state, fakes, account.user_id).await?;
         }
         // No device holds the session that the account was created with.
         let mut transaction = state.begin_write().await?;

@@ -20,7 +20,11 @@ impl PastState {
     }
 
     pub fn set_days_ago(&self, days_ago: i64) {
-        self.clock.advance(-TimeDelta::days(days_ago) - self.clock.get_offset());
+        self.set_time_ago(TimeDelta::days(days_ago));
+    }
+
+    pub fn set_time_ago(&self, duration: TimeDelta) {
+        self.clock.advance(-duration - self.clock.get_offset());
     }
 
     /// Publishes and returns the closing price of the clock's day.

@@ -39,10 +39,16 @@ async fn rate_change_is_in_the_staff_log() {
 }
 
 #[actix_web::test]
-async fn closed_product_is_unlisted_and_refuses_subscriptions() {
+async fn closed_product_is_unlisted() {
     let saver = Saver::start_flexible().await;
     saver.update_product(json!({ "isOpen": false })).await.expect_success();
     assert!(saver.user.list("/earn/products").await.is_empty());
+}
+
+#[actix_web::test]
+async fn closed_product_refuses_subscriptions() {
+    let saver = Saver::start_flexible().await;
+    saver.update_product(json!({ "isOpen": false })).await.expect_success();
     saver.subscribe("1000").await.assert_error(409, "earn_product_closed");
 }
 

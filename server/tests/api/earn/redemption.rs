@@ -117,6 +117,6 @@ async fn part_of_a_locked_position_is_refused() {
 async fn another_users_position_is_not_found() {
     let saver = Saver::start_flexible().await;
     let id = saver.subscribe("1000").await.expect_id();
-    let stranger = saver.app.create_user(json!({})).await;
-    stranger.post(&format!("/earn/positions/{id}/redeem"), json!({})).await.assert_error(404, "not_found");
+    let other_user = saver.app.create_user(json!({})).await;
+    other_user.post(&format!("/earn/positions/{id}/redeem"), json!({})).await.assert_error(404, "not_found");
 }

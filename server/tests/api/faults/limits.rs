@@ -117,7 +117,7 @@ async fn route_answers_429_once_its_quota_is_used() {
     ] {
         // The quota refills in real time, so it is used up again before each of many concurrent requests.
         let send_request = async |_| {
-            while app.state.rate_limits.check(limit, key).is_ok() {}
+            while app.state.rate_limits.check(limit, key.as_str()).is_ok() {}
             Response::receive(user.build_request(method.clone(), path).json(&body)).await
         };
         let mut responses = stream::iter(0..200).map(send_request).buffer_unordered(20);

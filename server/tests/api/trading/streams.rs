@@ -38,12 +38,20 @@ async fn published_trades_match_the_stored_ones() {
 }
 
 #[actix_web::test]
-async fn maker_is_told_of_its_fill_and_balances() {
+async fn maker_is_told_of_its_fill() {
     let exchange = Exchange::start().await;
     place_order(&exchange.seller, build_limit("sell", "1", "100")).await;
     let mut socket = exchange.seller.open_socket().await;
     place_order(&exchange.buyer, build_market("buy", "1")).await;
     assert_eq!(socket.wait_for_message("order").await["order"]["status"], "filled");
+}
+
+#[actix_web::test]
+async fn maker_is_told_of_its_balances() {
+    let exchange = Exchange::start().await;
+    place_order(&exchange.seller, build_limit("sell", "1", "100")).await;
+    let mut socket = exchange.seller.open_socket().await;
+    place_order(&exchange.buyer, build_market("buy", "1")).await;
     assert_eq!(socket.wait_for_message("balances").await["items"][1]["available"], "100");
 }
 
