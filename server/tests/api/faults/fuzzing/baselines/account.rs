@@ -58,7 +58,7 @@ async fn prepare_body(app: &TestApp, user: &TestUser, route: &Route) -> Option<V
         "POST /auth/two-factor/disable" | "POST /auth/two-factor/recovery-codes" => {
             json!({ "password": TEST_PASSWORD, "code": enable_two_factor(app, user).await.get_code(app) })
         }
-        "POST /me/deletion/donations" => json!({ "symbols": ["BTC"] }),
+        "POST /me/deletion/donations" => json!({ "smallSymbols": ["BTC"], "password": TEST_PASSWORD }),
         _ => return None,
     })
 }
