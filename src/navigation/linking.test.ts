@@ -15,8 +15,8 @@ async function openLink(url: string) {
   await advanceTime();
 }
 
-function getStackNames(): string[] {
-  return navigationRef.getRootState().routes.map(({ name }) => name);
+function getStackNames(): string[] | undefined {
+  return navigationRef.getRootState()?.routes.map(({ name }) => name);
 }
 
 it('opens the link that launched the app above the tabs', async () => {

@@ -38,7 +38,8 @@ function countUnnamedControls(): number {
 
 /** Visits each screen of the root stack, and returns those that have a control without a name. */
 async function findFailingScreens(): Promise<string[]> {
-  const [firstName, ...otherNames] = navigationRef.getRootState().routeNames;
+  const [firstName, ...otherNames] = navigationRef.getRootState()?.routeNames ?? [];
+  expect(otherNames).not.toHaveLength(0);
   const failingNames = countUnnamedControls() > 0 ? [`${firstName}`] : [];
   for (const name of otherNames) {
     await openScreen(name, PARAMS);

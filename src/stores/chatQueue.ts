@@ -6,7 +6,7 @@ import type { Photo } from '@/core/device';
 import type { Language } from '@/locales';
 import { onSessionEnd, useSessionStore } from './session';
 
-export interface ChatDraft {
+interface ChatDraft {
   /** The language of the thread, when the message opens one. */
   language: Language;
   text: string;

@@ -1,4 +1,4 @@
 export { useIsOffline } from './connectivity';
-export { type Preferences, setPreferences, usePreferences } from './preferences';
+export { setPreferences, usePreferences } from './preferences';
 export { type Price, usePrice, usePriceStore } from './prices';
 export { endSession, onSessionEnd, useIsSignedIn } from './session';

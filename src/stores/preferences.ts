@@ -5,7 +5,7 @@ import type { CandleInterval } from '@/core/query/trading';
 import type { Language } from '@/locales';
 
 /** Settings of this device. They outlive a session; the account's settings are on `User`. */
-export interface Preferences {
+interface Preferences {
   theme: 'system' | 'dark' | 'light';
   /** Null follows the system language. */
   language: Language | null;

@@ -8,7 +8,7 @@ export interface Tokens {
   refreshToken: string;
 }
 
-export type SessionEndReason = 'signedOut' | 'expired';
+type SessionEndReason = 'signedOut' | 'expired';
 
 interface SessionState {
   tokens: Tokens | null;

@@ -2,7 +2,7 @@ import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import type { DeviceServices, Photo, PhotoCameraProps, SecureStorage } from '@/core/device';
 
-export const FAKE_PHOTO: Photo = { uri: 'file:///cache/photo.jpg' };
+const FAKE_PHOTO: Photo = { uri: 'file:///cache/photo.jpg' };
 
 function FakePhotoCamera({ ref, ...props }: PhotoCameraProps) {
   useImperativeHandle(ref, () => ({ capturePhoto: async () => FAKE_PHOTO }), []);

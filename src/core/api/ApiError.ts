@@ -2,7 +2,7 @@ import { AxiosError } from 'axios';
 import { t } from 'i18next';
 
 /** `response`: the server answered with an error. `network`: the server is unreachable. */
-export type ApiErrorKind = 'response' | 'timeout' | 'network';
+type ApiErrorKind = 'response' | 'timeout' | 'network';
 
 interface ErrorBody {
   code: string;

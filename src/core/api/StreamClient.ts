@@ -5,9 +5,9 @@ const MAX_RECONNECT_DELAY_MS = 15_000;
 /** Prices arrive every second, so a connection that is silent for this long is half-open. */
 export const IDLE_TIMEOUT_MS = 20_000;
 
-export type StreamStatus = 'open' | 'closed';
+type StreamStatus = 'open' | 'closed';
 
-export interface StreamOptions {
+interface StreamOptions {
   getUrl(): string;
   getAccessToken(): string | undefined;
 }

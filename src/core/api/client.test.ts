@@ -69,6 +69,14 @@ describe('token refresh', () => {
     await expect(api.get('/me')).rejects.toMatchObject({ status: 401 });
 
     expect(useSessionStore.getState()).toMatchObject({ tokens: null, endReason: 'expired' });
+  });
+
+  it('deletes refused tokens from secure storage', async () => {
+    acceptOnlyNewAccessToken();
+    mockApi.onPost('/auth/refresh').reply(401, UNAUTHORIZED);
+
+    await Promise.allSettled([api.get('/me')]);
+
     expect(await secureStorage.getItem(TOKENS_STORAGE_KEY)).toBeNull();
   });
 

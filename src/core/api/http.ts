@@ -3,7 +3,7 @@ import i18next from 'i18next';
 import { setBackendReachable } from '@/stores/connectivity';
 import { toApiError } from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export const httpClient = axios.create({
   timeout: REQUEST_TIMEOUT_MS,

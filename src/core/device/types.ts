@@ -65,7 +65,7 @@ export interface ImagePicker {
   pickPhoto(): Promise<Photo | null>;
 }
 
-export interface Uploads {
+interface Uploads {
   /** Adds `photo` to a multipart body as an `image/jpeg` file part. */
   appendPhoto(formData: FormData, fieldName: string, photo: Photo): void;
 }
@@ -127,7 +127,7 @@ export interface Share {
 
 export type HapticFeedback = 'selection' | 'impact' | 'success' | 'error';
 
-export interface Haptics {
+interface Haptics {
   trigger(feedback: HapticFeedback): void;
 }
 

@@ -16,13 +16,13 @@ function setStoredNotifications(newestFirstIds: string[]) {
   mockApi.onGet('/notifications').reply(200, { items: newestFirstIds.map(createNotification) });
 }
 
-function receiveLive(id: string) {
+function receiveLiveNotification(id: string) {
   const notification = createNotification(id);
   FakeWebSocket.getLatest().simulateMessage({ type: 'notification', notification });
 }
 
 /** Returns the ids of the delivered messages, in order. */
-async function connect(): Promise<string[]> {
+async function startDelivery(): Promise<string[]> {
   const deliveredIds: string[] = [];
   const push = createPushService();
   push.onMessage(({ id }) => deliveredIds.push(id));
@@ -48,7 +48,7 @@ afterEach(async () => {
 
 it('does not deliver notifications from before the sign-in', async () => {
   setStoredNotifications(['2', '1']);
-  const deliveredIds = await connect();
+  const deliveredIds = await startDelivery();
 
   await waitForStoredId('2');
   expect(deliveredIds).toEqual([]);
@@ -57,7 +57,7 @@ it('does not deliver notifications from before the sign-in', async () => {
 it('delivers missed notifications, oldest first', async () => {
   await AsyncStorage.setItem(LAST_ID_STORAGE_KEY, '8');
   setStoredNotifications(['10', '9', '8']);
-  const deliveredIds = await connect();
+  const deliveredIds = await startDelivery();
 
   await waitForStoredId('10');
   expect(deliveredIds).toEqual(['9', '10']);
@@ -66,8 +66,8 @@ it('delivers missed notifications, oldest first', async () => {
 it('delivers a notification once when it is both live and fetched', async () => {
   await AsyncStorage.setItem(LAST_ID_STORAGE_KEY, '1');
   setStoredNotifications(['2', '1']);
-  const deliveredIds = await connect();
-  receiveLive('2');
+  const deliveredIds = await startDelivery();
+  receiveLiveNotification('2');
 
   await waitForStoredId('2');
   expect(deliveredIds).toEqual(['2']);
@@ -76,10 +76,10 @@ it('delivers a notification once when it is both live and fetched', async () => 
 it('fetches missed notifications again after a failed attempt', async () => {
   await AsyncStorage.setItem(LAST_ID_STORAGE_KEY, '1');
   mockApi.onGet('/notifications').replyOnce(500);
-  const deliveredIds = await connect();
+  const deliveredIds = await startDelivery();
   await waitFor(() => expect(mockApi.history.get).toHaveLength(1));
   setStoredNotifications(['3', '2', '1']);
-  receiveLive('3');
+  receiveLiveNotification('3');
 
   await waitForStoredId('3');
   expect(deliveredIds).toEqual(['3', '2']);
@@ -87,10 +87,10 @@ it('fetches missed notifications again after a failed attempt', async () => {
 
 it('stops delivering at sign-out', async () => {
   setStoredNotifications(['1']);
-  const deliveredIds = await connect();
+  const deliveredIds = await startDelivery();
   await waitForStoredId('1');
   await endSession();
-  receiveLive('2');
+  receiveLiveNotification('2');
 
   await waitForStoredId(null);
   expect(deliveredIds).toEqual([]);

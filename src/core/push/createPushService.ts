@@ -10,40 +10,41 @@ const MAX_MISSED_COUNT = 10;
 /** Passes each of the signed-in user's notifications to `onMessage` once, until it is stopped. */
 function startDelivery(onMessage: (message: PushMessage) => void): Unsubscribe {
   const deliveredIds = new Set<string>();
-  let isCaughtUp = false;
+  let isBackfilled = false;
   let isStopped = false;
 
-  function deliver({ id, title, body, link }: Schemas['Notification']) {
+  function deliverNotification({ id, title, body, link }: Schemas['Notification']) {
     if (deliveredIds.has(id)) return;
     deliveredIds.add(id);
     onMessage({ id, title, body, data: { link } });
   }
 
-  async function deliverMissed() {
+  async function deliverMissedNotifications() {
     const lastId = await AsyncStorage.getItem(LAST_ID_STORAGE_KEY);
     const { items } = await api.get('/notifications', { query: { limit: MAX_MISSED_COUNT } });
     if (isStopped) return;
-    // Without a stored id this is a new sign-in, and older notifications are not news.
-    const missed = lastId === null ? [] : items.filter(({ id }) => Number(id) > Number(lastId));
-    missed.reverse().forEach(deliver);
-    isCaughtUp = true;
+    // Without a stored id this is a new sign-in, and earlier notifications are skipped.
+    const missedItems =
+      lastId === null ? [] : items.filter(({ id }) => Number(id) > Number(lastId));
+    missedItems.reverse().forEach(deliverNotification);
+    isBackfilled = true;
     const newestId = Math.max(Number(items[0]?.id ?? 0), ...[...deliveredIds].map(Number));
     await AsyncStorage.setItem(LAST_ID_STORAGE_KEY, String(newestId));
   }
 
-  function catchUp() {
-    isCaughtUp = false;
+  function startBackfill() {
+    isBackfilled = false;
     // After a failure the stored id is unchanged, and the next message or connection tries again.
-    deliverMissed().catch(() => {});
+    deliverMissedNotifications().catch(() => {});
   }
 
   const subscriptions = [
     // The stream authenticates after each outage and each return to the foreground.
-    stream.onMessage('authenticated', catchUp),
+    stream.onMessage('authenticated', startBackfill),
     stream.onMessage('notification', ({ notification }) => {
-      deliver(notification);
-      if (isCaughtUp) AsyncStorage.setItem(LAST_ID_STORAGE_KEY, notification.id);
-      else catchUp();
+      deliverNotification(notification);
+      if (isBackfilled) AsyncStorage.setItem(LAST_ID_STORAGE_KEY, notification.id);
+      else startBackfill();
     }),
   ];
 

@@ -14,10 +14,10 @@ export function useNotificationPermission() {
   });
 
   /** Shows the system prompt, unless the user has answered it before. */
-  async function request(): Promise<void> {
+  async function requestPermission(): Promise<void> {
     if ((await notifications.getPermission()) !== 'undetermined') return;
     queryClient.setQueryData(queryKey, await notifications.requestPermission());
   }
 
-  return { status, request };
+  return { status, requestPermission };
 }

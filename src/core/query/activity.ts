@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { api, type Schemas } from '@/core/api';
-import { cursorPaging } from './paging';
+import { cursorPaging, flattenPages } from './paging';
 
 export type ActivityItem = Schemas['ActivityItem'];
 export type ActivityCategory = Schemas['ActivityCategory'];
@@ -11,7 +11,7 @@ export interface TimeRange {
   to?: string;
 }
 
-export interface ActivityFilter extends TimeRange {
+interface ActivityFilter extends TimeRange {
   category?: ActivityCategory;
   symbol?: string;
 }
@@ -27,7 +27,7 @@ export function useActivity(filter: ActivityFilter) {
     queryFn: ({ pageParam, signal }) =>
       api.get('/activity', { query: { ...filter, cursor: pageParam }, signal }),
     ...cursorPaging,
-    select: ({ pages }) => pages.flatMap(({ items }) => items),
+    select: flattenPages,
     meta: { persist: filter.symbol === undefined && filter.from === undefined },
   });
 }

@@ -1,5 +1,6 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { api, type Schemas } from '@/core/api';
+import { useRefetch } from './useRefetch';
 
 export type SavedAddress = Schemas['SavedAddress'];
 
@@ -27,15 +28,8 @@ export function findSavedAddress(
 function useAddressBookMutation<Variables, Result>(
   mutationFn: (variables: Variables) => Promise<Result>,
 ) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess() {
-      // The allowlist and the poisoning warning depend on the address book.
-      queryClient.invalidateQueries({ queryKey: ['transfers', 'preview'] });
-      return queryClient.invalidateQueries({ queryKey });
-    },
-  });
+  // The allowlist and the poisoning warning of a preview depend on the address book.
+  return useMutation({ mutationFn, onSuccess: useRefetch(queryKey, ['transfers', 'preview']) });
 }
 
 export function useSaveAddress() {

@@ -1,5 +1,6 @@
-import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 import { api, type Schemas } from '@/core/api';
+import { useRefetch } from './useRefetch';
 
 export type PriceAlert = Schemas['PriceAlert'];
 
@@ -13,10 +14,8 @@ export function useAlerts() {
   return useQuery(alertsQuery);
 }
 
-/** The mutation stays pending until the list shows its result. */
 function useAlertMutation<Variables, Data>(mutationFn: (variables: Variables) => Promise<Data>) {
-  const queryClient = useQueryClient();
-  return useMutation({ mutationFn, onSuccess: () => queryClient.invalidateQueries(alertsQuery) });
+  return useMutation({ mutationFn, onSuccess: useRefetch(alertsQuery.queryKey) });
 }
 
 export function useCreateAlert() {

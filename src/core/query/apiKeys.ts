@@ -1,7 +1,8 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { api, type Schemas } from '@/core/api';
+import { useRefetch } from './useRefetch';
 
-export const apiKeyKeys = { all: ['apiKeys'] as const };
+const apiKeyKeys = { all: ['apiKeys'] as const };
 
 export function useApiKeys() {
   return useQuery({
@@ -10,21 +11,16 @@ export function useApiKeys() {
   });
 }
 
-function useRefetchApiKeys() {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: apiKeyKeys.all });
-}
-
 export function useCreateApiKey() {
   return useMutation({
     mutationFn: (body: Schemas['ApiKeyRequest']) => api.post('/api-keys', { body }),
-    onSettled: useRefetchApiKeys(),
+    onSettled: useRefetch(apiKeyKeys.all),
   });
 }
 
 export function useRevokeApiKey() {
   return useMutation({
     mutationFn: (id: string) => api.delete('/api-keys/{id}', { path: { id } }),
-    onSettled: useRefetchApiKeys(),
+    onSettled: useRefetch(apiKeyKeys.all),
   });
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { api } from '@/core/api';
 
-export const configKeys = { all: ['config'] as const };
+const configKeys = { all: ['config'] as const };
 
 /** The features that the server has providers for, and its limits. */
 export function useConfig() {

@@ -1,8 +1,9 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { api, type Schemas, useStreamMessage } from '@/core/api';
 import { endSession } from '@/stores';
+import { useRefetch } from './useRefetch';
 
-export const deletionKeys = { all: ['deletion'] as const };
+const deletionKeys = { all: ['deletion'] as const };
 
 export function useDeletionBlockers() {
   const query = useQuery({
@@ -17,15 +18,10 @@ export function useDeletionBlockers() {
   return query;
 }
 
-function useRefetchBlockers() {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: deletionKeys.all });
-}
-
 export function useDonateToFund() {
   return useMutation({
     mutationFn: (body: Schemas['DonationRequest']) => api.post('/me/deletion/donations', { body }),
-    onSettled: useRefetchBlockers(),
+    onSettled: useRefetch(deletionKeys.all),
   });
 }
 
@@ -37,6 +33,6 @@ export function useDeleteAccount(onDeleted: () => void) {
       onDeleted();
       return endSession();
     },
-    onError: useRefetchBlockers(),
+    onError: useRefetch(deletionKeys.all),
   });
 }

@@ -44,7 +44,6 @@ export function useSubscribe() {
   const refreshEarn = useRefreshEarn();
   return useIdempotentMutation({
     mutationKey: ['subscribe'],
-
     mutationFn: (body: Schemas['SubscribeRequest'], idempotencyKey) =>
       api.post('/earn/subscribe', { body, idempotencyKey }),
     getIntent: ({ productId, amount }) => ({ productId, amount }),

@@ -8,7 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { api, type ResponseBody, type Schemas, useIdempotentMutation } from '@/core/api';
 import { invalidateHoldings } from './balances';
-import { cursorPaging } from './paging';
+import { cursorPaging, flattenPages } from './paging';
 
 export type NftItem = Schemas['NftItem'];
 export type NftSale = Schemas['NftSale'];
@@ -31,8 +31,8 @@ const nftKeys = {
 };
 
 /** Pages are offsets into a list that can change, so an item can arrive twice. */
-function mergePages({ pages }: { pages: ResponseBody<'get', '/nft'>[] }): NftItem[] {
-  return [...new Map(pages.flatMap((page) => page.items).map((item) => [item.id, item])).values()];
+function mergePages(data: { pages: ResponseBody<'get', '/nft'>[] }): NftItem[] {
+  return [...new Map(flattenPages(data).map((item) => [item.id, item])).values()];
 }
 
 export function useListedNfts(filter: NftFilter) {
@@ -80,7 +80,7 @@ export function useNftSales(id: string) {
     queryFn: ({ pageParam, signal }) =>
       api.get('/nft/{id}/sales', { path: { id }, query: { cursor: pageParam }, signal }),
     ...cursorPaging,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }
 

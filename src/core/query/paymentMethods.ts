@@ -1,9 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { api, type Schemas } from '@/core/api';
+import { useRefetch } from './useRefetch';
 
 export type PaymentMethod = Schemas['PaymentMethod'];
 
-export const paymentMethodKeys = { all: ['paymentMethods'] as const };
+const paymentMethodKeys = { all: ['paymentMethods'] as const };
 
 export function formatCardLabel({ brand, last4 }: Pick<PaymentMethod, 'brand' | 'last4'>): string {
   return `${brand} •••• ${last4}`;
@@ -21,11 +22,11 @@ function usePaymentMethodMutation<Data>(
   mutationFn: (id: string) => Promise<Data>,
   onSuccess: (data: Data) => void,
 ) {
-  const queryClient = useQueryClient();
+  const refetchCards = useRefetch(paymentMethodKeys.all);
   return useMutation({
     mutationFn,
     async onSuccess(data) {
-      await queryClient.invalidateQueries({ queryKey: paymentMethodKeys.all });
+      await refetchCards();
       onSuccess(data);
     },
   });

@@ -25,9 +25,9 @@ function serializeCache({ clientState, ...metadata }: PersistedClient): string {
   let remainingLength = MAX_CACHE_LENGTH;
   const queries = newestFirst.filter((query) => {
     const { length } = JSON.stringify(query);
-    const fits = length <= remainingLength;
-    if (fits) remainingLength -= length;
-    return fits;
+    const isWithinLimit = length <= remainingLength;
+    if (isWithinLimit) remainingLength -= length;
+    return isWithinLimit;
   });
   return JSON.stringify({ ...metadata, clientState: { ...clientState, queries } });
 }

@@ -1,12 +1,7 @@
-import {
-  queryOptions,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { queryOptions, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api, type Schemas, useIdempotentMutation } from '@/core/api';
-import { cursorPaging } from './paging';
+import { cursorPaging, flattenPages } from './paging';
+import { useRefetch } from './useRefetch';
 
 export type Plan = Schemas['RecurringBuy'];
 export type PlanRun = Schemas['RecurringRun'];
@@ -34,14 +29,8 @@ export function usePlanRuns(id: string) {
         signal,
       }),
     ...cursorPaging,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
-}
-
-/** As `onSuccess`, it keeps a mutation pending until the list shows the result. */
-function useRefreshPlans() {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries(plansQuery);
 }
 
 export function useCreatePlan() {
@@ -49,7 +38,7 @@ export function useCreatePlan() {
     mutationKey: ['createPlan'],
     mutationFn: (body: Schemas['NewPlan'], idempotencyKey) =>
       api.post('/recurring', { body, idempotencyKey }),
-    onSuccess: useRefreshPlans(),
+    onSuccess: useRefetch(plansQuery.queryKey),
   });
 }
 
@@ -57,17 +46,17 @@ export function useUpdatePlan() {
   return useMutation({
     mutationFn: ({ id, ...body }: Schemas['PlanUpdate'] & { id: string }) =>
       api.patch('/recurring/{id}', { path: { id }, body }),
-    onSuccess: useRefreshPlans(),
+    onSuccess: useRefetch(plansQuery.queryKey),
   });
 }
 
 export function useDeletePlan(onDeleted: () => void) {
-  const refreshPlans = useRefreshPlans();
+  const refetchPlans = useRefetch(plansQuery.queryKey);
   return useMutation({
     mutationFn: (id: string) => api.delete('/recurring/{id}', { path: { id } }),
     onSuccess: () => {
       onDeleted();
-      return refreshPlans();
+      return refetchPlans();
     },
   });
 }

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { api } from '@/core/api';
 import { verifyProof } from '@/core/reserves/verifyProof';
-import { cursorPaging } from './paging';
+import { cursorPaging, flattenPages } from './paging';
 
 const FUND_HISTORY_PAGE_SIZE = 20;
 
@@ -58,6 +58,6 @@ export function useFundHistory() {
         signal,
       }),
     ...cursorPaging,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }

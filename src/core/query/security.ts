@@ -1,8 +1,9 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { api, type Schemas } from '@/core/api';
+import { useRefetch } from './useRefetch';
 import { userKeys } from './user';
 
-export const securityKeys = { status: ['security'] as const, sessions: ['sessions'] as const };
+const securityKeys = { status: ['security'] as const, sessions: ['sessions'] as const };
 
 export function useSecurityStatus() {
   return useQuery({
@@ -23,12 +24,9 @@ export function useSessions() {
 function useSecurityMutation<Variables, Result>(
   mutationFn: (variables: Variables) => Promise<Result>,
 ) {
-  const queryClient = useQueryClient();
-  const queryKeys = [userKeys.all, securityKeys.status, securityKeys.sessions];
   return useMutation({
     mutationFn,
-    onSuccess: () =>
-      Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
+    onSuccess: useRefetch(userKeys.all, securityKeys.status, securityKeys.sessions),
   });
 }
 

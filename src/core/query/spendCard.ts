@@ -1,6 +1,6 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { api, type Schemas } from '@/core/api';
-import { cursorPaging } from './paging';
+import { cursorPaging, flattenPages } from './paging';
 
 export type SpendCard = Schemas['SpendCard'];
 export type CardSpend = Schemas['CardSpend'];
@@ -24,7 +24,7 @@ export function useCardSpends() {
     queryFn: ({ pageParam, signal }) =>
       api.get('/card/spends', { query: { cursor: pageParam }, signal }),
     ...cursorPaging,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }
 

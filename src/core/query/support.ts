@@ -1,6 +1,7 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { api, type Schemas } from '@/core/api';
-import { cursorPaging } from './paging';
+import { cursorPaging, flattenPages } from './paging';
+import { useRefetch } from './useRefetch';
 
 const ATTACHMENT_CACHE_LIFETIME_MS = 5 * 60 * 1000;
 
@@ -22,7 +23,7 @@ export function useChatThreads() {
     queryFn: ({ pageParam, signal }) =>
       api.get('/support/threads', { query: { cursor: pageParam }, signal }),
     ...cursorPaging,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }
 
@@ -38,7 +39,7 @@ export function useChatMessages(threadId: string | undefined) {
       }),
     enabled: threadId !== undefined,
     ...cursorPaging,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }
 
@@ -78,21 +79,16 @@ export function useChatAttachment({ threadId, id: messageId }: ChatMessage) {
 }
 
 export function useMarkThreadRead() {
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: ({ id, messageId }: { id: string; messageId: string }) =>
       api.post('/support/threads/{id}/read', { path: { id }, body: { messageId } }),
-    onSuccess() {
-      queryClient.invalidateQueries({ queryKey: supportKeys.threads });
-      queryClient.invalidateQueries({ queryKey: supportKeys.unread });
-    },
+    onSuccess: useRefetch(supportKeys.threads, supportKeys.unread),
   });
 }
 
 export function useCloseThread() {
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (id: string) => api.post('/support/threads/{id}/close', { path: { id } }),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: supportKeys.threads }),
+    onSuccess: useRefetch(supportKeys.threads),
   });
 }

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { api, type Schemas, useIdempotentMutation } from '@/core/api';
 import { CASH_SYMBOL, invalidateHoldings } from './balances';
-import { cursorPaging } from './paging';
+import { cursorPaging, flattenPages } from './paging';
 
 export const CANDLE_INTERVALS = ['1m', '15m', '1h', '4h', '1d'] as const;
 export type CandleInterval = (typeof CANDLE_INTERVALS)[number];
@@ -76,7 +76,7 @@ export function useProOrders(status: 'open' | 'closed', symbol: string | undefin
         signal,
       }),
     ...cursorPaging,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    select: flattenPages,
   });
 }
 
@@ -86,7 +86,7 @@ export function useOrderFills(id: string) {
     queryFn: ({ pageParam, signal }) =>
       api.get('/orders/{id}/fills', { path: { id }, query: { cursor: pageParam }, signal }),
     ...cursorPaging,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    select: flattenPages,
     meta: { persist: false },
   });
 }

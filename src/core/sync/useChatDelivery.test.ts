@@ -111,13 +111,21 @@ it.each([
   expect(getQueue()).toHaveLength(count);
 });
 
-it('keeps a refused message with its error, and continues with the next', async () => {
-  enqueueTexts(USER_ID, 'first', 'second');
+it('keeps a refused message with its error', async () => {
+  enqueueTexts(USER_ID, 'first');
   await startDelivery();
 
   await rejectFirstMessage('invalid_request');
 
   expect(getQueue()[0]?.error).toBe('invalid_request');
+});
+
+it('continues with the next message after a refusal', async () => {
+  enqueueTexts(USER_ID, 'first', 'second');
+  await startDelivery();
+
+  await rejectFirstMessage('invalid_request');
+
   expect(getSentTexts()).toEqual(['first', 'second']);
 });
 

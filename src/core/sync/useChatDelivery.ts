@@ -20,10 +20,10 @@ const TRANSIENT_ERROR_CODES = ['unauthorized', 'rate_limited', 'internal_error']
 
 /** Sends `message` now, after each reconnection and periodically, until the result is called. */
 function startSending({ clientId, language, text }: QueuedMessage): () => void {
-  const send = () => stream.send({ type: 'send', clientId, language, text });
-  send();
-  const timer = setInterval(send, RESEND_INTERVAL_MS);
-  const removeListener = stream.onMessage('authenticated', send);
+  const sendMessage = () => stream.send({ type: 'send', clientId, language, text });
+  sendMessage();
+  const timer = setInterval(sendMessage, RESEND_INTERVAL_MS);
+  const removeListener = stream.onMessage('authenticated', sendMessage);
   return () => {
     clearInterval(timer);
     removeListener();

@@ -23,7 +23,7 @@ export function AlertForm({ symbol }: { symbol: string }) {
   const fiat = useDisplayFiat();
   const parseAmount = useAmountParser();
   const formatTarget = useTargetFormatter();
-  const permission = useNotificationPermission();
+  const { requestPermission } = useNotificationPermission();
   const createAlert = useCreateAlert();
   const name = useAsset(symbol)?.name ?? symbol;
   const price = usePrice(symbol);
@@ -49,7 +49,7 @@ export function AlertForm({ symbol }: { symbol: string }) {
           toast.showSuccess(
             t(`alerts.created.${direction}`, { symbol, price: formatTarget(target) }),
           );
-          permission.request();
+          requestPermission();
         },
         onError: (failure) => setError(getErrorMessage(failure)),
       },

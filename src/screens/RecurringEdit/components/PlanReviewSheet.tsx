@@ -38,7 +38,7 @@ export function PlanReviewSheet({ plan, draft, visible, onClose, ...props }: Pla
   const format = useFormatter();
   const toast = useToast();
   const { isEnabled } = useMoneyActions();
-  const permission = useNotificationPermission();
+  const { requestPermission } = useNotificationPermission();
   const summary = usePlanSummary(draft);
   const createPlan = useCreatePlan();
   const updatePlan = useUpdatePlan();
@@ -53,7 +53,7 @@ export function PlanReviewSheet({ plan, draft, visible, onClose, ...props }: Pla
     const fields = { fiatAmount, frequency, paymentMethodId: card.id };
     const onSuccess = (savedPlan: Plan) => {
       toast.showSuccess(t(plan ? 'recurring.form.saved' : 'recurring.form.started'));
-      permission.request();
+      requestPermission();
       props.onSaved(savedPlan);
     };
     if (plan) {
