@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, type Page } from '@playwright/test';
-import sharp from 'sharp';
+import sharp, { type OverlayOptions } from 'sharp';
 
 export const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
 
@@ -52,7 +52,7 @@ async function captureVariant(page: Page, variant: (typeof VARIANTS)[number]): P
 
 /** Writes the app's current screen to `screenshots/<name>.png`, with the variants side by side. */
 export async function captureVariants(page: Page, name: string): Promise<void> {
-  const layers: sharp.OverlayOptions[] = [];
+  const layers: OverlayOptions[] = [];
   const width = VARIANTS.reduce((total, variant) => total + variant.width + GAP, -GAP);
   let right = width;
   for (const variant of VARIANTS) {
