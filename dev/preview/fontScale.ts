@@ -47,6 +47,7 @@ export function setFontScale(scale: number): void {
   for (const { element, fontSize, lineHeight } of measurements) {
     const { style } = element;
     const multiplier = Math.min(scale, getMaxScale(element));
+    // Restoring the style of `FittedText` would overwrite the size that it has set since.
     if (multiplier === 1) continue;
     originalStyles.set(element, { fontSize: style.fontSize, lineHeight: style.lineHeight });
     style.fontSize = `calc(${fontSize} * ${multiplier})`;

@@ -5,12 +5,23 @@
 
 @font-face {
   font-family: "Inter-Medium";
+  font-weight: 500;
   src: url("../../src/assets/fonts/Inter-Medium.ttf");
 }
 
 @font-face {
   font-family: "Inter-SemiBold";
+  font-weight: 600;
   src: url("../../src/assets/fonts/Inter-SemiBold.ttf");
+}
+
+/* A phone takes the weight of a fallback font, as for Chinese and Korean, from the font file. */
+#root .font-medium {
+  font-weight: 500;
+}
+
+#root .font-semibold {
+  font-weight: 600;
 }
 
 html,

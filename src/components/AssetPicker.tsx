@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { type Asset, useAssets } from '@/core/query/assets';
+import { useIsNarrowWindow } from '@/utils';
 import { CoinLogo } from './CoinLogo';
 import { OptionSheet } from './OptionSheet';
 import { PriceText } from './PriceText';
@@ -18,6 +19,7 @@ interface AssetPickerProps extends SheetControlProps {
 
 export function AssetPicker({ filter, getDescription, title, ...props }: AssetPickerProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const assets = useAssets();
   const options = (assets.data ?? [])
     .filter((asset) => filter?.(asset) ?? true)
@@ -26,7 +28,7 @@ export function AssetPicker({ filter, getDescription, title, ...props }: AssetPi
       label: asset.name,
       description: getDescription?.(asset) ?? asset.symbol,
       leading: <CoinLogo symbol={asset.symbol} />,
-      detail: <PriceText symbol={asset.symbol} />,
+      detail: isNarrow ? undefined : <PriceText symbol={asset.symbol} />,
     }));
 
   return (

@@ -34,7 +34,8 @@ export function Banner({ message, title, tone = 'warning', icon, action, classNa
       aria-live="polite"
       className={joinClasses(
         'flex-row items-center gap-3 rounded-control px-3.5 py-3',
-        tintClasses[tone],
+        // A filled grey box would look like a text field.
+        tone === 'muted' ? 'border border-border' : tintClasses[tone],
         className,
       )}
     >

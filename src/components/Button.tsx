@@ -42,7 +42,9 @@ export function Button({
   ...props
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { tone } = variants[variant];
+  // The tint of `danger` is too faint to be dimmed.
+  const { className: variantClassName, tone } =
+    variants[disabled && variant === 'danger' ? 'secondary' : variant];
   // Two buttons side by side have no width to spare for icons in a narrow window.
   const isIconHidden = useIsNarrowWindow() && size !== 'small';
 
@@ -56,7 +58,7 @@ export function Button({
       onPress={() => onPress()}
       className={joinClasses(
         'flex-row items-center justify-center gap-2 py-1 active:opacity-70',
-        variants[variant].className,
+        variantClassName,
         buttonSizes[size].className,
         disabled && !loading && 'opacity-40',
         className,

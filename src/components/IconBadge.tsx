@@ -9,7 +9,7 @@ export const tintClasses = {
   brand: 'bg-brand/tint',
   up: 'bg-up/tint',
   down: 'bg-down/tint',
-  warning: 'bg-warning/tint',
+  warning: 'bg-warning-fill/tint',
 };
 
 export type TintTone = keyof typeof tintClasses;

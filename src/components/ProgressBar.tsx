@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { joinClasses } from '@/utils';
 
-const fillClasses = { brand: 'bg-brand', up: 'bg-up', down: 'bg-down', warning: 'bg-warning' };
+const fillClasses = { brand: 'bg-brand', up: 'bg-up', down: 'bg-down', warning: 'bg-warning-fill' };
 
 interface ProgressBarProps {
   /** From 0 to 1. */

@@ -8,6 +8,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { joinClasses } from '@/utils';
+import { Divider } from './Card';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
@@ -59,6 +60,9 @@ export function Screen({
   const bottomInset = isTab ? 0 : insets.bottom;
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const hasOverflow = scroll && Math.floor(contentHeight) > Math.ceil(viewportHeight);
 
   const contentClassName = joinClasses(padded && 'px-gutter', className);
   const footerView = footer ? (
@@ -66,6 +70,7 @@ export function Screen({
       className="gap-3 bg-background px-gutter py-3"
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
     >
+      {hasOverflow && <Divider className="absolute inset-x-0 top-0" />}
       {footer}
     </View>
   ) : null;
@@ -96,6 +101,8 @@ export function Screen({
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}
             refreshControl={refreshControl}
+            onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
           >
             <View className={joinClasses('grow pt-1', !footer && 'pb-6', contentClassName)}>
               {children}

@@ -2,10 +2,11 @@ import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorh
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { useTheme } from '@/theme';
 
 // These replace the library's parts, whose accessibility labels are in English only.
 
-const BACKDROP_OPACITY = 0.65;
+const BACKDROP_OPACITIES = { dark: 0.65, light: 0.4 };
 
 interface SheetBackdropProps extends BottomSheetBackdropProps {
   onPress: () => void;
@@ -13,8 +14,9 @@ interface SheetBackdropProps extends BottomSheetBackdropProps {
 
 export function SheetBackdrop({ animatedIndex, onPress }: SheetBackdropProps) {
   const { t } = useTranslation();
+  const openOpacity = BACKDROP_OPACITIES[useTheme().scheme];
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(animatedIndex.value, [-1, 0], [0, BACKDROP_OPACITY], 'clamp'),
+    opacity: interpolate(animatedIndex.value, [-1, 0], [0, openOpacity], 'clamp'),
   }));
 
   return (

@@ -54,6 +54,7 @@ export function Text({
 
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={variants[variant].maxScale}
       className={joinClasses(
         variants[variant].className,

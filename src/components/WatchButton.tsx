@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/core/api';
 import type { Asset } from '@/core/query/assets';
 import { useIsWatched, useSetWatched } from '@/core/query/watchlist';
-import { type ColorName, useTheme } from '@/theme';
+import type { ColorName } from '@/theme';
 import { IconButton } from './IconButton';
 import { useToast } from './Toast';
 
@@ -20,14 +20,12 @@ export function WatchButton({ asset: { symbol, name }, tone, ...props }: WatchBu
   const toast = useToast();
   const isWatched = useIsWatched(symbol);
   const setWatched = useSetWatched();
-  // The light scheme's amber is darkened for text, and looks brown as a fill.
-  const watchedTone = useTheme().scheme === 'dark' ? 'warning' : 'brand';
 
   return (
     <IconButton
       icon={Star}
       filled={isWatched}
-      tone={isWatched ? watchedTone : tone}
+      tone={isWatched ? 'warning-fill' : tone}
       label={t(isWatched ? 'components.unwatch' : 'components.watch', { name })}
       onPress={() =>
         setWatched

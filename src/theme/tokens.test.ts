@@ -40,17 +40,19 @@ describe.each(['dark', 'light'] as const)('the %s palette', (scheme) => {
     },
   );
 
-  it.each(['brand', 'up', 'down', 'warning'] as const)(
-    'gives %s a contrast of 4.5 on its own tint',
-    (tone) => {
-      const color = parseColor(colors[tone]);
-      const contrasts = [colors.background, colors.surface].map((background) =>
-        getContrast(color, createTint(color, parseColor(background))),
-      );
+  it.each([
+    ['brand', 'brand'],
+    ['up', 'up'],
+    ['down', 'down'],
+    ['warning', 'warning-fill'],
+  ] as const)('gives %s a contrast of 4.5 on a tint of %s', (tone, fill) => {
+    const color = parseColor(colors[tone]);
+    const contrasts = [colors.background, colors.surface].map((background) =>
+      getContrast(color, createTint(parseColor(colors[fill]), parseColor(background))),
+    );
 
-      expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_CONTRAST);
-    },
-  );
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_CONTRAST);
+  });
 
   it.each(['brand', 'up', 'down'] as const)('gives a %s button a contrast of 4.5', (fill) => {
     const contrast = getContrast(parseColor(colors['on-brand']), parseColor(colors[fill]));

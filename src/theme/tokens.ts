@@ -14,6 +14,8 @@ const dark = {
   up: '#3DD68C',
   down: '#FF7078',
   warning: '#F2B632',
+  /** Amber for shapes. The light scheme's `warning` is darkened for text, and looks brown as a fill. */
+  'warning-fill': '#F2B632',
 };
 
 export type ColorName = keyof typeof dark;
@@ -33,6 +35,7 @@ const light: Palette = {
   up: '#0A7A43',
   down: '#C8283B',
   warning: '#8F5B00',
+  'warning-fill': '#C98200',
 };
 
 export const palettes: Record<ColorScheme, Palette> = { dark, light };

@@ -1,5 +1,6 @@
 import BookUser from 'lucide-react-native/icons/book-user';
 import Clock from 'lucide-react-native/icons/clock';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +9,7 @@ import {
   Button,
   Card,
   ConfirmSheet,
+  FeatureHero,
   FeatureList,
   ListRow,
   QueryState,
@@ -48,6 +50,12 @@ export function AllowlistScreen({ navigation }: RootScreenProps<'Allowlist'>) {
         />
       }
     >
+      <FeatureHero
+        icon={ListChecks}
+        satelliteIcons={[BookUser, Clock, Mail]}
+        title={t('security.allowlist.heading')}
+        message={t('security.allowlist.rule')}
+      />
       <QueryState query={statusQuery} skeleton={<SkeletonRows count={1} />}>
         {({ allowlistEnabled, allowlistEndsAt }) => (
           <>
@@ -76,7 +84,6 @@ export function AllowlistScreen({ navigation }: RootScreenProps<'Allowlist'>) {
       </QueryState>
       <FeatureList
         items={[
-          { icon: BookUser, text: t('security.allowlist.rule') },
           { icon: Clock, text: t('security.allowlist.delay') },
           { icon: Mail, text: t('security.allowlist.mail') },
         ]}

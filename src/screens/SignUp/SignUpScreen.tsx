@@ -42,7 +42,7 @@ export function SignUpScreen() {
         )}
       />
       {/* Not a pinned footer, which on a small phone would hide the declaration and its error. */}
-      <View className="mt-auto gap-3 pt-2">
+      <View className="-mb-3 mt-auto gap-3 pt-2">
         <FormFooter label={t('auth.createAccount')} form={form} />
       </View>
       <DiscardGuard hasUnsavedInput={form.hasUnsavedInput} />

@@ -12,6 +12,7 @@ export function Consequences() {
     <>
       <PageIntro title={t('deletion.ready.title')} message={t('deletion.ready.message')} />
       <FeatureList
+        tone="muted"
         items={[
           { icon: Power, text: t('deletion.ready.ended') },
           { icon: Eraser, text: t('deletion.ready.erased') },

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
-import { CountBadge, Icon, ListRow } from '@/components';
+import { CountBadge } from '@/components';
 import { useUnreadReplyCount } from '@/core/query/support';
-import { ProfileSection } from './ProfileSection';
+import { ProfileRow, ProfileSection } from './ProfileSection';
 
 export function HelpSection() {
   const { t } = useTranslation();
@@ -12,14 +12,13 @@ export function HelpSection() {
 
   return (
     <ProfileSection title={t('support.help')}>
-      <ListRow
-        leading={<Icon icon={MessagesSquare} tone="muted" />}
+      <ProfileRow
+        icon={MessagesSquare}
         title={t('support.entry')}
         aria-label={
           unreadCount > 0 ? t('support.entryUnread', { count: unreadCount }) : t('support.entry')
         }
         trailing={<CountBadge count={unreadCount} />}
-        chevron
         onPress={() => navigation.navigate('Support')}
       />
     </ProfileSection>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, Icon, type IconComponent, ListRow, Text } from '@/components';
+import { Card, Icon, type IconComponent, ListRow, type ListRowProps, Text } from '@/components';
 import { useIsNarrowWindow } from '@/utils';
 
 export function ProfileSection({ title, children }: { title: string; children: ReactNode }) {
@@ -9,12 +9,17 @@ export function ProfileSection({ title, children }: { title: string; children: R
       <Text role="heading" variant="label" weight="medium" tone="muted">
         {title}
       </Text>
-      <Card padding="rows">{children}</Card>
+      <Card padding="rows">
+        {/* Clips the top border of the first row. */}
+        <View className="overflow-hidden">
+          <View className="-mt-px">{children}</View>
+        </View>
+      </Card>
     </View>
   );
 }
 
-interface ProfileRowProps {
+interface ProfileRowProps extends Pick<ListRowProps, 'aria-label' | 'trailing'> {
   icon: IconComponent;
   title: string;
   /** The current state of the setting. */
@@ -23,17 +28,17 @@ interface ProfileRowProps {
   onPress?: () => void;
 }
 
-export function ProfileRow({ icon, title, value, onPress }: ProfileRowProps) {
+export function ProfileRow({ icon, value, ...props }: ProfileRowProps) {
   const isNarrow = useIsNarrowWindow();
 
   return (
     <ListRow
       leading={<Icon icon={icon} tone="muted" />}
-      title={title}
       subtitle={isNarrow ? value : undefined}
       subvalue={isNarrow ? undefined : value}
-      chevron={onPress !== undefined}
-      onPress={onPress}
+      chevron={props.onPress !== undefined}
+      className="border-t border-border py-3"
+      {...props}
     />
   );
 }

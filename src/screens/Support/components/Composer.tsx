@@ -2,12 +2,11 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { Image, TextInput, View } from 'react-native';
+import { Image, TextInput, useWindowDimensions, View } from 'react-native';
 import { IconButton, Text, useToast } from '@/components';
 import { type Photo, useDeviceServices } from '@/core/device';
 import { clearChatComposer, useChatComposerStore } from '@/stores/chatQueue';
-import { useTheme } from '@/theme';
-import { joinClasses } from '@/utils';
+import { sizes, typeScale, useTheme } from '@/theme';
 
 const MAX_TEXT_LENGTH = 4000;
 
@@ -22,6 +21,10 @@ export function Composer({ onSend }: ComposerProps) {
   const toast = useToast();
   const { text, photo } = useChatComposerStore();
 
+  const { fontScale } = useWindowDimensions();
+
+  // A multiline input keeps the height of the sent text unless it is reset.
+  const emptyHeight = sizes.touch + typeScale.body.lineHeight * (fontScale - 1);
   const isTooLong = text.length > MAX_TEXT_LENGTH;
   const canSend = !isTooLong && (text.trim() !== '' || photo !== undefined);
 
@@ -77,10 +80,8 @@ export function Composer({ onSend }: ComposerProps) {
           keyboardAppearance={scheme}
           value={text}
           onChangeText={(value) => useChatComposerStore.setState({ text: value })}
-          className={joinClasses(
-            'min-w-0 flex-1 rounded-[22px] bg-raised px-4 py-3 font-regular text-body text-text outline-none',
-            text === '' ? 'h-touch' : 'max-h-32 min-h-touch',
-          )}
+          style={text === '' && { height: emptyHeight }}
+          className="max-h-32 min-h-touch min-w-0 flex-1 rounded-[22px] bg-raised px-4 py-3 font-regular text-body text-text outline-none"
         />
         <IconButton
           icon={ArrowUp}

@@ -10,7 +10,9 @@ export function ThreadStatus({ thread, onEnd }: { thread: ChatThread; onEnd: () 
 
   return (
     <View className="flex-row items-center gap-2 border-b border-border pb-1.5 pl-gutter pr-2">
-      <View className={joinClasses('h-2 w-2 rounded-full', hasAgent ? 'bg-up' : 'bg-warning')} />
+      <View
+        className={joinClasses('h-2 w-2 rounded-full', hasAgent ? 'bg-up' : 'bg-warning-fill')}
+      />
       <Text variant="label" tone="muted" aria-live="polite" className="flex-1">
         {t(hasAgent ? 'support.status.withAgent' : 'support.status.waiting')}
       </Text>

@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   Button,
   Card,
@@ -16,8 +16,11 @@ import {
 } from '@/components';
 import { getErrorMessage } from '@/core/api';
 import { useDeviceServices } from '@/core/device';
+import { joinClasses } from '@/utils';
 
 const FILE_NAME = 'sterna-recovery-codes.txt';
+/** In points at the default font size. */
+const MIN_TWO_COLUMN_WINDOW_WIDTH = 320;
 
 export function RecoveryCodesStep({ codes, onDone }: { codes: string[]; onDone: () => void }) {
   const { t } = useTranslation();
@@ -25,6 +28,8 @@ export function RecoveryCodesStep({ codes, onDone }: { codes: string[]; onDone: 
   const toast = useToast();
   const copyText = useCopyText();
   const [isSaved, setIsSaved] = useState(false);
+  const { width, fontScale } = useWindowDimensions();
+  const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WINDOW_WIDTH;
   const content = codes.join('\n');
 
   // The codes cannot be shown again.
@@ -49,7 +54,12 @@ export function RecoveryCodesStep({ codes, onDone }: { codes: string[]; onDone: 
       <PageIntro title={t('twoFactor.codes.title')} message={t('twoFactor.codes.message')} />
       <Card padding="none" className="flex-row flex-wrap gap-y-3 py-4">
         {codes.map((code) => (
-          <Text key={code} selectable weight="semibold" className="min-w-[50%] grow text-center">
+          <Text
+            key={code}
+            selectable
+            weight="semibold"
+            className={joinClasses('text-center', hasTwoColumns ? 'w-1/2' : 'w-full')}
+          >
             {code}
           </Text>
         ))}

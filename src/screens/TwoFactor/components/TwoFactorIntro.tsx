@@ -3,7 +3,7 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import ShieldPlus from 'lucide-react-native/icons/shield-plus';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, FeatureList, Screen } from '@/components';
+import { Button, FeatureHero, FeatureList, Screen } from '@/components';
 import { useIsOffline } from '@/stores';
 
 export function TwoFactorIntro({ onStart }: { onStart: () => void }) {
@@ -13,10 +13,12 @@ export function TwoFactorIntro({ onStart }: { onStart: () => void }) {
   return (
     <Screen
       title={t('twoFactor.title')}
+      className="gap-4"
       footer={<Button label={t('twoFactor.intro.start')} disabled={isOffline} onPress={onStart} />}
     >
-      <EmptyState
+      <FeatureHero
         icon={ShieldPlus}
+        satelliteIcons={[Smartphone, KeyRound, LogIn]}
         title={t('twoFactor.intro.title')}
         message={t('twoFactor.intro.message')}
       />

@@ -1,12 +1,14 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
+import LogIn from 'lucide-react-native/icons/log-in';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
   CredentialsSheet,
-  EmptyState,
+  FeatureHero,
   Icon,
   ListRow,
   Screen,
@@ -34,6 +36,7 @@ export function TwoFactorSettings({ onNewRecoveryCodes }: TwoFactorSettingsProps
   return (
     <Screen
       title={t('twoFactor.title')}
+      className="gap-4"
       footer={
         <Button
           label={t('twoFactor.disable.action')}
@@ -42,8 +45,9 @@ export function TwoFactorSettings({ onNewRecoveryCodes }: TwoFactorSettingsProps
         />
       }
     >
-      <EmptyState
+      <FeatureHero
         icon={ShieldCheck}
+        satelliteIcons={[Smartphone, KeyRound, LogIn]}
         tone="up"
         title={t('twoFactor.on.title')}
         message={t('twoFactor.intro.usage')}

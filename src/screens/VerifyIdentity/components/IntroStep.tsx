@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import IdCard from 'lucide-react-native/icons/id-card';
-import Lock from 'lucide-react-native/icons/lock';
 import ScanFace from 'lucide-react-native/icons/scan-face';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, IconBadge, ListRow, PageIntro, Screen } from '@/components';
+import { Banner, Button, Card, FeatureHero, IconBadge, ListRow, Screen, Text } from '@/components';
 import type { Kyc } from '@/core/query/kyc';
 
 const REQUIREMENTS = [
@@ -22,7 +23,7 @@ export function IntroStep({ kyc, onContinue }: { kyc: Kyc; onContinue: () => voi
   return (
     <Screen
       title={t('verification.title')}
-      className="gap-4 pt-3"
+      className="gap-3"
       footer={
         <>
           <Button
@@ -38,7 +39,10 @@ export function IntroStep({ kyc, onContinue }: { kyc: Kyc; onContinue: () => voi
         </>
       }
     >
-      <PageIntro
+      <FeatureHero
+        icon={isRejected ? ShieldAlert : ShieldCheck}
+        satelliteIcons={REQUIREMENTS.map(({ icon }) => icon)}
+        tone={isRejected ? 'down' : 'brand'}
         title={t(`verification.${section}.title`)}
         message={t(`verification.${section}.message`)}
       />
@@ -55,7 +59,9 @@ export function IntroStep({ kyc, onContinue }: { kyc: Kyc; onContinue: () => voi
           />
         ))}
       </Card>
-      <Banner tone="muted" icon={Lock} message={t('verification.intro.privacy')} />
+      <Text variant="label" tone="muted" className="px-4 text-center">
+        {t('verification.intro.privacy')}
+      </Text>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { useDetailsForm } from '../hooks/useDetailsForm';
 import { useSteps } from '../hooks/useSteps';
 import { DetailsStep } from './DetailsStep';
 import { IntroStep } from './IntroStep';
+import type { PhotoKind } from './PhotoFrame';
 import { PhotoStep } from './PhotoStep';
 import { ReviewStep } from './ReviewStep';
 
@@ -16,9 +17,15 @@ export function VerificationSteps({ kyc }: { kyc: Kyc }) {
   const form = useDetailsForm(kyc);
   const [idPhoto, setIdPhoto] = useState<Photo | null>(null);
   const [selfie, setSelfie] = useState<Photo | null>(null);
-  const { step, goToNextStep } = useSteps();
-  const hasDraft = form.formState.isDirty || idPhoto !== null;
+  const { step, goToNextStep, goToStep } = useSteps();
+  const hasDraft = form.formState.isDirty || idPhoto !== null || selfie !== null;
   const { legalName, dateOfBirth } = form.getValues();
+
+  function retakePhoto(kind: PhotoKind) {
+    if (kind === 'selfie') setSelfie(null);
+    else setIdPhoto(null);
+    goToStep(kind);
+  }
 
   return (
     <>
@@ -32,6 +39,8 @@ export function VerificationSteps({ kyc }: { kyc: Kyc }) {
       )}
       {step === 'review' && idPhoto && selfie && (
         <ReviewStep
+          onEditDetails={() => goToStep('details')}
+          onRetake={retakePhoto}
           draft={{
             legalName: legalName.trim(),
             dateOfBirth: toIsoDate(dateOfBirth),

@@ -11,5 +11,9 @@ export function useSteps() {
 
   usePreventRemove(stepIndex > 0, () => setStepIndex(stepIndex - 1));
 
-  return { step: STEPS[stepIndex], goToNextStep: () => setStepIndex(stepIndex + 1) };
+  return {
+    step: STEPS[stepIndex],
+    goToNextStep: () => setStepIndex(stepIndex + 1),
+    goToStep: (step: Step) => setStepIndex(STEPS.indexOf(step)),
+  };
 }
