@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { joinClasses } from '@/utils';
 import { FieldFrame, getFieldBorderClass } from './FieldFrame';
@@ -12,6 +12,7 @@ interface CodeInputProps {
   length?: number;
   error?: string;
   autoFocus?: boolean;
+  ref?: Ref<TextInput>;
 }
 
 /** Digit boxes under one transparent input, so that paste and one-time-code autofill work. */
@@ -22,6 +23,7 @@ export function CodeInput({
   length = 6,
   error,
   autoFocus,
+  ref,
 }: CodeInputProps) {
   const [isFocused, setIsFocused] = useState(false);
   const positions = Array.from({ length }, (_, index) => index);
@@ -44,6 +46,7 @@ export function CodeInput({
           ))}
         </View>
         <TextInput
+          ref={ref}
           aria-label={label}
           value={value}
           onChangeText={(text) => onChangeText(text.replace(/\D/g, '').slice(0, length))}

@@ -35,6 +35,7 @@ export function FormCodeField<Values extends FieldValues>({
   return (
     <FieldFrame label={label}>
       <CodeInput
+        ref={field.ref}
         label={label}
         value={field.value}
         onChangeText={changeCode}

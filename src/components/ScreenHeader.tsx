@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { sizes } from '@/theme';
 import { useBackButton } from '@/utils/useBackButton';
 import { IconButton } from './IconButton';
 import { TextSlot } from './Text';
@@ -18,6 +19,7 @@ export function ScreenHeader({ title, large = false, right, onBack }: ScreenHead
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const [rightWidth, setRightWidth] = useState(0);
   const hasBackAction = onBack !== undefined;
   useBackButton(isFocused && hasBackAction, () => onBack?.());
 
@@ -53,12 +55,22 @@ export function ScreenHeader({ title, large = false, right, onBack }: ScreenHead
           />
         )}
       </View>
-      <View className={right ? 'max-w-[60%] items-center' : 'max-w-[70%] items-center'}>
+      <View className="shrink items-center">
         <TextSlot role="heading" variant="heading" className="text-center">
           {title}
         </TextSlot>
       </View>
-      <View className="min-w-touch flex-1 flex-row items-center justify-end">{right}</View>
+      <View
+        className="flex-1 flex-row justify-end"
+        style={{ minWidth: Math.max(rightWidth, sizes.touch) }}
+      >
+        <View
+          className="flex-row items-center"
+          onLayout={({ nativeEvent }) => setRightWidth(nativeEvent.layout.width)}
+        >
+          {right}
+        </View>
+      </View>
     </View>
   );
 }

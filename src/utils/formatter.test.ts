@@ -43,6 +43,12 @@ describe('balance', () => {
   });
 });
 
+describe('getCurrencySymbol', () => {
+  it.each(['en-US', 'ru-RU'])('returns the bare symbol in %s', (locale) => {
+    expect(getFormatter(locale).getCurrencySymbol('EUR')).toBe('€');
+  });
+});
+
 describe('price', () => {
   it.each([
     ['67412.084', '$67,412.08'],

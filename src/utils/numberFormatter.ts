@@ -99,6 +99,8 @@ export function createNumberFormatter(locale: string) {
 
     getCurrencyDecimals: (currency: string) => getCurrency(currency).decimals,
 
+    getCurrencySymbol: (currency: string) => getCurrency(currency).pattern.replace('1', '').trim(),
+
     /** `1,234.5` */
     number: (value: Numeric, { decimals, signed }: NumberOptions = {}) =>
       formatDecimal(value, {

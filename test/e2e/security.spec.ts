@@ -63,6 +63,14 @@ test.describe('2-factor', () => {
     expect(new URL(url).searchParams.get('secret')).toBe(await readSetupKey(app));
   });
 
+  test('a missing code moves the focus to its field', async ({ app, server }) => {
+    await openScanStep(app, server);
+
+    await app.getButton('Turn on').click();
+
+    await expect(app.getField('Authenticator code')).toBeFocused();
+  });
+
   test('set-up ends with ten recovery codes', async ({ app, server }) => {
     await openScanStep(app, server);
 

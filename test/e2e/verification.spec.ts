@@ -1,6 +1,11 @@
 import { type AppPage, expect, test } from '../harness';
 import { createEmail, submitSignUp } from '../harness/authFlows';
-import { fillDetails, reviewVerification, submitVerification } from '../harness/verificationFlows';
+import {
+  fillDetails,
+  reviewVerification,
+  submitVerification,
+  takePhoto,
+} from '../harness/verificationFlows';
 
 const PENDING_TITLE = 'We’re checking your details';
 
@@ -33,6 +38,34 @@ test('a rejected user reads the reason and resubmits', async ({ app, server }) =
   await submitVerification(app);
 
   await expect(app.getText(PENDING_TITLE)).toBeVisible();
+});
+
+test.describe('the review step', () => {
+  test.beforeEach(async ({ app }) => {
+    await openDetailsStep(app);
+    await fillDetails(app);
+    await app.getButton('Continue').click();
+    await takePhoto(app);
+    await takePhoto(app);
+  });
+
+  test('shows an edited name', async ({ app }) => {
+    await app.getButton('Edit details').click();
+    await app.getField('Full legal name').fill('Maria Weber');
+
+    await app.getButton('Continue').click();
+
+    await expect(app.getButton('Send for review')).toBeVisible();
+    await expect(app.getText('Maria Weber')).toBeVisible();
+  });
+
+  test('returns after a retaken photo', async ({ app }) => {
+    await app.getButton('Retake the photo of your ID').click();
+
+    await takePhoto(app);
+
+    await expect(app.getButton('Send for review')).toBeVisible();
+  });
 });
 
 test('a person under 18 cannot continue', async ({ app }) => {

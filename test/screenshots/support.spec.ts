@@ -42,6 +42,8 @@ test('ended and earlier chats', async ({ app, page, server }) => {
   await captureWhenShown(app, 'This chat has ended', 'support-ended');
 
   await sendChatMessage(app, 'One more question');
+  await captureWhenShown(app, 'Waiting for an agent', 'support-waiting');
+
   await app.getButton('Earlier chats').click();
   await captureWhenShown(app, 'Use the one that', 'support-history');
 

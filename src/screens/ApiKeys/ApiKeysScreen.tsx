@@ -37,7 +37,11 @@ export function ApiKeysScreen() {
     >
       <QueryState
         query={keysQuery}
-        skeleton={<SkeletonRows count={2} />}
+        skeleton={
+          <Card padding="rows">
+            <SkeletonRows count={2} />
+          </Card>
+        }
         empty={
           <EmptyState
             icon={KeyRound}

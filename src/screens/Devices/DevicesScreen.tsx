@@ -10,7 +10,14 @@ export function DevicesScreen({ navigation }: RootScreenProps<'Devices'>) {
 
   return (
     <Screen title={t('security.devices.title')} className="gap-4" onRefresh={sessionsQuery.refetch}>
-      <QueryState query={sessionsQuery} skeleton={<SkeletonRows count={3} />}>
+      <QueryState
+        query={sessionsQuery}
+        skeleton={
+          <Card padding="rows">
+            <SkeletonRows count={3} />
+          </Card>
+        }
+      >
         {(sessions) => (
           <>
             <Card padding="rows">

@@ -5,7 +5,15 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Banner, Chip, IconButton, OptionSheet, QueryState, Screen } from '@/components';
+import {
+  Banner,
+  Chip,
+  IconButton,
+  LANGUAGE_OPTIONS,
+  OptionSheet,
+  QueryState,
+  Screen,
+} from '@/components';
 import { useChatThreads } from '@/core/query/support';
 import { useUser } from '@/core/query/user';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/locales';
@@ -16,8 +24,6 @@ import { Composer } from './components/Composer';
 import { EndChatSheet } from './components/EndChatSheet';
 import { MessageList, MessageListSkeleton } from './components/MessageList';
 import { ThreadStatus } from './components/ThreadStatus';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function SupportScreen() {
   const { t, i18n } = useTranslation();

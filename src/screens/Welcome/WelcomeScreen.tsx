@@ -23,10 +23,14 @@ export function WelcomeScreen() {
       className="gap-3"
       footer={
         <>
-          <Button label={t('auth.createAccount')} onPress={() => navigation.navigate('SignUp')} />
+          <Button
+            label={t('auth.createAccount')}
+            variant={hasSessionExpired ? 'secondary' : 'primary'}
+            onPress={() => navigation.navigate('SignUp')}
+          />
           <Button
             label={t('auth.signIn')}
-            variant="secondary"
+            variant={hasSessionExpired ? 'primary' : 'secondary'}
             onPress={() => navigation.navigate('SignIn')}
           />
         </>

@@ -37,7 +37,11 @@ export function AccountSummary({ user }: { user: Schemas['User'] }) {
         />
       )}
       {user.status === 'frozen' && (
-        <Banner message={t('profile.frozen')} className="mt-2 self-stretch" />
+        <Banner
+          message={t('profile.frozen')}
+          action={{ label: t('support.title'), onPress: () => navigation.navigate('Support') }}
+          className="mt-2 self-stretch"
+        />
       )}
     </View>
   );

@@ -1,23 +1,39 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import Languages from 'lucide-react-native/icons/languages';
+import Moon from 'lucide-react-native/icons/moon';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
+import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '@/components';
+import { IconBadge, type IconComponent, LANGUAGE_OPTIONS, TextBadge, useToast } from '@/components';
 import { getErrorMessage, type Schemas } from '@/core/api';
 import { useConfig } from '@/core/query/config';
 import { useUpdateSettings } from '@/core/query/user';
-import { LANGUAGE_NAMES, LANGUAGES } from '@/locales';
 import { setPreferences, usePreferences } from '@/stores';
+import { useFormatter } from '@/utils';
 import { ChoiceRow } from './ChoiceRow';
 import { NotificationsRow } from './NotificationsRow';
 import { ProfileSection } from './ProfileSection';
 
-const UI_MODES = ['lite', 'pro'] as const;
-const THEMES = ['system', 'light', 'dark'] as const;
+const UI_MODES = [
+  { value: 'lite', icon: Zap },
+  { value: 'pro', icon: ChartCandlestick },
+] as const;
+const THEMES = [
+  { value: 'system', icon: Smartphone },
+  { value: 'light', icon: Sun },
+  { value: 'dark', icon: Moon },
+] as const;
+
+function OptionIcon({ icon }: { icon: IconComponent }) {
+  return <IconBadge icon={icon} tone="brand" size={36} />;
+}
 
 export function PreferencesSection({ user }: { user: Schemas['User'] }) {
   const { t } = useTranslation();
+  const format = useFormatter();
   const toast = useToast();
   const { theme, language } = usePreferences();
   const fiats = useConfig().data?.fiats ?? [user.fiat];
@@ -31,10 +47,11 @@ export function PreferencesSection({ user }: { user: Schemas['User'] }) {
       <ChoiceRow
         icon={ChartCandlestick}
         title={t('profile.mode.title')}
-        options={UI_MODES.map((mode) => ({
-          value: mode,
-          label: t(`profile.mode.${mode}`),
-          description: t(`profile.mode.${mode}Description`),
+        options={UI_MODES.map(({ value, icon }) => ({
+          value,
+          leading: <OptionIcon icon={icon} />,
+          label: t(`profile.mode.${value}`),
+          description: t(`profile.mode.${value}Description`),
         }))}
         value={user.uiMode}
         onChange={(uiMode) => saveSettings({ uiMode })}
@@ -43,7 +60,12 @@ export function PreferencesSection({ user }: { user: Schemas['User'] }) {
         icon={Banknote}
         title={t('profile.fiat.title')}
         subtitle={t('profile.fiat.message')}
-        options={fiats.map((fiat) => ({ value: fiat, label: fiat, description: fiatNames[fiat] }))}
+        options={fiats.map((fiat) => ({
+          value: fiat,
+          label: fiat,
+          description: fiatNames[fiat],
+          leading: <TextBadge text={format.getCurrencySymbol(fiat)} />,
+        }))}
         value={user.fiat}
         onChange={(fiat) => saveSettings({ fiat })}
       />
@@ -51,8 +73,12 @@ export function PreferencesSection({ user }: { user: Schemas['User'] }) {
         icon={Languages}
         title={t('profile.language')}
         options={[
-          { value: 'system' as const, label: t('profile.followPhone') },
-          ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
+          {
+            value: 'system' as const,
+            label: t('profile.followPhone'),
+            leading: <OptionIcon icon={Smartphone} />,
+          },
+          ...LANGUAGE_OPTIONS,
         ]}
         value={language ?? 'system'}
         onChange={(value) => setPreferences({ language: value === 'system' ? null : value })}
@@ -60,8 +86,9 @@ export function PreferencesSection({ user }: { user: Schemas['User'] }) {
       <ChoiceRow
         icon={SunMoon}
         title={t('profile.theme.title')}
-        options={THEMES.map((value) => ({
+        options={THEMES.map(({ value, icon }) => ({
           value,
+          leading: <OptionIcon icon={icon} />,
           label: t(value === 'system' ? 'profile.followPhone' : `profile.theme.${value}`),
         }))}
         value={theme}

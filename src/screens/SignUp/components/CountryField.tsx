@@ -1,24 +1,13 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { getCountry } from 'react-native-localize';
-import { OptionSheet, SelectField, Text } from '@/components';
+import { OptionSheet, SelectField, TextBadge } from '@/components';
 import { COUNTRY_CODES, getCountryName } from '@/core/countries';
 
 interface CountryFieldProps {
   value: string;
   error?: string;
   onChange: (countryCode: string) => void;
-}
-
-function CountryBadge({ countryCode }: { countryCode: string }) {
-  return (
-    <View aria-hidden className="h-8 w-8 items-center justify-center rounded-full bg-brand/tint">
-      <Text variant="caption" weight="semibold" tone="brand" maxFontSizeMultiplier={1.2}>
-        {countryCode}
-      </Text>
-    </View>
-  );
 }
 
 /** Sorts by name, with the device's region first. */
@@ -28,7 +17,7 @@ function createOptions(language: string) {
   return COUNTRY_CODES.map((countryCode) => ({
     value: countryCode,
     label: getCountryName(countryCode, language),
-    leading: <CountryBadge countryCode={countryCode} />,
+    leading: <TextBadge text={countryCode} />,
   })).sort(
     (first, second) =>
       Number(second.value === deviceRegion) - Number(first.value === deviceRegion) ||

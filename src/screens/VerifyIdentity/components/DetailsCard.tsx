@@ -21,7 +21,7 @@ export function DetailsCard({ legalName, dateOfBirth, submittedAt }: DetailsCard
         value={format.date(localBirthDate)}
       />
       {submittedAt ? (
-        <DetailRow label={t('verification.submittedAt')} value={format.dateTime(submittedAt)} />
+        <DetailRow label={t('verification.submittedAt')} value={format.date(submittedAt)} />
       ) : null}
     </Card>
   );

@@ -17,14 +17,14 @@ export function VerificationSteps({ kyc }: { kyc: Kyc }) {
   const form = useDetailsForm(kyc);
   const [idPhoto, setIdPhoto] = useState<Photo | null>(null);
   const [selfie, setSelfie] = useState<Photo | null>(null);
-  const { step, goToNextStep, goToStep } = useSteps();
+  const { step, goToNextStep, editStep } = useSteps();
   const hasDraft = form.formState.isDirty || idPhoto !== null || selfie !== null;
   const { legalName, dateOfBirth } = form.getValues();
 
   function retakePhoto(kind: PhotoKind) {
     if (kind === 'selfie') setSelfie(null);
     else setIdPhoto(null);
-    goToStep(kind);
+    editStep(kind);
   }
 
   return (
@@ -39,7 +39,7 @@ export function VerificationSteps({ kyc }: { kyc: Kyc }) {
       )}
       {step === 'review' && idPhoto && selfie && (
         <ReviewStep
-          onEditDetails={() => goToStep('details')}
+          onEditDetails={() => editStep('details')}
           onRetake={retakePhoto}
           draft={{
             legalName: legalName.trim(),
