@@ -5,7 +5,12 @@ import { Icon, type IconComponent } from './Icon';
 import { Orbits } from './Orbits';
 import { Text } from './Text';
 
-const fillClasses = { brand: 'bg-brand', up: 'bg-up', down: 'bg-down', warning: 'bg-warning' };
+const fillClasses = {
+  brand: 'bg-brand',
+  up: 'bg-up',
+  down: 'bg-down',
+  'warning-fill': 'bg-warning-fill',
+};
 
 const CENTER_DIAMETER = 0.36;
 const SATELLITE_POSITIONS = [
@@ -57,7 +62,7 @@ export function FeatureHero({
       <Text role="heading" variant="title" className="text-center">
         {title}
       </Text>
-      <Text tone="muted" className="text-center">
+      <Text tone="muted" className="max-w-80 self-center text-center">
         {message}
       </Text>
     </View>

@@ -5,7 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { type ColorName, useTheme } from '@/theme';
 import { joinClasses } from '@/utils';
 
-const MIN_SIZE = 96;
+const MIN_SIZE = 80;
 const MAX_SIZE = 400;
 const ENTRANCE_STAGGER_MS = 70;
 

@@ -104,7 +104,13 @@ export function Screen({
             onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
             onContentSizeChange={(_width, height) => setContentHeight(height)}
           >
-            <View className={joinClasses('grow pt-1', !footer && 'pb-6', contentClassName)}>
+            <View
+              className={joinClasses(
+                'grow pt-1',
+                footer ? hasOverflow && 'pb-3' : 'pb-6',
+                contentClassName,
+              )}
+            >
               {children}
             </View>
           </KeyboardAwareScrollView>

@@ -1,4 +1,4 @@
-import { type AppPage, expect, test } from '../harness';
+import { type AppPage, expect, SEEDED_HOLDER, test } from '../harness';
 import { submitSignIn } from '../harness/authFlows';
 
 async function openDeletion(app: AppPage, balances: Record<string, string>) {
@@ -60,4 +60,13 @@ test('giving a halted coin to the fund enables deletion', async ({ app, server }
 
   await expect(app.getButton('Delete account')).toBeEnabled();
   await server.request('POST', '/admin/assets/DOT/resume', { user: admin });
+});
+
+test('a pending transfer leads to Activity', async ({ app, page }) => {
+  await app.openAs(SEEDED_HOLDER);
+  await app.navigate('DeleteAccount');
+
+  await app.getButton(/pending transfer/).click();
+
+  await expect(page.getByRole('heading', { name: 'Activity' })).toBeVisible();
 });

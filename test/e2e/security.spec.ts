@@ -80,6 +80,17 @@ test.describe('2-factor', () => {
     await expect(app.getText(RECOVERY_CODE)).toHaveCount(10);
   });
 
+  test('the saved file holds the displayed recovery codes', async ({ app, page, server }) => {
+    await openScanStep(app, server);
+    const code = await createTotpCode(server, await readSetupKey(app));
+    await app.getField('Authenticator code').fill(code);
+
+    await app.getButton('Save file').click();
+
+    const [file] = await page.evaluate(() => window.sternaDevice.sharedFiles);
+    expect(file?.content.split('\n')).toEqual(await app.getText(RECOVERY_CODE).allInnerTexts());
+  });
+
   test('sign-in completes with an authenticator code', async ({ app, server }) => {
     const { secret } = await startTwoFactorSignIn(app, server);
 

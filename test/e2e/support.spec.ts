@@ -68,3 +68,18 @@ test('a suggested topic fills the message', async ({ app }) => {
 
   await expect(app.getField('Message')).toHaveValue('My card payment failed');
 });
+
+test('another language ends the chat and applies to the next one', async ({ app, server }) => {
+  const user = await app.openAsNewUser();
+  await app.navigate('Support');
+  await sendChatMessage(app, 'Hello');
+  await expect(app.getText('Waiting for an agent')).toBeVisible();
+
+  await app.getButton('Chat language: English').click();
+  await app.getRadio('Español').click();
+  await app.getField('End this chat?').getByRole('button', { name: 'End chat' }).click();
+  await expect(app.getText('This chat has ended')).toBeVisible();
+  await sendChatMessage(app, 'Hola');
+
+  await expect.poll(() => getLatestThread(server, user)).toMatchObject({ language: 'es' });
+});

@@ -88,6 +88,17 @@ test('a denied camera permission leads to system settings', async ({ app, page }
   expect(await page.evaluate(() => window.sternaDevice.openSettingsCount)).toBe(1);
 });
 
+test('a photo can be chosen when the camera is denied', async ({ app }) => {
+  await openDetailsStep(app);
+  await app.setDevice({ cameraPermission: 'denied' });
+  await fillDetails(app);
+  await app.getButton('Continue').click();
+
+  await app.getButton('Choose from photos').click();
+
+  await expect(app.getButton('Use this photo')).toBeVisible();
+});
+
 test('leaving with typed details asks first', async ({ app, page }) => {
   await openDetailsStep(app);
   await fillDetails(app);

@@ -1,4 +1,4 @@
-import { test } from '../harness';
+import { expect, test } from '../harness';
 import { captureWhenShown } from '../harness/captureWhenShown';
 
 const SHEETS = [
@@ -24,6 +24,14 @@ test('profile of a new account', async ({ app }) => {
   const user = await app.openAsNewUser({ kycStatus: 'none', emailConfirmed: false });
   await app.navigate('Profile');
   await captureWhenShown(app, user.email, 'profile-unverified');
+});
+
+test('security while offline', async ({ app, context, server }) => {
+  await app.openAsNewUser();
+  await expect(app.getText('Total balance')).toBeVisible();
+  await context.route(`${server.url}/**`, (route) => route.abort());
+  await app.navigate('Security');
+  await captureWhenShown(app, 'You’re offline', 'security-offline');
 });
 
 for (const { row, name } of SHEETS) {

@@ -1,6 +1,7 @@
 import { expect, SEEDED_HOLDER, test } from '../harness';
 import { submitSignIn } from '../harness/authFlows';
 import { captureWhenShown } from '../harness/captureWhenShown';
+import { failRequests, stallRequests } from '../harness/requestFaults';
 import {
   createTotpCode,
   enableTwoFactor,
@@ -37,8 +38,7 @@ test('sign-in code and forgotten password', async ({ app, server }) => {
   await app.open();
   await submitSignIn(app, user);
   await app.getField('Authenticator code').fill('123456');
-  await expect(app.getText('That code isn’t right')).toBeVisible();
-  await app.captureScreenshots('sign-in-code');
+  await captureWhenShown(app, 'That code isn’t right', 'sign-in-code');
 
   await app.getButton('Back').click();
   await app.getButton('Forgot password?').click();
@@ -55,8 +55,7 @@ test('security settings', async ({ app, server }) => {
   await app.captureScreenshots('security');
 
   await app.navigate('Devices');
-  await expect(app.getText('This device')).toBeVisible();
-  await app.captureScreenshots('devices');
+  await captureWhenShown(app, 'This device', 'devices');
 
   await app.navigate('ChangePassword');
   await app.captureScreenshots('change-password');
@@ -76,17 +75,16 @@ test('device details', async ({ app, server }) => {
   await captureWhenShown(app, 'Sign this device out', 'device-details');
 });
 
-test('devices that fail to load', async ({ app, server }) => {
+test('devices that fail to load', async ({ app, page }) => {
   await app.openAsNewUser();
-  await expect(app.getText('Total balance')).toBeVisible();
-  await server.setFaults({ status: 500 });
+  await failRequests(page, '**/auth/sessions');
   await app.navigate('Devices');
   await captureWhenShown(app, 'That didn’t load', 'devices-error');
 });
 
 test('devices that are loading', async ({ app, page }) => {
   await app.openAsNewUser();
-  await page.route('**/auth/sessions', () => {});
+  await stallRequests(page, '**/auth/sessions');
   await app.navigate('Devices');
   await app.captureScreenshots('devices-loading');
 });
@@ -123,8 +121,7 @@ test('API keys', async ({ app }) => {
   await app.captureScreenshots('api-key-form');
 
   await app.getButton('Create key').click();
-  await expect(app.getText('Your key is ready')).toBeVisible();
-  await app.captureScreenshots('api-key-secret');
+  await captureWhenShown(app, 'Your key is ready', 'api-key-secret');
 
   await app.getButton('Done').click();
   await app.captureScreenshots('api-keys');
@@ -136,8 +133,7 @@ test('API keys', async ({ app }) => {
 test('account deletion', async ({ app }) => {
   await app.openAsNewUser({ balances: { BTC: '0.25', USD: '0.42', ETH: '0.00002' } });
   await app.navigate('DeleteAccount');
-  await expect(app.getText('A few things come first')).toBeVisible();
-  await app.captureScreenshots('delete-account-blocked');
+  await captureWhenShown(app, 'A few things come first', 'delete-account-blocked');
 
   await app.getButton('Give to the protection fund').click();
   await captureWhenShown(app, 'Give this away?', 'delete-account-donation');
@@ -148,19 +144,16 @@ test('deletion with a halted coin', async ({ app, server }) => {
   await server.request('POST', '/admin/assets/DOT/halt', { user: admin });
   await app.openAsNewUser({ balances: { DOT: '250' } });
   await app.navigate('DeleteAccount');
-  await expect(app.getText('Can’t be sold or sent right now')).toBeVisible();
-  await app.captureScreenshots('delete-account-illiquid');
+  await captureWhenShown(app, 'Can’t be sold or sent right now', 'delete-account-illiquid');
   await app.getButton('Give to the protection fund').click();
-  await expect(app.getText('Give this away?')).toBeVisible();
-  await app.captureScreenshots('delete-account-donation');
+  await captureWhenShown(app, 'Give this away?', 'delete-account-donation');
   await server.request('POST', '/admin/assets/DOT/resume', { user: admin });
 });
 
 test('deletion of an empty account', async ({ app }) => {
   await app.openAsNewUser();
   await app.navigate('DeleteAccount');
-  await expect(app.getText('Before you go')).toBeVisible();
-  await app.captureScreenshots('delete-account');
+  await captureWhenShown(app, 'Before you go', 'delete-account');
 
   await app.getButton('Delete account').click();
   await captureWhenShown(app, 'Delete your account?', 'delete-account-confirm');

@@ -15,7 +15,7 @@ export function RegionBlockedScreen({ navigation, route }: RootScreenProps<'Regi
     >
       <FeatureHero
         icon={MapPinOff}
-        tone="warning"
+        tone="warning-fill"
         title={t('auth.blocked.title')}
         message={t(`auth.blocked.${route.params.cause}`)}
       />

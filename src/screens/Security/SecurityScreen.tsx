@@ -4,11 +4,17 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import RectangleEllipsis from 'lucide-react-native/icons/rectangle-ellipsis';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { Banner, QueryState, Screen, SkeletonRows } from '@/components';
+import {
+  Banner,
+  QueryState,
+  Screen,
+  SettingsRow,
+  SettingsSection,
+  SkeletonRows,
+} from '@/components';
 import { useSecurityStatus } from '@/core/query/security';
 import { useUser } from '@/core/query/user';
 import type { RootScreenProps } from '@/navigation/types';
-import { ProfileRow, ProfileSection } from '@/screens/Profile/components/ProfileSection';
 import { useFormatter } from '@/utils';
 import { AppLockRow } from './components/AppLockRow';
 import { ProtectionSummary } from './components/ProtectionSummary';
@@ -33,37 +39,37 @@ export function SecurityScreen({ navigation }: RootScreenProps<'Security'>) {
       {userQuery.data && <ProtectionSummary user={userQuery.data} />}
       <QueryState query={userQuery} skeleton={<SkeletonRows count={3} />}>
         {(user) => (
-          <ProfileSection title={t('security.sections.signIn')}>
-            <ProfileRow
+          <SettingsSection title={t('security.sections.signIn')}>
+            <SettingsRow
               icon={ShieldCheck}
               title={t('twoFactor.title')}
               value={formatState(user.twoFactorEnabled)}
               onPress={() => navigation.navigate('TwoFactor')}
             />
-            <ProfileRow
+            <SettingsRow
               icon={RectangleEllipsis}
               title={t('security.password.title')}
               onPress={() => navigation.navigate('ChangePassword')}
             />
-            <ProfileRow
+            <SettingsRow
               icon={Mail}
               title={t('auth.email.label')}
               value={t(`security.email.${user.emailConfirmed ? 'confirmed' : 'unconfirmed'}`)}
               onPress={user.emailConfirmed ? undefined : () => navigation.navigate('ConfirmEmail')}
             />
-          </ProfileSection>
+          </SettingsSection>
         )}
       </QueryState>
-      <ProfileSection title={t('security.sections.devices')}>
+      <SettingsSection title={t('security.sections.devices')}>
         <AppLockRow />
-        <ProfileRow
+        <SettingsRow
           icon={MonitorSmartphone}
           title={t('security.devices.title')}
           onPress={() => navigation.navigate('Devices')}
         />
-      </ProfileSection>
-      <ProfileSection title={t('security.sections.sending')}>
-        <ProfileRow
+      </SettingsSection>
+      <SettingsSection title={t('security.sections.sending')}>
+        <SettingsRow
           icon={ListChecks}
           title={t('security.allowlist.title')}
           value={
@@ -73,7 +79,7 @@ export function SecurityScreen({ navigation }: RootScreenProps<'Security'>) {
           }
           onPress={() => navigation.navigate('Allowlist')}
         />
-      </ProfileSection>
+      </SettingsSection>
     </Screen>
   );
 }

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { CoinLogo, IconBadge, ListRow, Text } from '@/components';
+import { CoinLogo, IconBadge, ListRow, SettingsSection, Text } from '@/components';
 import type { Schemas } from '@/core/api';
-import { ProfileSection } from '@/screens/Profile/components/ProfileSection';
 import { useFormatter } from '@/utils';
 import { DonationButton } from './DonationButton';
 
@@ -40,7 +39,7 @@ export function RemainingBalances({ balances }: { balances: Balance[] }) {
   return (
     <>
       {liquidBalances.length > 0 && (
-        <ProfileSection title={t('deletion.blocked.balances')}>
+        <SettingsSection title={t('deletion.blocked.balances')}>
           {liquidBalances.map((balance) => (
             <ListRow
               key={balance.symbol}
@@ -51,19 +50,19 @@ export function RemainingBalances({ balances }: { balances: Balance[] }) {
               onPress={() => openBalanceScreen(balance)}
             />
           ))}
-        </ProfileSection>
+        </SettingsSection>
       )}
       {smallBalances.length > 0 && (
-        <ProfileSection title={t('deletion.blocked.smallBalances')}>
+        <SettingsSection title={t('deletion.blocked.smallBalances')}>
           {smallBalances.map(renderBalance)}
           <DonationButton
             donation={{ smallSymbols: smallBalances.map((balance) => balance.symbol) }}
             itemLabels={smallBalances.map(formatBalance)}
           />
-        </ProfileSection>
+        </SettingsSection>
       )}
       {illiquidBalances.length > 0 && (
-        <ProfileSection title={t('deletion.illiquid.title')}>
+        <SettingsSection title={t('deletion.illiquid.title')}>
           {illiquidBalances.map(renderBalance)}
           <Text variant="label" tone="muted" className="pb-1">
             {t('deletion.illiquid.advice')}
@@ -79,7 +78,7 @@ export function RemainingBalances({ balances }: { balances: Balance[] }) {
             itemLabels={illiquidBalances.map(formatBalance)}
             warning={t('deletion.illiquid.warning')}
           />
-        </ProfileSection>
+        </SettingsSection>
       )}
     </>
   );

@@ -1,10 +1,9 @@
 import Percent from 'lucide-react-native/icons/percent';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Sheet } from '@/components';
+import { ListRow, SettingsRow, Sheet } from '@/components';
 import { useUser } from '@/core/query/user';
 import { useFormatter } from '@/utils';
-import { ProfileRow } from './ProfileSection';
 
 const RATE_NAMES = ['makerRate', 'takerRate', 'cardRate'] as const;
 const DEFAULT_TIER = 'standard';
@@ -22,7 +21,7 @@ export function FeesRow() {
 
   return (
     <>
-      <ProfileRow
+      <SettingsRow
         icon={Percent}
         title={t('profile.fees.tier')}
         value={tier}

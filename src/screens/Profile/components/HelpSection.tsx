@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useTranslation } from 'react-i18next';
-import { CountBadge } from '@/components';
+import { CountBadge, SettingsRow, SettingsSection } from '@/components';
 import { useUnreadReplyCount } from '@/core/query/support';
-import { ProfileRow, ProfileSection } from './ProfileSection';
 
 export function HelpSection() {
   const { t } = useTranslation();
@@ -11,8 +10,8 @@ export function HelpSection() {
   const unreadCount = useUnreadReplyCount();
 
   return (
-    <ProfileSection title={t('support.help')}>
-      <ProfileRow
+    <SettingsSection title={t('support.help')}>
+      <SettingsRow
         icon={MessagesSquare}
         title={t('support.entry')}
         aria-label={
@@ -21,6 +20,6 @@ export function HelpSection() {
         trailing={<CountBadge count={unreadCount} />}
         onPress={() => navigation.navigate('Support')}
       />
-    </ProfileSection>
+    </SettingsSection>
   );
 }

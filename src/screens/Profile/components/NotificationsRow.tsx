@@ -1,10 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Sheet, Switch } from '@/components';
+import { ListRow, SettingsRow, Sheet, Switch } from '@/components';
 import { useDeviceServices } from '@/core/device';
 import { useForegroundValue } from '@/core/device/useForegroundValue';
-import { ProfileRow } from './ProfileSection';
 
 interface NotificationsRowProps {
   isEmailEnabled: boolean;
@@ -19,7 +18,7 @@ export function NotificationsRow({ isEmailEnabled, onEmailChange }: Notification
 
   return (
     <>
-      <ProfileRow icon={Bell} title={title} onPress={() => setIsOpen(true)} />
+      <SettingsRow icon={Bell} title={title} onPress={() => setIsOpen(true)} />
       <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
         <PermissionRow />
         <ListRow

@@ -7,15 +7,21 @@ import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
-import { IconBadge, type IconComponent, LANGUAGE_OPTIONS, TextBadge, useToast } from '@/components';
+import {
+  ChoiceRow,
+  IconBadge,
+  type IconComponent,
+  LANGUAGE_OPTIONS,
+  SettingsSection,
+  TextBadge,
+  useToast,
+} from '@/components';
 import { getErrorMessage, type Schemas } from '@/core/api';
 import { useConfig } from '@/core/query/config';
 import { useUpdateSettings } from '@/core/query/user';
 import { setPreferences, usePreferences } from '@/stores';
 import { useFormatter } from '@/utils';
-import { ChoiceRow } from './ChoiceRow';
 import { NotificationsRow } from './NotificationsRow';
-import { ProfileSection } from './ProfileSection';
 
 const UI_MODES = [
   { value: 'lite', icon: Zap },
@@ -43,7 +49,7 @@ export function PreferencesSection({ user }: { user: Schemas['User'] }) {
     mutate(changes, { onError: (error) => toast.showError(getErrorMessage(error)) });
 
   return (
-    <ProfileSection title={t('profile.sections.preferences')}>
+    <SettingsSection title={t('profile.sections.preferences')}>
       <ChoiceRow
         icon={ChartCandlestick}
         title={t('profile.mode.title')}
@@ -98,6 +104,6 @@ export function PreferencesSection({ user }: { user: Schemas['User'] }) {
         isEmailEnabled={user.emailNotifications}
         onEmailChange={(emailNotifications) => saveSettings({ emailNotifications })}
       />
-    </ProfileSection>
+    </SettingsSection>
   );
 }

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
+import { SettingsRow, SettingsSection } from '@/components';
 import { useUser } from '@/core/query/user';
-import { ProfileRow, ProfileSection } from './ProfileSection';
 
 export function SecuritySection() {
   const { t } = useTranslation();
@@ -11,18 +11,18 @@ export function SecuritySection() {
   const lacksSecondFactor = useUser().data?.twoFactorEnabled === false;
 
   return (
-    <ProfileSection title={t('profile.sections.security')}>
-      <ProfileRow
+    <SettingsSection title={t('profile.sections.security')}>
+      <SettingsRow
         icon={LockKeyhole}
         title={t('security.title')}
         value={lacksSecondFactor ? t('profile.twoFactorOff') : undefined}
         onPress={() => navigation.navigate('Security')}
       />
-      <ProfileRow
+      <SettingsRow
         icon={KeyRound}
         title={t('apiKeys.title')}
         onPress={() => navigation.navigate('ApiKeys')}
       />
-    </ProfileSection>
+    </SettingsSection>
   );
 }

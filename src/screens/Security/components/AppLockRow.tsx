@@ -1,8 +1,7 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '@/components';
+import { ChoiceRow, useToast } from '@/components';
 import { useDeviceAuthentication } from '@/screens/AppLock/hooks/useDeviceAuthentication';
-import { ChoiceRow } from '@/screens/Profile/components/ChoiceRow';
 import { setPreferences, usePreferences } from '@/stores';
 
 const MINUTE_MS = 60_000;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { type IconComponent, OptionSheet, type SheetOption } from '@/components';
-import { ProfileRow } from './ProfileSection';
+import type { IconComponent } from './Icon';
+import { OptionSheet, type SheetOption } from './OptionSheet';
+import { SettingsRow } from './SettingsSection';
 
 interface ChoiceRowProps<Value extends string> {
   icon: IconComponent;
@@ -23,7 +24,7 @@ export function ChoiceRow<Value extends string>({
 
   return (
     <>
-      <ProfileRow
+      <SettingsRow
         icon={icon}
         title={title}
         value={options.find((option) => option.value === value)?.label}

@@ -1,9 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, Icon, type IconComponent, ListRow, type ListRowProps, Text } from '@/components';
 import { useIsNarrowWindow } from '@/utils';
+import { Card } from './Card';
+import { Icon, type IconComponent } from './Icon';
+import { ListRow, type ListRowProps } from './ListRow';
+import { Text } from './Text';
 
-export function ProfileSection({ title, children }: { title: string; children: ReactNode }) {
+/** A titled card of rows. */
+export function SettingsSection({ title, children }: { title: string; children: ReactNode }) {
   return (
     <View className="gap-2">
       <Text role="heading" variant="label" weight="medium" tone="muted">
@@ -19,7 +23,7 @@ export function ProfileSection({ title, children }: { title: string; children: R
   );
 }
 
-interface ProfileRowProps extends Pick<ListRowProps, 'aria-label' | 'trailing'> {
+interface SettingsRowProps extends Pick<ListRowProps, 'aria-label' | 'trailing'> {
   icon: IconComponent;
   title: string;
   /** The current state of the setting. */
@@ -28,7 +32,7 @@ interface ProfileRowProps extends Pick<ListRowProps, 'aria-label' | 'trailing'> 
   onPress?: () => void;
 }
 
-export function ProfileRow({ icon, value, ...props }: ProfileRowProps) {
+export function SettingsRow({ icon, value, ...props }: SettingsRowProps) {
   const isNarrow = useIsNarrowWindow();
 
   return (
