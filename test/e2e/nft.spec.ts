@@ -69,7 +69,7 @@ test('a buyer without enough coins is told how much is missing', async ({ app, s
   await expect(app.getButton('Buy ETH')).toBeEnabled();
 });
 
-test('an owner changes the price of a listing, then removes it', async ({ app, page, server }) => {
+test('an owner changes the price of a listing', async ({ app, page, server }) => {
   const { owner, nft } = await createNftOwner(server);
   await listNftInEther(server, owner, nft, '0.5');
   await app.openAs(owner);
@@ -79,6 +79,13 @@ test('an owner changes the price of a listing, then removes it', async ({ app, p
   await app.getField('Price').fill('0.75');
   await app.getButton('Save price').click();
   await expect(page.getByTestId('nft-price')).toContainText('0.75 ETH');
+});
+
+test('an owner removes a listing', async ({ app, page, server }) => {
+  const { owner, nft } = await createNftOwner(server);
+  await listNftInEther(server, owner, nft, '0.5');
+  await app.openAs(owner);
+  await app.navigate('NftDetail', { id: nft.id });
 
   await app.getButton('Delist').click();
   await app.getButton('Remove listing').click();
