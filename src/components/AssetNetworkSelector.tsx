@@ -10,6 +10,7 @@ import { CoinLogo } from './CoinLogo';
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
 import { ListRow } from './ListRow';
+import { NetworkLogo } from './NetworkLogo';
 import { OptionSheet } from './OptionSheet';
 import { QueryState } from './QueryState';
 import { SkeletonRows } from './Skeleton';
@@ -76,7 +77,13 @@ export function AssetNetworkSelector({
         {() => (
           <ListRow
             testID="network-selector"
-            leading={<IconBadge icon={Network} tone={network ? 'text' : 'brand'} size={32} />}
+            leading={
+              network && hasChoice ? (
+                <NetworkLogo networkId={network.network} />
+              ) : (
+                <IconBadge icon={Network} tone={network ? 'text' : 'brand'} size={32} />
+              )
+            }
             title={network ? t('transfer.networkName', network) : t('transfer.chooseNetwork')}
             titleTone={network ? 'text' : 'brand'}
             subtitle={network ? describeNetwork?.(network) : t('transfer.networkHint')}
@@ -101,6 +108,7 @@ export function AssetNetworkSelector({
         options={networks.map((entry) => ({
           value: entry.network,
           label: entry.name,
+          leading: <NetworkLogo networkId={entry.network} />,
           description: describeNetwork?.(entry),
           detail:
             entry.status === 'available' ? undefined : (

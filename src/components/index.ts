@@ -35,6 +35,7 @@ export * from './FormFooter';
 export * from './FormPasswordField';
 export * from './FormTextField';
 export * from './FundingRow';
+export * from './HeadlineSkeleton';
 export * from './HoldingRow';
 export * from './Icon';
 export * from './IconBadge';

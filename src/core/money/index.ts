@@ -1,4 +1,5 @@
 export * from './describeMoneyError';
+export * from './useAmountFormatter';
 export * from './useBalanceMask';
 export * from './useDisplayFiat';
 export * from './useFundingSource';

@@ -1,4 +1,5 @@
 import {
+  findPreset,
   getPresetPeriod,
   getStatementFileName,
   listCalendarWeeks,
@@ -21,6 +22,15 @@ it('ends last year on 31 December', () => {
     firstDay: new Date(2026, 0, 1).getTime(),
     lastDay: new Date(2026, 11, 31).getTime(),
   });
+});
+
+it('recognises the days of a preset', () => {
+  const lastWeek = { firstDay: getMarchDay(3), lastDay: getMarchDay(9) };
+  expect(findPreset(lastWeek, getMarchDay(9))).toBe('week');
+});
+
+it('finds no preset for other days', () => {
+  expect(findPreset(period, getMarchDay(9))).toBeUndefined();
 });
 
 it('includes the whole last day in the time range', () => {

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/shallow';
 import type { TimeRange } from '@/core/query/activity';
 import type { Formatter } from '@/utils';
 
@@ -7,7 +8,9 @@ export interface Period {
   lastDay: number;
 }
 
-export const PERIOD_PRESETS = ['week', 'month', 'thisYear', 'lastYear'] as const;
+export const PERIOD_PRESETS = ['all', 'week', 'month', 'thisYear', 'lastYear'] as const;
+
+export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 const DAYS_PER_WEEK = 7;
 
@@ -22,12 +25,15 @@ export function getMonthStart(timeMs: number, monthOffset = 0): number {
   return new Date(date.getFullYear(), date.getMonth() + monthOffset, 1).getTime();
 }
 
-export function getPresetPeriod(preset: (typeof PERIOD_PRESETS)[number], nowMs: number): Period {
+/** Returns undefined for all time. */
+export function getPresetPeriod(preset: PeriodPreset, nowMs: number): Period | undefined {
   const today = getDayStart(nowMs);
   const year = new Date(nowMs).getFullYear();
   const yearStart = new Date(year, 0, 1).getTime();
 
   switch (preset) {
+    case 'all':
+      return undefined;
     case 'week':
       return { firstDay: getDayStart(today, -6), lastDay: today };
     case 'month':
@@ -37,6 +43,10 @@ export function getPresetPeriod(preset: (typeof PERIOD_PRESETS)[number], nowMs: 
     case 'lastYear':
       return { firstDay: new Date(year - 1, 0, 1).getTime(), lastDay: getDayStart(yearStart, -1) };
   }
+}
+
+export function findPreset(period: Period | undefined, nowMs: number): PeriodPreset | undefined {
+  return PERIOD_PRESETS.find((preset) => shallow(getPresetPeriod(preset, nowMs), period));
 }
 
 /** A tap extends a one-day period to `day`. Otherwise it starts a new period. */
@@ -67,7 +77,9 @@ export function toTimeRange(period: Period | undefined): TimeRange {
 export function formatPeriod({ firstDay, lastDay }: Period, format: Formatter): string {
   if (firstDay === lastDay) return format.date(firstDay);
   const isSameYear = new Date(firstDay).getFullYear() === new Date(lastDay).getFullYear();
-  return `${isSameYear ? format.shortDate(firstDay) : format.date(firstDay)} – ${format.date(lastDay)}`;
+  return isSameYear
+    ? `${format.shortDate(firstDay)} – ${format.date(lastDay)}`
+    : `${format.numericDate(firstDay)} – ${format.numericDate(lastDay)}`;
 }
 
 export function getStatementFileName(period: Period | undefined): string {

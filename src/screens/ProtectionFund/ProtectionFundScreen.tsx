@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import {
   Card,
+  HeadlineSkeleton,
   IconBadge,
   ListRow,
   QueryState,
@@ -12,6 +13,7 @@ import {
   SectionHeader,
 } from '@/components';
 import { useProtectionFund } from '@/core/query/reserves';
+import { FundAssets } from './components/FundAssets';
 import { FundBalance } from './components/FundBalance';
 import { FundHistory } from './components/FundHistory';
 
@@ -21,7 +23,11 @@ export function ProtectionFundScreen() {
 
   return (
     <Screen title={t('reserves.fund.title')} className="gap-4" onRefresh={fundQuery.refetch}>
-      <QueryState query={fundQuery} errorMessage={t('reserves.fund.loadError')}>
+      <QueryState
+        query={fundQuery}
+        skeleton={<HeadlineSkeleton />}
+        errorMessage={t('reserves.fund.loadError')}
+      >
         {(fund) => (
           <>
             <FundBalance fund={fund} />
@@ -41,6 +47,7 @@ export function ProtectionFundScreen() {
                 />
               </Card>
             </View>
+            <FundAssets balances={fund.balances} />
             <FundHistory />
           </>
         )}

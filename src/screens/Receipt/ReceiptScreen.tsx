@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { QueryState, ReceiptActions, Screen } from '@/components';
+import { HeadlineSkeleton, QueryState, ReceiptActions, Screen } from '@/components';
 import { useOrder } from '@/core/query/quotes';
 import type { RootScreenProps } from '@/navigation/types';
 import { OrderReceipt } from './components/OrderReceipt';
@@ -15,7 +15,11 @@ export function ReceiptScreen({ route, navigation }: RootScreenProps<'Receipt'>)
 
   return (
     <Screen header={null} footer={<ReceiptActions onDone={navigation.goBack} onRetry={retry} />}>
-      <QueryState query={orderQuery} errorMessage={t('receipt.error')}>
+      <QueryState
+        query={orderQuery}
+        skeleton={<HeadlineSkeleton />}
+        errorMessage={t('receipt.error')}
+      >
         {(loadedOrder) => <OrderReceipt order={loadedOrder} />}
       </QueryState>
     </Screen>

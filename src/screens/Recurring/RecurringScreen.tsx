@@ -1,7 +1,15 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, QueryState, Screen, VerificationLock } from '@/components';
+import {
+  Button,
+  EmptyState,
+  QueryState,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+  VerificationLock,
+} from '@/components';
 import { useMoneyActions } from '@/core/money';
 import { usePlans } from '@/core/query/recurring';
 import type { RootScreenProps } from '@/navigation/types';
@@ -29,6 +37,12 @@ export function RecurringScreen({ navigation }: RootScreenProps<'Recurring'>) {
       <VerificationLock compact />
       <QueryState
         query={plansQuery}
+        skeleton={
+          <SkeletonGroup className="gap-3">
+            <Skeleton className="h-[150px] rounded-card" />
+            <Skeleton className="h-[150px] rounded-card" />
+          </SkeletonGroup>
+        }
         errorMessage={t('recurring.loadError')}
         empty={
           <EmptyState

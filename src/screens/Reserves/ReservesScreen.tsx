@@ -1,6 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryState, Screen, SkeletonRows } from '@/components';
+import { EmptyState, HeadlineSkeleton, QueryState, Screen } from '@/components';
 import { useReserves } from '@/core/query/reserves';
 import { ReserveList } from './components/ReserveList';
 import { VerifyBalance } from './components/VerifyBalance';
@@ -17,7 +17,7 @@ export function ReservesScreen() {
     >
       <QueryState
         query={reservesQuery}
-        skeleton={<SkeletonRows count={6} />}
+        skeleton={<HeadlineSkeleton />}
         errorMessage={t('reserves.loadError')}
       >
         {({ snapshot }) =>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { QueryState, Screen } from '@/components';
+import { HeadlineSkeleton, QueryState, Screen } from '@/components';
 import { useTransfer } from '@/core/query/transfers';
 import type { RootScreenProps } from '@/navigation/types';
 import { CodeStep } from './components/CodeStep';
@@ -14,7 +14,11 @@ export function TransferScreen({ route }: RootScreenProps<'Transfer'>) {
   if (!transfer) {
     return (
       <Screen>
-        <QueryState query={transferQuery} errorMessage={t('transfer.error')}>
+        <QueryState
+          query={transferQuery}
+          skeleton={<HeadlineSkeleton />}
+          errorMessage={t('transfer.error')}
+        >
           {() => null}
         </QueryState>
       </Screen>

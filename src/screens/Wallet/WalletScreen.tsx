@@ -60,8 +60,12 @@ export function WalletScreen() {
         {(balances) => (
           <>
             <TotalBalance balances={balances} />
-            <AllocationBar balances={balances} />
-            <BalanceSummary balances={balances} />
+            {balances.length > 0 && (
+              <>
+                <AllocationBar balances={balances} />
+                <BalanceSummary balances={balances} />
+              </>
+            )}
             <MoneyActionTiles className="mt-4" />
             <VerificationLock compact className="mt-4" />
             <Tabs

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, DetailRow, Divider, FittedText, IconBadge, Tag, Text } from '@/components';
-import { useBalanceMask } from '@/core/money';
+import { useAmountFormatter, useBalanceMask } from '@/core/money';
 import type { ActivityItem } from '@/core/query/activity';
 import { useFormatter } from '@/utils';
 import { getActivityMark, statusTones } from '../activityMark';
 import { getActivityNote, getFailureText, isUnsuccessful } from '../activityText';
 import { useActivityHeadline } from '../hooks/useActivityHeadline';
-import { useAmountFormatter } from '../hooks/useAmountFormatter';
 
 /** The detail view of every kind but deposits and sends, which open the Transfer screen. */
 export function ActivityDetail({ item }: { item: ActivityItem }) {

@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AssetPicker, Button, ChipRow, Chips, Sheet } from '@/components';
 import type { ActivityCategory } from '@/core/query/activity';
+import { getServerNow } from '@/core/serverClock';
 import { useFormatter } from '@/utils';
-import { formatPeriod, type Period } from '../period';
+import { findPreset, formatPeriod, type Period } from '../period';
 import { PeriodForm } from './PeriodForm';
 
 const CATEGORIES = ['all', 'order', 'transfer', 'earn', 'card', 'cash', 'nft', 'alert'] as const;
@@ -28,6 +29,7 @@ export function ActivityFilters({ filters, onChange }: ActivityFiltersProps) {
   const format = useFormatter();
   const [openSheet, setOpenSheet] = useState<'asset' | 'period'>();
   const { category, symbol, period } = filters;
+  const preset = findPreset(period, getServerNow());
   const closeSheet = () => setOpenSheet(undefined);
 
   return (
@@ -49,7 +51,11 @@ export function ActivityFilters({ filters, onChange }: ActivityFiltersProps) {
           size="small"
           variant={period ? 'primary' : 'secondary'}
           icon={CalendarDays}
-          label={period ? formatPeriod(period, format) : t('activity.period.all')}
+          label={
+            period && !preset
+              ? formatPeriod(period, format)
+              : t(`activity.period.${preset ?? 'all'}`)
+          }
           onPress={() => setOpenSheet('period')}
         />
         {(symbol || period) && (

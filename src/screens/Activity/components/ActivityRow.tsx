@@ -20,21 +20,21 @@ export const ActivityRow = memo(function ActivityRow({ item, onPress }: Activity
   const isOffline = useIsOffline();
   const { title, amount, value } = useActivityHeadline(item);
 
-  // Each line shares its width by itself, so that a long amount does not also wrap the subtitle.
+  // A figure that does not fit beside its text moves under it, so that neither breaks mid-word.
   return (
     <ListRow
       testID="activity-row"
       leading={<IconBadge {...getActivityMark(item)} />}
       title={
-        <View className="flex-row gap-2">
-          <Text weight="semibold" tone={isOffline ? 'muted' : 'text'} className="flex-1">
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text weight="semibold" tone={isOffline ? 'muted' : 'text'} className="shrink">
             {title}
           </Text>
           {amount && (
             <Text
               weight="semibold"
               tone={isOffline || isUnsuccessful(item) ? 'muted' : 'text'}
-              className="max-w-[60%] text-right"
+              className="shrink grow text-right"
             >
               {amount}
             </Text>
@@ -42,12 +42,12 @@ export const ActivityRow = memo(function ActivityRow({ item, onPress }: Activity
         </View>
       }
       subtitle={
-        <View className="flex-row gap-2">
-          <Text variant="label" tone="muted" className="flex-1">
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="label" tone="muted" className="shrink">
             {getActivitySubtitle(t, item, format.time(item.createdAt))}
           </Text>
           {value && (
-            <Text variant="label" tone="muted">
+            <Text variant="label" tone="muted" className="grow text-right">
               {value}
             </Text>
           )}

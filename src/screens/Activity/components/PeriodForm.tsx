@@ -5,19 +5,17 @@ import { Banner, Button, type ButtonProps, Chips, Text } from '@/components';
 import { getServerNow } from '@/core/serverClock';
 import { useFormatter } from '@/utils';
 import {
+  findPreset,
   formatPeriod,
   getDayStart,
   getMonthStart,
   getPresetPeriod,
   PERIOD_PRESETS,
   type Period,
+  type PeriodPreset,
   selectDay,
 } from '../period';
 import { RangeCalendar } from './RangeCalendar';
-
-const PRESETS = ['all', ...PERIOD_PRESETS] as const;
-
-type Preset = (typeof PRESETS)[number];
 
 interface PeriodFormProps {
   /** Undefined means all time. */
@@ -32,11 +30,11 @@ export function PeriodForm({ initialPeriod, submitButton, error, onSubmit }: Per
   const format = useFormatter();
   const today = getDayStart(getServerNow());
   const [period, setPeriod] = useState(initialPeriod);
-  const [preset, setPreset] = useState<Preset | undefined>(initialPeriod ? undefined : 'all');
+  const [preset, setPreset] = useState(findPreset(initialPeriod, today));
   const [monthStart, setMonthStart] = useState(getMonthStart(initialPeriod?.lastDay ?? today));
 
-  function applyPreset(name: Preset) {
-    const presetPeriod = name === 'all' ? undefined : getPresetPeriod(name, today);
+  function applyPreset(name: PeriodPreset) {
+    const presetPeriod = getPresetPeriod(name, today);
     setPreset(name);
     setPeriod(presetPeriod);
     setMonthStart(getMonthStart(presetPeriod?.lastDay ?? today));
@@ -45,7 +43,7 @@ export function PeriodForm({ initialPeriod, submitButton, error, onSubmit }: Per
   return (
     <View className="gap-2">
       <Chips
-        options={PRESETS.map((value) => ({ value, label: t(`activity.period.${value}`) }))}
+        options={PERIOD_PRESETS.map((value) => ({ value, label: t(`activity.period.${value}`) }))}
         value={preset}
         onChange={applyPreset}
       />

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useBalanceMask, useDisplayFiat } from '@/core/money';
+import { useAmountFormatter, useBalanceMask, useDisplayFiat } from '@/core/money';
 import type { ActivityItem } from '@/core/query/activity';
 import { useAsset } from '@/core/query/assets';
 import { CASH_SYMBOL } from '@/core/query/balances';
 import { getActivityTitle, isUnsuccessful } from '../activityText';
-import { useAmountFormatter } from './useAmountFormatter';
 
 /** The texts that a row and its detail view share. `amount` has a sign only if money moves. */
 export function useActivityHeadline(item: ActivityItem) {

@@ -9,12 +9,14 @@ import {
   QueryState,
   SectionHeader,
 } from '@/components';
+import { useAmountFormatter } from '@/core/money';
 import { useFundHistory } from '@/core/query/reserves';
 import { useFormatter } from '@/utils';
 
 export function FundHistory() {
   const { t } = useTranslation();
   const format = useFormatter();
+  const formatAmount = useAmountFormatter();
   const historyQuery = useFundHistory();
 
   return (
@@ -38,7 +40,7 @@ export function FundHistory() {
               leading={<CoinLogo symbol={symbol} />}
               title={t(`reserves.fund.source.${source}`)}
               subtitle={format.date(createdAt)}
-              value={format.coin(amount, symbol, { signed: true })}
+              value={formatAmount(amount, symbol, { signed: true })}
             />
           ))
         }

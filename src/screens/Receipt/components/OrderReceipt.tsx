@@ -52,7 +52,7 @@ export function OrderReceipt({ order }: { order: Schemas['Order'] }) {
           label={t(`liteOrder.${side}.source`)}
           value={cardLabel ?? t('components.funding.cash')}
         />
-        <DetailRow label={t('receipt.amount')} value={format.fiat(order.fiatAmount)} />
+        <DetailRow label={t('receipt.fiatAmount')} value={format.fiat(order.fiatAmount)} />
       </Card>
     </>
   );

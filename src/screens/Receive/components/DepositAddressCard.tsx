@@ -10,7 +10,7 @@ import {
   Text,
 } from '@/components';
 import type { TransferNetwork } from '@/core/query/transfers';
-import { useIsNarrowWindow } from '@/utils';
+import { useIsShortWindow } from '@/utils';
 
 interface DepositAddressCardProps {
   symbol: string;
@@ -21,7 +21,7 @@ interface DepositAddressCardProps {
 
 export function DepositAddressCard({ symbol, network, address, memo }: DepositAddressCardProps) {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrowWindow();
+  const isShort = useIsShortWindow();
   const memoKind = network.memoKind ?? 'text';
 
   return (
@@ -38,8 +38,8 @@ export function DepositAddressCard({ symbol, network, address, memo }: DepositAd
           </Text>
         </Card>
       )}
-      <Card className={isNarrow ? undefined : 'py-6'}>
-        <QrCode value={address} label={t('receive.qrCode')} size={isNarrow ? 140 : 196} />
+      <Card className={isShort ? undefined : 'py-6'}>
+        <QrCode value={address} label={t('receive.qrCode')} size={isShort ? 140 : 196} />
         <Text variant="label" tone="muted" className="mb-1.5 mt-4 text-center">
           {t('transfer.yourAddress')}
         </Text>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryState, Screen } from '@/components';
+import { EmptyState, HeadlineSkeleton, QueryState, Screen } from '@/components';
 import type { usePlans } from '@/core/query/recurring';
 
 /** The screen of a plan that is still loading, failed to load, or was deleted. */
@@ -11,7 +11,11 @@ export function MissingPlan({ query }: { query: ReturnType<typeof usePlans> }) {
 
   return (
     <Screen title={t('recurring.planTitle')}>
-      <QueryState query={query} errorMessage={t('recurring.loadError')}>
+      <QueryState
+        query={query}
+        skeleton={<HeadlineSkeleton />}
+        errorMessage={t('recurring.loadError')}
+      >
         {() => (
           <EmptyState
             icon={Repeat}

@@ -13,7 +13,7 @@ import {
   Text,
 } from '@/components';
 import { type Plan, type PlanRun, usePlanRuns } from '@/core/query/recurring';
-import { useFormatter } from '@/utils';
+import { useFormatter, useIsNarrowWindow } from '@/utils';
 
 const marks = {
   pending: { icon: Clock, tone: 'warning' },
@@ -44,12 +44,13 @@ function RunRow({ run, symbol }: { run: PlanRun; symbol: string }) {
   const { t } = useTranslation();
   const format = useFormatter();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const { orderId, status, failureReason } = run;
   const isBought = status === 'succeeded' && orderId !== null;
 
   return (
     <ListRow
-      leading={<IconBadge {...marks[status]} />}
+      leading={!isNarrow && <IconBadge {...marks[status]} />}
       title={format.date(run.createdAt)}
       subtitle={t(
         failureReason ? `recurring.runs.failure.${failureReason}` : `recurring.runs.${status}`,

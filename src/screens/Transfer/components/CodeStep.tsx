@@ -76,7 +76,7 @@ export function CodeStep({ transfer }: { transfer: Transfer }) {
           onChangeText={changeCode}
           error={confirmation.error ? getErrorMessage(confirmation.error) : undefined}
         />
-        <View className="min-h-touch flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="mt-1 min-h-touch flex-row flex-wrap items-center justify-between gap-x-3">
           {transfer.codeResendAt && (
             <ResendCode transferId={transfer.id} resendAt={transfer.codeResendAt} />
           )}

@@ -4,12 +4,20 @@ import { Card, Text } from '@/components';
 import { useBalanceMask, useDisplayFiat, useTotalUsdValue } from '@/core/money';
 import type { Balance } from '@/core/query/balances';
 import { useIsOffline } from '@/stores';
+import { joinClasses, useIsNarrowWindow } from '@/utils';
 
 export const BALANCE_PARTS = ['available', 'locked', 'earning'] as const;
 
 export function BalanceSummary({ balances }: { balances: Balance[] }) {
+  const isNarrow = useIsNarrowWindow();
+
   return (
-    <Card className="mt-4 flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+    <Card
+      className={joinClasses(
+        'mt-4 gap-x-3 gap-y-1',
+        !isNarrow && 'flex-row flex-wrap justify-between',
+      )}
+    >
       {BALANCE_PARTS.map((part) => (
         <PartTotal key={part} balances={balances} part={part} />
       ))}
@@ -27,10 +35,15 @@ function PartTotal({ balances, part }: PartTotalProps) {
   const { formatBalance } = useDisplayFiat();
   const mask = useBalanceMask();
   const isOffline = useIsOffline();
+  const isNarrow = useIsNarrowWindow();
   const usdValue = useTotalUsdValue(balances, (balance) => balance[part]);
 
   return (
-    <View accessible testID={`total-${part}`} className="gap-0.5">
+    <View
+      accessible
+      testID={`total-${part}`}
+      className={isNarrow ? 'flex-row flex-wrap items-center justify-between' : 'gap-0.5'}
+    >
       <Text variant="label" tone="muted">
         {t(`wallet.parts.${part}`)}
       </Text>
