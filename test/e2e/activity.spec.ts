@@ -95,3 +95,13 @@ test('Export needs no scrolling on a small phone', async ({ app, page }) => {
 
   await expect(app.getButton('Export CSV')).toBeInViewport({ ratio: 1 });
 });
+
+test('a preset names the date filter', async ({ app }) => {
+  await app.openAsNewUser();
+  await app.navigate('Activity');
+  await app.getButton('All time').click();
+  await app.getRadio('30 days').click();
+  await app.getButton('Show activity').click();
+
+  await expect(app.getButton('30 days')).toBeVisible();
+});

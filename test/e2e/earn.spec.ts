@@ -73,3 +73,31 @@ test('an unverified user sees the products but cannot subscribe', async ({ app }
 
   await expect(app.getButton('Verify now')).toBeVisible();
 });
+
+test('a saver without the coin buys it and returns to the form', async ({ app }) => {
+  await app.openAsNewUser({ card: 'succeeds' });
+  await openEarn(app);
+  await app.getButton(/^USDT Flexible/).click();
+  await app.getButton('Buy USDT to start').click();
+  await app.getButton('$100').click();
+  await app.getButton('Review order').click();
+  await app.getButton('Confirm').click();
+  await app.getButton('Done').click();
+
+  await app.getButton('Max').click();
+
+  await expect(app.getButton('Review')).toBeEnabled();
+});
+
+test('a fully redeemed flexible position shows when it arrives', async ({ app, server }) => {
+  await subscribeToUsdt(server, await app.openAsNewUser(SAVER), {
+    type: 'flexible',
+    amount: '1000',
+  });
+  await openEarn(app);
+  await app.getButton('Redeem 1,000 USDT').click();
+  await app.getButton('Max').click();
+  await app.getButton('Confirm').click();
+
+  await expect(app.getText('Redeeming · arrives')).toBeVisible();
+});

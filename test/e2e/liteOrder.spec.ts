@@ -101,6 +101,28 @@ test('a sale pays the amount less the fee into the cash balance', async ({ app, 
   await expect(page.getByTestId('holding-USD')).toContainText('$99.95');
 });
 
+test('a sale can be paid to a card', async ({ app }) => {
+  await app.openAsNewUser({ card: 'succeeds', balances: { BTC: '0.01' } });
+  await app.getButton('Sell').click();
+  await app.getButton(/^Cash balance/).click();
+  await app.getRadio(/^Visa/).click();
+  await typeOnKeypad(app, '100');
+  await app.getButton('Review order').click();
+  await app.getButton('Confirm').click();
+
+  await expect(app.getText('$99.95 is on its way to your card')).toBeVisible();
+});
+
+test('switching the unit converts the typed amount', async ({ app, page }) => {
+  await app.openAsNewUser({ card: 'succeeds' });
+  await app.getButton('Buy').click();
+  await typeOnKeypad(app, '100');
+
+  await app.getButton('Enter the amount in BTC').click();
+
+  await expect(page.getByTestId('typed-amount')).toHaveText('0.00198 BTC');
+});
+
 test('Max sells the whole holding', async ({ app, page }) => {
   await app.openAsNewUser({ balances: { BTC: '0.01234567' } });
   await app.getButton('Sell').click();

@@ -118,6 +118,45 @@ test('a pasted token request switches the coin', async ({ app }) => {
   await expect(app.getField('Amount')).toHaveValue('2.5');
 });
 
+test('a payment request for another network switches the network', async ({ app }) => {
+  await openSend(app, { USDT: '100' });
+  await chooseNetwork(app, 'Tron');
+  await app.getField('Address').fill(`ethereum:${EVM_ADDRESS}@137`);
+
+  await expect(app.getButton(/^Polygon network/)).toBeVisible();
+  await expect(app.getText('Send Tether')).toBeVisible();
+});
+
+test('a payment request is read before a network is chosen', async ({ app }) => {
+  await openSend(app, { ETH: '1', BTC: '0.1' });
+  await app.getField('Address').fill(`bitcoin:${BITCOIN_ADDRESS}?amount=0.02`);
+
+  await expect(app.getText('Send Bitcoin')).toBeVisible();
+  await expect(app.getField('Amount')).toHaveValue('0.02');
+});
+
+test('a payment request that switches the coin clears the typed amount', async ({ app }) => {
+  await openSend(app, { ETH: '1', BTC: '1' });
+  await app.getField('Amount').fill('0.5');
+  await app.getField('Address').fill(`bitcoin:${BITCOIN_ADDRESS}`);
+
+  await expect(app.getText('Send Bitcoin')).toBeVisible();
+  await expect(app.getField('Amount')).toHaveValue('');
+});
+
+test('a bare address selects no network', async ({ app, page }) => {
+  await openSend(app, { ETH: '1' });
+  const parsing = page.waitForResponse(
+    (response) =>
+      response.url().endsWith('/addresses/parse') && response.request().method() === 'POST',
+  );
+  await app.getField('Address').fill(EVM_ADDRESS);
+  await (await parsing).finished();
+  await app.getField('Amount').fill('0.5');
+
+  await expect(app.getButton(/^Choose a network/)).toBeVisible();
+});
+
 test('a QR code that is no payment request gets an error', async ({ app }) => {
   await openSend(app);
   await app.getButton('Scan QR code').click();
@@ -242,4 +281,23 @@ test('the code boxes need no scrolling on a small phone', async ({ app, page }) 
   await startSend(app);
 
   await expect(app.getField('One-time code')).toBeInViewport({ ratio: 1 });
+});
+
+test('a new code can be requested after a minute', async ({ app, page, server }) => {
+  await page.clock.install();
+  await startSend(app);
+  await server.advanceClock(61);
+  await page.clock.fastForward(61_000);
+
+  await app.getButton('Send a new code').click();
+
+  await expect(app.getText('We sent you a new code.')).toBeVisible();
+});
+
+test('the recipient can be saved from the status screen', async ({ app, server }) => {
+  const user = await startSend(app);
+  await enterSendCode(app, await waitForMailedCode(server, user.email));
+  await app.getButton('Save address').click();
+
+  await expect(app.getField('Address')).toHaveValue(BITCOIN_ADDRESS);
 });

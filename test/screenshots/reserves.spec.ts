@@ -15,4 +15,6 @@ test('reserves and protection fund', async ({ app, page, server }) => {
 
   await app.navigate('ProtectionFund');
   await captureWhenShown(app, 'Share of fees', 'protection-fund');
+  await app.getText('Share of fees').first().scrollIntoViewIfNeeded();
+  await app.captureScreenshots('protection-fund-history');
 });

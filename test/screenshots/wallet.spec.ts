@@ -1,5 +1,6 @@
 import { test } from '../harness';
 import { captureWhenShown } from '../harness/captureWhenShown';
+import { failRequests, stallRequests } from '../harness/requestFaults';
 
 const HOLDINGS = { BTC: '0.1142', ETH: '0.85', USDT: '1990.37', XRP: '0.2', USD: '250' };
 
@@ -31,19 +32,17 @@ for (const [name, path, screenName, params] of [
   ['recurring', '/recurring', 'Recurring', {}],
   ['protection-fund', '/protection-fund', 'ProtectionFund', {}],
 ] as const) {
-  test(`${name} while loading and after a failure`, async ({ app, page, server }) => {
-    let failRequests = () => {};
-    const failure = new Promise<void>((resolve) => {
-      failRequests = resolve;
-    });
-    await page.route(`${server.url}${path}*`, async (route) => {
-      await failure;
-      await route.fulfill({ status: 500 });
-    });
+  test(`${name} while loading`, async ({ app, page, server }) => {
+    await stallRequests(page, `${server.url}${path}*`);
     await app.openAsNewUser();
     await app.navigate(screenName, params);
     await app.captureScreenshots(`${name}-loading`);
-    failRequests();
+  });
+
+  test(`${name} that failed to load`, async ({ app, page, server }) => {
+    await failRequests(page, `${server.url}${path}*`);
+    await app.openAsNewUser();
+    await app.navigate(screenName, params);
     await captureWhenShown(app, 'Try again', `${name}-error`);
   });
 }

@@ -29,7 +29,7 @@ export function SaveAddressScreen({ route, navigation }: RootScreenProps<'SaveAd
   const initial = route.params ?? {};
   const selection = useAssetNetworkSelection(initial.symbol ?? DEFAULT_SYMBOL, initial.network);
   const { network } = selection;
-  const recipient = useRecipient(network, { initial });
+  const recipient = useRecipient(selection, { initial });
   const [label, setLabel] = useState('');
 
   const request =

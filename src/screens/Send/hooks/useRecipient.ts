@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import type { AssetNetworkSelection } from '@/components';
 import type { Schemas } from '@/core/api';
-import { type TransferNetwork, useParsedAddress } from '@/core/query/transfers';
+import { useParsedAddress } from '@/core/query/transfers';
 import { useDebouncedValue } from '@/utils/useDebouncedValue';
 
 const CHECK_DELAY_MS = 300;
@@ -13,28 +14,32 @@ interface RecipientOptions {
 export type Recipient = ReturnType<typeof useRecipient>;
 
 /**
- * The address and memo fields. The server checks the text after a pause in typing; a payment URI
- * is then replaced by its address, and `onParse` receives its other fields.
+ * The address and memo fields. The server checks the text after a pause in typing. A payment URI
+ * is then replaced by its address and selects its coin and network, and `onParse` gets its fields.
  */
 export function useRecipient(
-  network: TransferNetwork | undefined,
+  selection: AssetNetworkSelection,
   { initial, onParse }: RecipientOptions,
 ) {
+  const { symbol, asset, network } = selection;
   const [addressText, setAddressText] = useState(initial?.address ?? '');
   const [memoText, setMemoText] = useState(initial?.memo ?? '');
   const address = addressText.trim();
   const memo = network?.memoKind ? memoText.trim() : '';
   const debouncedAddress = useDebouncedValue(address, CHECK_DELAY_MS);
   const debouncedMemo = useDebouncedValue(memo, CHECK_DELAY_MS);
-  const hasInput = network !== undefined && address !== '';
+  // Until a network is chosen, the text is read only to learn whether it names one.
+  const networkId = network?.network ?? asset?.networks[0];
   const parseQuery = useParsedAddress(
-    hasInput && address === debouncedAddress
-      ? { network: network.network, text: address }
+    networkId && address !== '' && address === debouncedAddress
+      ? { network: networkId, symbol, text: address, allowOtherNetwork: true }
       : undefined,
   );
-  const parsed = parseQuery.data;
+  const parsed = network || parseQuery.data?.network ? parseQuery.data : undefined;
+  const error = network ? parseQuery.error : null;
 
   const fillFields = useEffectEvent((fields: Schemas['ParsedAddress']) => {
+    selection.selectAsset(fields.symbol ?? symbol, fields.network ?? networkId);
     setAddressText(fields.address);
     if (fields.memo !== null) setMemoText(fields.memo);
     onParse?.(fields);
@@ -55,7 +60,7 @@ export function useRecipient(
     destination,
     /** The address is valid, and the user has stopped typing. */
     isChecked: isValid && memo === debouncedMemo,
-    isChecking: hasInput && !isValid && !parseQuery.error,
-    error: parseQuery.error,
+    isChecking: network !== undefined && address !== '' && !isValid && !error,
+    error,
   };
 }

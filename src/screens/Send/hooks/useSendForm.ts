@@ -11,12 +11,10 @@ export function useSendForm(initialSymbol: string) {
   const selection = useAssetNetworkSelection(initialSymbol);
   const { symbol, asset, network } = selection;
 
-  const recipient = useRecipient(network, {
+  const recipient = useRecipient(selection, {
     onParse(parsed) {
-      if (parsed.symbol !== null && parsed.symbol !== symbol) {
-        selectAsset(parsed.symbol, network?.network);
-      }
       if (parsed.amount !== null) amount.setText(format.input(parsed.amount));
+      else if (parsed.symbol !== null && parsed.symbol !== symbol) amount.setText('');
     },
   });
   const target = network && { symbol, network: network.network, ...recipient.destination };
@@ -31,11 +29,11 @@ export function useSendForm(initialSymbol: string) {
   });
 
   /** The amount and the memo that were meant for one coin must not carry over to another. */
-  function selectAsset(newSymbol: string, networkId?: string) {
+  function selectAsset(newSymbol: string) {
     if (newSymbol === symbol) return;
     amount.setText('');
     recipient.setMemoText('');
-    selection.selectAsset(newSymbol, networkId);
+    selection.selectAsset(newSymbol);
   }
 
   const request: SendRequest | undefined =
