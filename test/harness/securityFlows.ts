@@ -1,4 +1,5 @@
 import { createHmac } from 'node:crypto';
+import type { Page } from '@playwright/test';
 import { expect } from '@playwright/test';
 import type { AppPage } from './AppPage';
 import type { DevServer, TestUser } from './DevServer';
@@ -73,4 +74,8 @@ export async function submitIdentityStep(
 export async function readSetupKey(app: AppPage): Promise<string> {
   const groupedKey = await app.getText(/^([A-Z2-7]{4} ){7}[A-Z2-7]{4}$/).innerText();
   return groupedKey.replaceAll(' ', '');
+}
+
+export function getSheetButton(page: Page, name: string) {
+  return page.getByRole('dialog').getByRole('button', { name });
 }

@@ -58,8 +58,10 @@ export async function startServerProcess(flags: string[]): Promise<ServerProcess
   process.once('exit', kill);
 
   while (!(await isHealthy(url))) {
-    if (child.exitCode !== null) {
-      throw new Error(`sterna-dev exited with code ${child.exitCode}:\n${errorOutput}`);
+    if (child.exitCode !== null || child.signalCode !== null) {
+      throw new Error(
+        `sterna-dev exited with ${child.exitCode ?? child.signalCode}:\n${errorOutput}`,
+      );
     }
     await sleep(HEALTH_POLL_INTERVAL_MS);
   }

@@ -1,5 +1,6 @@
 import { expect, test } from '../harness';
 import { captureWhenShown } from '../harness/captureWhenShown';
+import { failRequests } from '../harness/requestFaults';
 import { replyAsAgent, sendChatMessage } from '../harness/supportFlows';
 
 test('support chat', async ({ app, context, server }) => {
@@ -49,4 +50,19 @@ test('ended and earlier chats', async ({ app, page, server }) => {
 
   await app.getButton(/^Use the one that/).click();
   await captureWhenShown(app, 'Which network', 'support-thread');
+});
+
+test('image that could not be sent', async ({ app, page }) => {
+  await app.openAsNewUser();
+  await app.navigate('Support');
+  await failRequests(page, '**/support/messages');
+  await app.getButton('Attach an image').click();
+  await app.captureScreenshots('support-attachment');
+
+  await sendChatMessage(app, 'Here is my receipt.');
+  await captureWhenShown(app, 'Not sent.', 'support-not-sent');
+
+  await app.getButton('Image').click();
+  await page.getByRole('dialog').waitFor();
+  await app.captureScreenshots('support-image');
 });

@@ -1,0 +1,134 @@
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+import { type AppPage, type DevServer, expect, test } from '../harness';
+import { submitSignIn } from '../harness/authFlows';
+import {
+  createTotpCode,
+  enableTwoFactor,
+  getSheetButton,
+  readSetupKey,
+  submitIdentityStep,
+} from '../harness/securityFlows';
+
+const RECOVERY_CODE = /^[A-Z\d]{5}-[A-Z\d]{5}$/;
+
+async function openScanStep(app: AppPage, server: DevServer) {
+  const user = await app.openAsNewUser();
+  await app.navigate('TwoFactor');
+  await app.getButton('Set up').click();
+  await submitIdentityStep(app, server, user);
+}
+
+/** Ends on the step that asks for the code. */
+async function startTwoFactorSignIn(app: AppPage, server: DevServer) {
+  const user = await server.createUser();
+  const secondFactor = await enableTwoFactor(server, user);
+  await app.open();
+  await submitSignIn(app, user);
+  return { user, ...secondFactor };
+}
+
+async function openTwoFactorSettings(app: AppPage, server: DevServer) {
+  const account = await startTwoFactorSignIn(app, server);
+  await app.getField('Authenticator code').fill(await createTotpCode(server, account.secret));
+  await expect(app.getText('Total balance')).toBeVisible();
+  await app.navigate('TwoFactor');
+  return account;
+}
+
+test('the QR code holds the displayed key', async ({ app, page, server }) => {
+  await openScanStep(app, server);
+
+  const { data, width, height } = PNG.sync.read(
+    await page.getByRole('img', { name: 'QR code' }).screenshot(),
+  );
+
+  const uri = new URL(jsQR(new Uint8ClampedArray(data), width, height)?.data ?? '');
+  expect(uri.searchParams.get('secret')).toBe(await readSetupKey(app));
+});
+
+test('the authenticator app is opened with the displayed key', async ({ app, page, server }) => {
+  await openScanStep(app, server);
+
+  await app.getButton('Open authenticator app').click();
+
+  const [url = ''] = await page.evaluate(() => window.sternaDevice.openedUrls);
+  expect(new URL(url).searchParams.get('secret')).toBe(await readSetupKey(app));
+});
+
+test('a missing code moves the focus to its field', async ({ app, server }) => {
+  await openScanStep(app, server);
+
+  await app.getButton('Turn on').click();
+
+  await expect(app.getField('Authenticator code')).toBeFocused();
+});
+
+test('set-up ends with ten recovery codes', async ({ app, server }) => {
+  await openScanStep(app, server);
+
+  const code = await createTotpCode(server, await readSetupKey(app));
+  await app.getField('Authenticator code').fill(code);
+
+  await expect(app.getText(RECOVERY_CODE)).toHaveCount(10);
+});
+
+test('the saved file holds the displayed recovery codes', async ({ app, page, server }) => {
+  await openScanStep(app, server);
+  const code = await createTotpCode(server, await readSetupKey(app));
+  await app.getField('Authenticator code').fill(code);
+
+  await app.getButton('Save file').click();
+
+  const [file] = await page.evaluate(() => window.sternaDevice.sharedFiles);
+  expect(file?.content.split('\n')).toEqual(await app.getText(RECOVERY_CODE).allInnerTexts());
+});
+
+test('sign-in completes with an authenticator code', async ({ app, server }) => {
+  const { secret } = await startTwoFactorSignIn(app, server);
+
+  await app.getField('Authenticator code').fill(await createTotpCode(server, secret));
+
+  await expect(app.getText('Total balance')).toBeVisible();
+});
+
+test('sign-in completes with a recovery code', async ({ app, server }) => {
+  const { recoveryCodes } = await startTwoFactorSignIn(app, server);
+
+  await app.getButton('Use a recovery code').click();
+  await app.getField('Recovery code').fill(recoveryCodes[0] ?? '');
+  await app.getButton('Sign in').click();
+
+  await expect(app.getText('Total balance')).toBeVisible();
+});
+
+test('sign-in names a wrong code', async ({ app, server }) => {
+  await startTwoFactorSignIn(app, server);
+
+  await app.getField('Authenticator code').fill('000000');
+
+  await expect(app.getText('That code isn’t right')).toBeVisible();
+});
+
+test('recovery codes can be replaced', async ({ app, page, server }) => {
+  const { user, secret } = await openTwoFactorSettings(app, server);
+
+  await app.getButton(/^New recovery codes/).click();
+  await app.getField('Password').fill(user.password);
+  await app.getField('Authenticator code').fill(await createTotpCode(server, secret));
+  await getSheetButton(page, 'Create codes').click();
+
+  await expect(app.getText(RECOVERY_CODE)).toHaveCount(10);
+});
+
+test('2-factor can be turned off', async ({ app, page, server }) => {
+  const { user, secret } = await openTwoFactorSettings(app, server);
+
+  await app.getButton('Turn off').click();
+  await app.getField('Password').fill(user.password);
+  await app.getField('Authenticator code').fill(await createTotpCode(server, secret));
+  await getSheetButton(page, 'Turn off').click();
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(app.getButton('Set up')).toBeVisible();
+});
