@@ -89,6 +89,9 @@ fn each_rate_limit_allows_its_documented_burst() {
         (RateLimit::QuotePerUser, 60.0, 1.0),
         (RateLimit::ChatMessagePerUser, 60.0, 1.0),
         (RateLimit::StatementPerUser, 6.0, 0.1),
+        (RateLimit::SendPerUser, 60.0, 1.0 / 60.0),
+        (RateLimit::AllowlistChangePerUser, 30.0, 30.0 / 3600.0),
+        (RateLimit::CancelAllPerUser, 20.0, 5.0),
         (RateLimit::UploadPerUser, 60.0, 1.0 / 60.0),
         (RateLimit::CardFormPerUser, 20.0, 20.0 / 3600.0),
     ] {

@@ -1,6 +1,7 @@
 //! Requests to every route of `openapi.json`: a valid baseline, and mutations of it.
 
 mod baselines;
+mod messages;
 mod route;
 mod values;
 
@@ -16,7 +17,8 @@ use super::{create_seeded_random, is_server_fault, read_setting, simulation::Wor
 use crate::harness::Response;
 
 /// Route and reason. Mutations of a request that is refused anyway reach nothing behind the refusal.
-const ROUTES_WITHOUT_BASELINE: [(&str, &str); 1] = [("GET /ws", "It needs a WebSocket handshake; see sockets.rs")];
+const ROUTES_WITHOUT_BASELINE: [(&str, &str); 1] =
+    [("GET /ws", "It needs a WebSocket handshake, which messages.rs makes")];
 /// A mutation that succeeds can use up its baseline, so each batch gets a new one.
 const BATCH_SIZE: u64 = 8;
 const CONCURRENT_REQUEST_COUNT: usize = 4;

@@ -6,11 +6,9 @@ use uuid::Uuid;
 use super::{Baseline, Route, get_first_id};
 use crate::{
     harness::{TestApp, TestUser, Value, json},
-    security::enable_two_factor,
+    security::{NEW_PASSWORD, enable_two_factor},
     transfers::{BITCOIN_ADDRESS, read_code},
 };
-
-const NEW_PASSWORD: &str = "a new long password";
 
 pub async fn prepare_baseline(app: &TestApp, route: &Route) -> Option<Baseline> {
     let options = match route.name.as_str() {
