@@ -1,13 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import Bell from 'lucide-react-native/icons/bell';
+import Percent from 'lucide-react-native/icons/percent';
 import Plus from 'lucide-react-native/icons/plus';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   AssetPicker,
   Button,
-  EmptyState,
+  FeatureHero,
   QueryState,
   Screen,
   SkeletonRows,
@@ -53,12 +56,14 @@ export function AlertsScreen() {
         skeleton={<SkeletonRows className="px-gutter" />}
         errorMessage={t('alerts.loadError')}
         empty={
-          <EmptyState
-            icon={Bell}
-            title={t('alerts.empty.title')}
-            message={t('alerts.empty.message')}
-            className="grow"
-          />
+          <View className="grow px-gutter">
+            <FeatureHero
+              icon={Bell}
+              satelliteIcons={[TrendingDown, TrendingUp, Percent]}
+              title={t('alerts.empty.title')}
+              message={t('alerts.empty.message')}
+            />
+          </View>
         }
       >
         {(alerts) => (

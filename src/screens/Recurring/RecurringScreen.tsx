@@ -1,9 +1,12 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Coins from 'lucide-react-native/icons/coins';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  EmptyState,
+  FeatureHero,
   QueryState,
   Screen,
   Skeleton,
@@ -45,11 +48,11 @@ export function RecurringScreen({ navigation }: RootScreenProps<'Recurring'>) {
         }
         errorMessage={t('recurring.loadError')}
         empty={
-          <EmptyState
+          <FeatureHero
             icon={Repeat}
+            satelliteIcons={[CalendarDays, CreditCard, Coins]}
             title={t('recurring.empty.title')}
             message={t('recurring.empty.message')}
-            className="grow"
           />
         }
       >

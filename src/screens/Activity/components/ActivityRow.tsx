@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { IconBadge, ListRow, Text } from '@/components';
 import type { ActivityItem } from '@/core/query/activity';
 import { useIsOffline } from '@/stores';
-import { useFormatter } from '@/utils';
+import { useFormatter, useIsNarrowWindow } from '@/utils';
 import { getActivityMark } from '../activityMark';
 import { getActivitySubtitle, isUnsuccessful } from '../activityText';
 import { useActivityHeadline } from '../hooks/useActivityHeadline';
@@ -19,14 +19,16 @@ export const ActivityRow = memo(function ActivityRow({ item, onPress }: Activity
   const format = useFormatter();
   const isOffline = useIsOffline();
   const { title, amount, value } = useActivityHeadline(item);
+  const isNarrow = useIsNarrowWindow();
+  const isValueShown = value !== undefined && !(isNarrow && amount);
 
-  // A figure that does not fit beside its text moves under it, so that neither breaks mid-word.
+  // An amount that does not fit beside the title moves under it, so that neither breaks mid-word.
   return (
     <ListRow
       testID="activity-row"
       leading={<IconBadge {...getActivityMark(item)} />}
       title={
-        <View className="flex-row flex-wrap gap-x-2">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
           <Text weight="semibold" tone={isOffline ? 'muted' : 'text'} className="shrink">
             {title}
           </Text>
@@ -34,7 +36,7 @@ export const ActivityRow = memo(function ActivityRow({ item, onPress }: Activity
             <Text
               weight="semibold"
               tone={isOffline || isUnsuccessful(item) ? 'muted' : 'text'}
-              className="shrink grow text-right"
+              className="shrink"
             >
               {amount}
             </Text>
@@ -42,12 +44,12 @@ export const ActivityRow = memo(function ActivityRow({ item, onPress }: Activity
         </View>
       }
       subtitle={
-        <View className="flex-row flex-wrap gap-x-2">
-          <Text variant="label" tone="muted" className="shrink">
+        <View className="flex-row gap-2">
+          <Text variant="label" tone="muted" className="flex-1">
             {getActivitySubtitle(t, item, format.time(item.createdAt))}
           </Text>
-          {value && (
-            <Text variant="label" tone="muted" className="grow text-right">
+          {isValueShown && (
+            <Text variant="label" tone="muted">
               {value}
             </Text>
           )}

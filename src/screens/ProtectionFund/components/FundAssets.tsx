@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, CoinLogo, ListRow, SectionHeader } from '@/components';
+import { CoinLogo, ListRow, SectionHeader } from '@/components';
 import { useBalancesByValue, useDisplayFiat, useUsdValue } from '@/core/money';
 import { useAsset } from '@/core/query/assets';
 import { type Balance, CASH_SYMBOL } from '@/core/query/balances';
@@ -14,11 +14,9 @@ export function FundAssets({ balances }: { balances: Balance[] }) {
   return (
     <View>
       <SectionHeader title={t('reserves.assets')} />
-      <Card padding="rows">
-        {sortedBalances.map((balance) => (
-          <FundAssetRow key={balance.symbol} balance={balance} />
-        ))}
-      </Card>
+      {sortedBalances.map((balance) => (
+        <FundAssetRow key={balance.symbol} balance={balance} />
+      ))}
     </View>
   );
 }
@@ -27,7 +25,7 @@ export function FundAssets({ balances }: { balances: Balance[] }) {
 function FundAssetRow({ balance: { symbol, available } }: { balance: Balance }) {
   const { t } = useTranslation();
   const format = useFormatter();
-  const { formatBalance } = useDisplayFiat();
+  const { formatFiat } = useDisplayFiat();
   const name = useAsset(symbol)?.name ?? symbol;
   const usdValue = useUsdValue(symbol, available);
   const isCash = symbol === CASH_SYMBOL;
@@ -38,7 +36,7 @@ function FundAssetRow({ balance: { symbol, available } }: { balance: Balance }) 
       leading={<CoinLogo symbol={symbol} />}
       title={isCash ? t('components.cash') : name}
       subtitle={isCash ? t('components.cashCurrency') : format.coin(available, symbol)}
-      value={formatBalance(usdValue)}
+      value={formatFiat(usdValue)}
     />
   );
 }

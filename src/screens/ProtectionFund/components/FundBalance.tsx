@@ -9,14 +9,14 @@ import { useFormatter } from '@/utils';
 export function FundBalance({ fund }: { fund: Schemas['ProtectionFund'] }) {
   const { t } = useTranslation();
   const format = useFormatter();
-  const { formatBalance } = useDisplayFiat();
+  const { formatFiat } = useDisplayFiat();
   const totalUsd = useTotalUsdValue(fund.balances, getTotalAmount);
 
   return (
     <FigureHeadline
       icon={Umbrella}
       label={t('reserves.fund.balance')}
-      figure={formatBalance(totalUsd)}
+      figure={formatFiat(totalUsd)}
       message={t('reserves.fund.feeShare', { share: format.rate(fund.feeShare) })}
     />
   );
