@@ -46,7 +46,7 @@ pub async fn find_blockers(
     user_id: Id,
 ) -> ApiResult<DeletionBlockers> {
     let counts = sqlx::query!(
-        r#"SELECT (SELECT count(*) FROM orders
+        r#"SELECT (SELECT count(*) FROM orders INDEXED BY open_orders_by_user
                    WHERE user_id = ?1 AND source = 'pro' AND status IN ('open', 'partially_filled')) AS "orders!: i64",
                   (SELECT count(*) FROM transfers
                    WHERE user_id = ?1 AND status NOT IN ('confirmed', 'failed')) AS "transfers!: i64",

@@ -3,6 +3,7 @@ use utoipa::IntoParams;
 
 /// Longer than any searched text, and far below SQLite's limit on the length of a pattern.
 const MAX_PATTERN_TERM_LENGTH: usize = 1000;
+const TRIGRAM_LENGTH: usize = 3;
 
 #[derive(Debug, Default, Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
@@ -24,11 +25,16 @@ impl SearchQuery {
 }
 
 /// The `GLOB` pattern of any text that contains `term`.
+///
+/// A character in brackets is matched but not looked up in the trigram index. An e-mail address's domain is written
+/// that way, because so many rows share it that its trigrams cost more than they exclude.
 pub fn build_search_pattern(term: &str) -> String {
+    let domain_start = term.chars().position(|character| character == '@').filter(|index| *index >= TRIGRAM_LENGTH);
     let mut pattern = String::from('*');
-    for character in term.chars().take(MAX_PATTERN_TERM_LENGTH) {
+    for (index, character) in term.chars().take(MAX_PATTERN_TERM_LENGTH).enumerate() {
+        let is_in_domain = domain_start.is_some_and(|start| index > start) && character.is_alphanumeric();
         match character {
-            '*' | '?' | '[' => pattern.extend(['[', character, ']']),
+            _ if is_in_domain || matches!(character, '*' | '?' | '[') => pattern.extend(['[', character, ']']),
             // SQLite would end the pattern here.
             '\0' => pattern.push(char::REPLACEMENT_CHARACTER),
             _ => pattern.push(character),

@@ -14,18 +14,17 @@ use super::{
     queue::{claim_thread, get_own_thread, get_visible_thread, release_thread},
     search::{ChatQueue, list_closed_thread_ids, list_open_thread_ids},
     send_agent_message,
-    thread::{ChatStatus, ChatThread, ReadReceipt, ThreadRow, get_thread_row},
+    thread::{ChatStatus, ChatThread, ReadReceipt, ThreadRow, list_thread_rows},
 };
 use crate::{
     auth::CurrentUser,
-    error::ApiResult,
+    error::{ApiError, ApiResult},
     http::{Json, Page, PageQuery, SearchQuery, ServiceConfig},
     i18n::Language,
     id::Id,
     staff_log,
     state::AppState,
     uploads::{ImageFile, UploadForm},
-    users,
 };
 
 #[derive(Deserialize, IntoParams)]
@@ -110,11 +109,8 @@ async fn list_agent_chats(
         ChatQueue::Closed => list_closed_thread_ids(&mut connection, &agent, &search, &page).await?,
         queue => list_open_thread_ids(&mut connection, &agent, queue, &search, &page).await?,
     };
-    let mut chats = Vec::new();
-    for thread_id in thread_ids {
-        let row = get_thread_row(&mut *connection, thread_id).await?;
-        chats.push(load_agent_chat(&mut connection, row).await?);
-    }
+    let rows = list_thread_rows(&mut *connection, &thread_ids).await?;
+    let chats = load_agent_chats(&mut connection, &rows).await?;
     Ok(Json(page.build_page(chats, |chat| chat.thread.id)))
 }
 
@@ -218,13 +214,23 @@ async fn close_chat(state: AppState, agent: CurrentUser, id: Path<Id>) -> ApiRes
 }
 
 async fn load_agent_chat(connection: &mut SqliteConnection, row: ThreadRow) -> ApiResult<AgentChat> {
-    let agent_email = match row.agent_id {
-        Some(agent_id) => Some(users::get_user(&mut *connection, agent_id).await?.email),
-        None => None,
-    };
-    Ok(AgentChat {
-        user_email: users::get_user(&mut *connection, row.user_id).await?.email,
-        agent_email,
-        thread: row.load_thread(connection, ChatSender::Agent).await?,
-    })
+    load_agent_chats(connection, &[row]).await?.pop().ok_or_else(|| ApiError::not_found("thread", row.id))
+}
+
+async fn load_agent_chats(connection: &mut SqliteConnection, rows: &[ThreadRow]) -> ApiResult<Vec<AgentChat>> {
+    let parties: Vec<_> = rows.iter().map(|row| (row.user_id.0, row.agent_id.map(|id| id.0))).collect();
+    let emails = sqlx::query!(
+        r#"SELECT (SELECT email FROM users WHERE users.id = value ->> 0) AS "user!: String",
+                  (SELECT email FROM users WHERE users.id = value ->> 1) AS "agent?: String"
+           FROM jsonb_each(?) ORDER BY key"#,
+        serde_json::to_string(&parties)?
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    let mut chats = Vec::new();
+    for (row, emails) in rows.iter().zip(emails) {
+        let thread = row.load_thread(connection, ChatSender::Agent).await?;
+        chats.push(AgentChat { thread, user_email: emails.user, agent_email: emails.agent });
+    }
+    Ok(chats)
 }

@@ -61,16 +61,19 @@ pub struct ThreadRow {
 }
 
 pub async fn get_thread_row(executor: impl SqliteExecutor<'_>, thread_id: Id) -> ApiResult<ThreadRow> {
-    sqlx::query_as!(
+    list_thread_rows(executor, &[thread_id]).await?.pop().ok_or_else(|| ApiError::not_found("thread", thread_id))
+}
+
+/// In the order of `thread_ids`.
+pub async fn list_thread_rows(executor: impl SqliteExecutor<'_>, thread_ids: &[Id]) -> ApiResult<Vec<ThreadRow>> {
+    let query = sqlx::query_as!(
         ThreadRow,
-        r#"SELECT id, user_id, language AS "language: _", agent_id AS "agent_id: _", status AS "status: _",
+        r#"SELECT threads.id, user_id, language AS "language: _", agent_id AS "agent_id: _", status AS "status: _",
                   user_read_id, agent_read_id, created_at, closed_at AS "closed_at: _"
-           FROM chat_threads WHERE id = ?"#,
-        thread_id
-    )
-    .fetch_optional(executor)
-    .await?
-    .ok_or_else(|| ApiError::not_found("thread", thread_id))
+           FROM jsonb_each(?) CROSS JOIN chat_threads AS threads ON threads.id = value ORDER BY key"#,
+        serde_json::to_string(&thread_ids.iter().map(|id| id.0).collect::<Vec<_>>())?
+    );
+    Ok(query.fetch_all(executor).await?)
 }
 
 /// Closes the user's open thread, if there is one.

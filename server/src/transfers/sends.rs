@@ -24,6 +24,8 @@ use crate::{
     users::{self, UserStatus},
 };
 
+const EXPIRED_SENDS_PER_TRANSACTION: usize = 25;
+
 #[derive(Debug, Serialize, Deserialize, ToSchema)]
 #[serde(deny_unknown_fields)]
 pub struct SendRequest {
@@ -199,16 +201,16 @@ pub async fn expire_sends(state: AppState) -> ApiResult<()> {
     )
     .fetch_all(state.readers())
     .await?;
-    if ids.is_empty() {
-        return Ok(());
-    }
-    let mut transaction = state.begin_write().await?;
-    for mut record in list_records(transaction.connection(), &ids).await? {
-        if record.status == TransferStatus::AwaitingCode && code::has_expired(&record, transaction.now) {
-            fail_withdrawal(&mut transaction, &mut record, TransferFailureReason::CodeExpired).await?;
+    for batch in ids.chunks(EXPIRED_SENDS_PER_TRANSACTION) {
+        let mut transaction = state.begin_write().await?;
+        for mut record in list_records(transaction.connection(), batch).await? {
+            if record.status == TransferStatus::AwaitingCode && code::has_expired(&record, transaction.now) {
+                fail_withdrawal(&mut transaction, &mut record, TransferFailureReason::CodeExpired).await?;
+            }
         }
+        transaction.commit().await?;
     }
-    transaction.commit().await
+    Ok(())
 }
 
 fn build_not_awaiting_code_error(record: &TransferRecord) -> ApiError {

@@ -33,6 +33,13 @@ async fn search_finds_a_user_by_part_of_the_address_in_any_case() {
 }
 
 #[actix_web::test]
+async fn whole_address_must_match_in_its_domain_too() {
+    let (app, admin, _) = start_with_two_users().await;
+    app.create_user(json!({ "email": "first@example.org" })).await;
+    assert_eq!(list_emails(&admin, "search=first@example.com").await, [EMAILS[0]]);
+}
+
+#[actix_web::test]
 async fn term_shorter_than_a_trigram_is_found() {
     let (_app, admin, _) = start_with_two_users().await;
     assert_eq!(list_emails(&admin, "search=rs").await, [EMAILS[0]]);
