@@ -33,7 +33,9 @@ function getName(control: ReactTestInstance): string {
 }
 
 function countUnnamedControls(): number {
-  return screen.root.findAll(isControl).filter((control) => getName(control).trim() === '').length;
+  const controls = screen.root.findAll(isControl);
+  expect(controls).not.toHaveLength(0);
+  return controls.filter((control) => getName(control).trim() === '').length;
 }
 
 /** Visits each screen of the root stack, and returns those that have a control without a name. */
