@@ -1,11 +1,11 @@
-import { type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import type { ReactNode, Ref } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
 import { joinClasses } from '@/utils';
 import { Button, type ButtonProps } from './Button';
 import { tintClasses } from './IconBadge';
 import type { SelectionProps } from './Tabs';
 import { Text } from './Text';
+import { useScrollToSelection } from './useScrollToSelection';
 
 /** A pill that runs an action: a shortcut or a preset amount. */
 export function Chip(props: Omit<ButtonProps, 'variant' | 'size'>) {
@@ -48,19 +48,10 @@ export function Chips<Value extends string>({
   fill = false,
   className,
 }: ChipsProps<Value>) {
-  const row = useRef<ScrollView>(null);
-  const windowWidth = useWindowDimensions().width;
-  const animated = !useReducedMotion();
-  const [centers, setCenters] = useState<Partial<Record<Value, number>>>({});
-  const selectedCenter = value === undefined ? undefined : centers[value];
-
-  useEffect(() => {
-    if (selectedCenter === undefined) return;
-    row.current?.scrollTo({ x: Math.max(selectedCenter - windowWidth / 2, 0), animated });
-  }, [selectedCenter, windowWidth, animated]);
+  const { scrollView, recordLayout } = useScrollToSelection(value);
 
   return (
-    <ChipRow ref={row} className={className}>
+    <ChipRow ref={scrollView} className={className}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -69,9 +60,7 @@ export function Chips<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             hitSlop={6}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setCenters((known) => ({ ...known, [option.value]: layout.x + layout.width / 2 }))
-            }
+            onLayout={(event) => recordLayout(option.value, event)}
             onPress={() => onChange(option.value)}
             className={joinClasses(
               'min-h-8 items-center justify-center rounded-full px-3 active:opacity-60',

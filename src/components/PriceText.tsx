@@ -1,5 +1,6 @@
 import type Big from 'big.js';
 import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDisplayFiat, useVisiblePrices } from '@/core/money';
@@ -32,26 +33,34 @@ export function useChangeTone(symbol: string) {
   return useIsPriceGreyed(symbol) ? 'muted' : tone;
 }
 
-/** The live price in the display fiat. */
-export function PriceText({ symbol, tone, ...props }: LiveTextProps) {
+/** Puts a clock before `children` while the price of `symbol` is stale. Offline has a banner. */
+export function StalePriceMark({ symbol, children }: { symbol: string; children: ReactNode }) {
   const { t } = useTranslation();
-  const { formatPrice } = useDisplayFiat();
-  const isGreyed = useIsPriceGreyed(symbol);
   const isOffline = useIsOffline();
-  const text = (
-    <Text weight="semibold" tone={isGreyed ? 'muted' : tone} {...props}>
-      <LiveFigure symbol={symbol} field="price" formatValue={formatPrice} />
-    </Text>
-  );
-  if (!isGreyed || isOffline) return text;
+  const isGreyed = useIsPriceGreyed(symbol);
+  if (!isGreyed || isOffline) return children;
 
   return (
     <View className="flex-row items-center gap-1">
       <View accessible role="img" aria-label={t('components.stalePrice')}>
         <Icon icon={Clock} size={12} tone="warning" />
       </View>
-      {text}
+      {children}
     </View>
+  );
+}
+
+/** The live price in the display fiat. */
+export function PriceText({ symbol, tone, ...props }: LiveTextProps) {
+  const { formatPrice } = useDisplayFiat();
+  const isGreyed = useIsPriceGreyed(symbol);
+
+  return (
+    <StalePriceMark symbol={symbol}>
+      <Text weight="semibold" tone={isGreyed ? 'muted' : tone} {...props}>
+        <LiveFigure symbol={symbol} field="price" formatValue={formatPrice} />
+      </Text>
+    </StalePriceMark>
   );
 }
 

@@ -1,6 +1,7 @@
 import { Pressable, ScrollView, View } from 'react-native';
 import { joinClasses } from '@/utils';
 import { Text } from './Text';
+import { useScrollToSelection } from './useScrollToSelection';
 
 export interface Option<Value extends string> {
   value: Value;
@@ -21,9 +22,12 @@ export function Tabs<Value extends string>({
   onChange,
   className,
 }: SelectionProps<Value>) {
+  const { scrollView, recordLayout } = useScrollToSelection(value);
+
   return (
     <View role="tablist" className={joinClasses('border-b border-border', className)}>
       <ScrollView
+        ref={scrollView}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -37,6 +41,7 @@ export function Tabs<Value extends string>({
               role="tab"
               aria-selected={isSelected}
               hitSlop={{ left: 8, right: 8 }}
+              onLayout={(event) => recordLayout(option.value, event)}
               onPress={() => onChange(option.value)}
               className={joinClasses(
                 'min-h-touch justify-center border-b-2 active:opacity-60',

@@ -90,6 +90,17 @@ test('a tap on a level fills the price', async ({ app, server }) => {
   await expect(app.getField('Limit price')).toHaveValue('60123.45');
 });
 
+test('a tap on a level replaces the price of the previous order', async ({ app, server }) => {
+  await placeAsk(server, '60123.45', '0.5');
+  await app.openAsNewUser({ balances: { USD: '1000' } });
+  await switchToPro(app);
+  await placeLimitBuy(app, '48000', '0.01');
+
+  await app.getButton(/^Ask 60,123.45/).click();
+
+  await expect(app.getField('Limit price')).toHaveValue('60123.45');
+});
+
 test('a tap in the full book fills the price and closes it', async ({ app, server }) => {
   await placeAsk(server, '60123.45', '0.5');
   await app.openAsNewUser();

@@ -11,7 +11,7 @@ test('trade', async ({ app, page }) => {
   await switchToPro(app);
   await placeLimitBuy(app, '40000', '0.02');
   await expect(app.getText('Order placed')).toBeVisible();
-  await app.getButton(/^Bid/).last().click();
+  await app.getButton(/^Bid/).nth(3).click();
   await app.getButton('25%').click();
   await expect(app.getText('Order placed')).toBeHidden();
   await app.captureScreenshots('trade');
@@ -85,7 +85,7 @@ test('trade without cash', async ({ app }) => {
   await app.openAsNewUser();
   await switchToPro(app);
   await app.getButton('Max').click();
-  await captureWhenShown(app, 'An order must be worth', 'trade-no-cash');
+  await captureWhenShown(app, 'You don’t have enough USD', 'trade-no-cash');
 });
 
 test('trade while the chart and the book load', async ({ app, page }) => {

@@ -51,6 +51,12 @@ it.each([
   expect(checkOrder(createDraft(changes), context)[name]?.rule).toBe(rule);
 });
 
+it('reports missing funds before a value below the minimum', () => {
+  const violations = checkOrder(createDraft({ qty: '0.001' }), { ...context, available: Big(0) });
+
+  expect(violations.qty?.rule).toBe('funds');
+});
+
 it('accepts an order at the lowest price and the minimum value', () => {
   expect(checkOrder(createDraft({ limitPrice: '20', qty: '0.05' }), context)).toEqual({});
 });

@@ -130,11 +130,10 @@ function checkQuantity(
 
   const price = getOrderPrice(draft, context);
   const value = Big(qty).times(price ?? 0);
-  if (price !== undefined && value.lt(rules.minOrderValue)) {
-    return { rule: 'tooSmall', limits: { minimum: rules.minOrderValue } };
-  }
   const required = draft.side === 'buy' ? value.plus(value.times(getReservedFeeRate(fees))) : qty;
-  return available.lt(required) ? { rule: 'funds', limits: {} } : undefined;
+  if (available.lt(required)) return { rule: 'funds', limits: {} };
+  const isTooSmall = price !== undefined && value.lt(rules.minOrderValue);
+  return isTooSmall ? { rule: 'tooSmall', limits: { minimum: rules.minOrderValue } } : undefined;
 }
 
 /** Checks the amounts that `draft` has against the market's published rules and the funds. */

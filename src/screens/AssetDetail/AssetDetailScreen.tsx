@@ -1,11 +1,12 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CoinLogo, EmptyState, QueryState, Screen, Text } from '@/components';
+import { EmptyState, QueryState, Screen, WatchButton } from '@/components';
 import { useAssets } from '@/core/query/assets';
 import type { RootScreenProps } from '@/navigation/types';
+import { AlertBell } from '@/screens/Alerts/components/AlertBell';
 import { AssetFooter } from './components/AssetFooter';
-import { AssetHeaderActions } from './components/AssetHeaderActions';
+import { AssetTitle } from './components/AssetTitle';
 import { HoldingCard } from './components/HoldingCard';
 import { MarketFacts } from './components/MarketFacts';
 import { PriceChart } from './components/PriceChart';
@@ -27,7 +28,8 @@ export function AssetDetailScreen({ route, navigation }: RootScreenProps<'AssetD
               title={t('asset.notListed')}
               action={{
                 label: t('markets.showAll'),
-                onPress: () => navigation.popTo('Tabs', { screen: 'Markets' }),
+                onPress: () =>
+                  navigation.popTo('Tabs', { screen: 'Markets', params: { list: 'all' } }),
               }}
               className="grow"
             />
@@ -39,15 +41,13 @@ export function AssetDetailScreen({ route, navigation }: RootScreenProps<'AssetD
 
   return (
     <Screen
-      title={
-        <View className="max-w-full flex-row items-center gap-1.5">
-          <CoinLogo symbol={asset.symbol} size={24} />
-          <Text role="heading" variant="heading" className="shrink">
-            {asset.name}
-          </Text>
+      title={<AssetTitle asset={asset} />}
+      headerRight={
+        <View className="flex-row">
+          <WatchButton asset={asset} />
+          <AlertBell asset={asset} />
         </View>
       }
-      headerRight={<AssetHeaderActions asset={asset} />}
       footer={<AssetFooter asset={asset} />}
     >
       <PriceChart asset={asset} />

@@ -1,7 +1,7 @@
 import type { Prices } from '@/core/money';
 import type { Asset } from '@/core/query/assets';
 
-export const MARKET_LISTS = ['all', 'watchlist', 'gainers', 'losers', 'new'] as const;
+export const MARKET_LISTS = ['all', 'watchlist', 'new', 'gainers', 'losers'] as const;
 
 export type MarketListName = (typeof MARKET_LISTS)[number];
 

@@ -42,7 +42,8 @@ export function HoldingCard({ symbol }: { symbol: string }) {
             label={t('asset.totalReturn')}
             value={
               <ChangeLine
-                amount={mask(formatFiat(gain, { signed: true }))}
+                isBalance
+                amount={formatFiat(gain, { signed: true })}
                 rate={gain.div(cost)}
                 tone={isGreyed ? 'muted' : undefined}
               />

@@ -2,11 +2,15 @@ import Big from 'big.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ChangeLine, FittedText, Text, useIsPriceGreyed } from '@/components';
-import { useDisplayFiat } from '@/core/money';
+import { useDisplayFiat, useVisiblePrices } from '@/core/money';
 import type { HistoryPoint, HistoryRange } from '@/core/query/markets';
-import { usePrice, usePriceStore } from '@/stores';
+import { useIsOffline, usePriceStore } from '@/stores';
 import { useFormatter } from '@/utils';
 import { usePriceFlash } from '../hooks/usePriceFlash';
+
+/** Below this price in USD, a change has significant digits instead of cents. */
+const SMALL_PRICE_LIMIT = 10;
+const SMALL_CHANGE_DIGITS = 3;
 
 interface PriceHeadlineProps {
   symbol: string;
@@ -21,9 +25,12 @@ export function PriceHeadline({ symbol, range, openingPrice, scrubbedPoint }: Pr
   const { t } = useTranslation();
   const format = useFormatter();
   const { formatFiat, formatPrice } = useDisplayFiat();
-  const live = usePrice(symbol);
+  const live = useVisiblePrices(({ prices }) => prices[symbol]);
   const isGreyed = useIsPriceGreyed(symbol);
-  const staleTimeMs = usePriceStore((state) => (isGreyed ? state.timesMs[symbol] : undefined));
+  // Offline, the screen's banner has the time.
+  const isOffline = useIsOffline();
+  const isStale = isGreyed && !isOffline;
+  const staleTimeMs = usePriceStore((state) => (isStale ? state.timesMs[symbol] : undefined));
   const flash = usePriceFlash(live?.price, formatPrice);
 
   const price = scrubbedPoint?.value ?? live?.price;
@@ -42,11 +49,13 @@ export function PriceHeadline({ symbol, range, openingPrice, scrubbedPoint }: Pr
     if (!price || !basePrice) return null;
 
     const change = Big(price).minus(basePrice);
-    const formatChange = Big(price).gte(10) ? formatFiat : formatPrice;
+    const amount = Big(price).gte(SMALL_PRICE_LIMIT)
+      ? formatFiat(change, { signed: true })
+      : formatPrice(change.prec(SMALL_CHANGE_DIGITS), { signed: true });
     const formatTime = range === '1Y' ? format.date : format.shortDateTime;
     return (
       <ChangeLine
-        amount={formatChange(change, { signed: true })}
+        amount={amount}
         rate={change.div(basePrice)}
         tone={isGreyed ? 'muted' : undefined}
         period={scrubbedPoint ? formatTime(scrubbedPoint.ts) : t(`asset.periods.${range}`)}

@@ -38,7 +38,7 @@ export function TransferActions({ asset }: { asset: Asset }) {
         icon={History}
         label={t('activity.title')}
         onPress={() => navigation.navigate('Activity', { symbol })}
-        className="grow"
+        className={isTransferable(asset) ? 'grow' : undefined}
       />
     </ChipRow>
   );

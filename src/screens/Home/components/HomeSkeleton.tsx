@@ -1,4 +1,7 @@
+import { View } from 'react-native';
 import { Skeleton, SkeletonGroup, SkeletonRows } from '@/components';
+
+const TILE_NUMBERS = [1, 2, 3, 4];
 
 export function HomeSkeleton() {
   return (
@@ -8,9 +11,13 @@ export function HomeSkeleton() {
         <Skeleton className="h-10 w-52 rounded-control" />
         <Skeleton className="h-3 w-36 rounded-full" />
         <Skeleton className="mt-2 h-20 w-full rounded-card" />
-        <Skeleton className="h-[72px] w-full rounded-control" />
+        <View className="w-full flex-row gap-2">
+          {TILE_NUMBERS.map((tileNumber) => (
+            <Skeleton key={tileNumber} className="h-[72px] flex-1 rounded-control" />
+          ))}
+        </View>
       </SkeletonGroup>
-      <SkeletonRows count={4} />
+      <SkeletonRows count={6} />
     </>
   );
 }

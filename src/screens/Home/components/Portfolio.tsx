@@ -10,7 +10,7 @@ import {
   TotalBalance,
   useOfflineTime,
 } from '@/components';
-import { useBalanceMask, useDisplayFiat } from '@/core/money';
+import { useDisplayFiat } from '@/core/money';
 import type { Balance } from '@/core/query/balances';
 import { type HistoryPoint, usePortfolioHistory } from '@/core/query/markets';
 import { useFormatter } from '@/utils';
@@ -20,9 +20,7 @@ const CHART_HEIGHT = 80;
 /** Drops the time before the first funds arrived, whose jump from zero would flatten the rest. */
 function selectFundedPoints(points: HistoryPoint[]): HistoryPoint[] {
   const firstIndex = points.findIndex(({ value }) => Number(value) > 0);
-  const fundedPoints = points.slice(Math.max(firstIndex, 0));
-  // A line needs two points.
-  return fundedPoints.length === 1 ? [...fundedPoints, ...fundedPoints] : fundedPoints;
+  return points.slice(Math.max(firstIndex, 0));
 }
 
 /** The total balance, today's change, and the day's chart, which moves the total when scrubbed. */
@@ -30,14 +28,14 @@ export function Portfolio({ balances }: { balances: Balance[] }) {
   const { t } = useTranslation();
   const format = useFormatter();
   const { formatFiat } = useDisplayFiat();
-  const mask = useBalanceMask();
   const offlineTime = useOfflineTime();
   const { data: history, isPending } = usePortfolioHistory('1D');
   const [scrubIndex, setScrubIndex] = useState<number | null>(null);
   const points = useMemo(() => selectFundedPoints(history?.points ?? []), [history]);
   const values = useMemo(() => points.map(({ value }) => Number(value)), [points]);
   const scrubbedPoint = scrubIndex === null ? undefined : points[scrubIndex];
-  const hasChart = balances.length > 0 && !offlineTime;
+  const showsHistory = balances.length > 0 && !offlineTime;
+  const hasMoved = values.some((value) => value !== values[0]);
   const timeCaption = offlineTime
     ? t('home.asOf', { time: offlineTime })
     : scrubbedPoint && format.shortDateTime(scrubbedPoint.ts);
@@ -50,16 +48,17 @@ export function Portfolio({ balances }: { balances: Balance[] }) {
           {timeCaption}
         </Text>
       ) : null}
-      {hasChart && history && !timeCaption && (
+      {showsHistory && history && !timeCaption && (
         <ChangeLine
           variant="label"
-          amount={mask(formatFiat(history.change, { signed: true }))}
+          isBalance
+          amount={formatFiat(history.change, { signed: true })}
           rate={history.changeRate}
           period={t('home.today')}
           className="text-center"
         />
       )}
-      {hasChart && history && (
+      {showsHistory && hasMoved && (
         <View className="-mx-gutter mt-4">
           <LineChart
             values={values}
@@ -69,7 +68,7 @@ export function Portfolio({ balances }: { balances: Balance[] }) {
           />
         </View>
       )}
-      {hasChart && isPending && (
+      {showsHistory && isPending && (
         <SkeletonGroup className="items-center gap-4 pt-1.5">
           <Skeleton className="h-3 w-36 rounded-full" />
           <Skeleton className="h-20 w-full rounded-card" />

@@ -23,7 +23,10 @@ export function TopMovers() {
       .slice(0, MOVER_COUNT);
   }, [assets, prices]);
 
-  if (movers.length === 0) return null;
+  const [topMover] = movers;
+  if (!topMover) return null;
+
+  const list = Number(prices[topMover.symbol]?.change24h) < 0 ? 'losers' : 'gainers';
 
   return (
     <View>
@@ -31,8 +34,7 @@ export function TopMovers() {
         title={t('home.topMovers')}
         action={{
           label: t('home.seeAll'),
-          onPress: () =>
-            navigation.navigate('Tabs', { screen: 'Markets', params: { list: 'gainers' } }),
+          onPress: () => navigation.navigate('Tabs', { screen: 'Markets', params: { list } }),
         }}
       />
       <ScrollView

@@ -36,7 +36,8 @@ export const MarketRow = memo(function MarketRow(props: MarketRowProps) {
   const navigation = useNavigation();
   const isNarrow = useIsNarrowWindow();
   const maxFontScale = useMaxFontScale();
-  const hasSparkline = !showListingDate && !isNarrow && priceLength <= MAX_PRICE_LENGTH.label;
+  const isPriceOversized = priceLength > MAX_PRICE_LENGTH.label;
+  const hasSparkline = !showListingDate && !isNarrow && !isPriceOversized;
   const priceVariant = isNarrow || priceLength > MAX_PRICE_LENGTH.body ? 'label' : 'body';
 
   return (
@@ -55,7 +56,11 @@ export const MarketRow = memo(function MarketRow(props: MarketRowProps) {
           showListingDate={showListingDate}
         />
         <View className={joinClasses('items-end gap-0.5', hasSparkline && '-ml-2 min-w-[104px]')}>
-          <PriceText symbol={symbol} variant={priceVariant} maxFontSizeMultiplier={maxFontScale} />
+          <PriceText
+            symbol={symbol}
+            variant={priceVariant}
+            maxFontSizeMultiplier={isPriceOversized ? 1 : maxFontScale}
+          />
           <ChangeText symbol={symbol} maxFontSizeMultiplier={maxFontScale} />
         </View>
       </Pressable>

@@ -11,6 +11,7 @@ interface LevelProps {
   side: BookSideName;
   /** 0 is the best level. */
   index: number;
+  textVariant: 'caption' | 'label';
   marketFormat: MarketFormat;
 }
 
@@ -43,7 +44,7 @@ export function BookRow({ height, onSelectPrice, ...levelProps }: BookRowProps) 
 
 /** One update can change every level, and NativeWind would double its cost: hence plain styles. */
 function LevelFigures(props: LevelProps & { sideLabel: string }) {
-  const { book, side, index, marketFormat, sideLabel } = props;
+  const { book, side, index, textVariant, marketFormat, sideLabel } = props;
   const { colors } = useTheme();
   const level = useStore(book, (view) => view[side][index]);
   if (!level) return null;
@@ -55,7 +56,7 @@ function LevelFigures(props: LevelProps & { sideLabel: string }) {
         cssInterop={false}
         allowFontScaling={false}
         aria-label={`${sideLabel} ${price}`}
-        style={[styles.figure, { color: colors[SIDE_TONES[side]] }]}
+        style={[typeScale[textVariant], styles.figure, { color: colors[SIDE_TONES[side]] }]}
       >
         {price}
       </Text>
@@ -63,7 +64,7 @@ function LevelFigures(props: LevelProps & { sideLabel: string }) {
         cssInterop={false}
         allowFontScaling={false}
         numberOfLines={1}
-        style={[styles.figure, styles.quantity, { color: colors.text }]}
+        style={[typeScale[textVariant], styles.figure, styles.quantity, { color: colors.text }]}
       >
         {marketFormat.quantity(level[1])}
       </Text>
@@ -73,7 +74,6 @@ function LevelFigures(props: LevelProps & { sideLabel: string }) {
 
 const styles = StyleSheet.create({
   figure: {
-    ...typeScale.caption,
     letterSpacing: -0.4,
     fontFamily: fontFamilies.regular,
     fontVariant: ['tabular-nums'],

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { DetailRow, Sheet, type SheetControlProps, Text } from '@/components';
 import { sizes } from '@/theme';
-import { joinClasses, useFormatter } from '@/utils';
+import { joinClasses, useFormatter, useIsNarrowWindow } from '@/utils';
 import { calculateBidPercent, calculateSpread } from '../bookDepth';
 import type { MarketFormat } from '../hooks/useMarketFormat';
 import { type BookStore, useBookStatus } from '../hooks/useOrderBook';
@@ -42,6 +42,7 @@ export function BookSheet({ visible, onClose, ...bookProps }: SheetControlProps 
 }
 
 function FullBook({ book, marketFormat, onSelectPrice }: FullBookProps) {
+  const isNarrow = useIsNarrowWindow();
   const isStale = useBookStatus(book) === 'stale';
   const rowCount = useStore(book, ({ asks, bids }) =>
     Math.max(asks.length, bids.length, MIN_ROW_COUNT),
@@ -60,6 +61,7 @@ function FullBook({ book, marketFormat, onSelectPrice }: FullBookProps) {
               side={side}
               rowCount={rowCount}
               rowHeight={sizes.touch}
+              textVariant={isNarrow ? 'caption' : 'label'}
               marketFormat={marketFormat}
               onSelectPrice={onSelectPrice}
             />

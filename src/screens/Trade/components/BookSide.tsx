@@ -19,11 +19,13 @@ interface DepthProps {
 
 interface BookSideProps extends DepthProps {
   rowHeight: number;
+  textVariant?: 'caption' | 'label';
   marketFormat: MarketFormat;
   onSelectPrice: (price: string) => void;
 }
 
-export function BookSide({ rowHeight, marketFormat, onSelectPrice, ...depthProps }: BookSideProps) {
+export function BookSide(props: BookSideProps) {
+  const { rowHeight, textVariant = 'caption', marketFormat, onSelectPrice, ...depthProps } = props;
   const { book, side, rowCount, reversed } = depthProps;
   const { t } = useTranslation();
   const status = useBookStatus(book);
@@ -69,6 +71,7 @@ export function BookSide({ rowHeight, marketFormat, onSelectPrice, ...depthProps
           side={side}
           index={index}
           height={rowHeight}
+          textVariant={textVariant}
           marketFormat={marketFormat}
           onSelectPrice={onSelectPrice}
         />

@@ -31,7 +31,8 @@ export function OrderAmountFields({ rules, form, values }: OrderAmountFieldsProp
   const textWidth = Math.max(...names.map((name) => values[name].length), 1) * DIGIT_WIDTH;
   const inlineWidth = width - FIELD_PADDING - INLINE_LABEL_WIDTH * fontScale;
   const isInline = textWidth <= inlineWidth;
-  const fittingScale = (isInline ? inlineWidth : width - FIELD_PADDING) / textWidth;
+  const availableWidth = isInline ? inlineWidth : width - FIELD_PADDING;
+  const maxFontScale = (textWidth + DIGIT_WIDTH) * fontScale <= availableWidth ? undefined : 1;
 
   return (
     <View
@@ -48,7 +49,7 @@ export function OrderAmountFields({ rules, form, values }: OrderAmountFieldsProp
           name={name}
           label={labels[name]}
           aria-label={t(`trade.fields.${name}`, { symbol })}
-          maxFontSizeMultiplier={Math.max(1, Math.min(fittingScale, fontScale))}
+          maxFontSizeMultiplier={maxFontScale}
           selectTextOnFocus
           onBlur={() => values[name] !== '' && form.trigger(name)}
         />

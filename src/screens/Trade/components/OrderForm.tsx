@@ -60,7 +60,7 @@ export function OrderForm({ rules, model }: { rules: MarketRules; model: OrderFo
       />
       <OrderAmountFields rules={rules} form={form} values={values} />
       <FractionButtons onSelect={model.fillQuantity} />
-      <View className="gap-0.5">
+      <View className="gap-1 py-px">
         <TimeInForceSelect
           type={type}
           value={values.timeInForce}

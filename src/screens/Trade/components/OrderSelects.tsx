@@ -32,8 +32,7 @@ export function OrderTypeSelect({
         role="button"
         aria-label={t('trade.types.current', { name })}
         onPress={() => setIsOpen(true)}
-        className="min-h-10 flex-row items-center justify-between rounded-control bg-raised px-3.5 active:opacity-70"
-        hitSlop={2}
+        className="min-h-touch flex-row items-center justify-between rounded-control bg-raised px-3.5 active:opacity-70"
       >
         <Text weight="semibold" className="shrink">
           {name}

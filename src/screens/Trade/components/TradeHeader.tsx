@@ -8,6 +8,7 @@ import {
   Icon,
   LiveFigure,
   ModeToggle,
+  StalePriceMark,
   Text,
   useChangeTone,
 } from '@/components';
@@ -47,7 +48,9 @@ export function TradeHeader({ symbol, tickSize }: TradeHeaderProps) {
             </Text>
             <Icon icon={ChevronDown} size={16} />
           </View>
-          <Ticker symbol={symbol} tickSize={tickSize} />
+          <StalePriceMark symbol={symbol}>
+            <Ticker symbol={symbol} tickSize={tickSize} />
+          </StalePriceMark>
         </View>
       </Pressable>
       <ModeToggle />
