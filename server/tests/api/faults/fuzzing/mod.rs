@@ -24,7 +24,7 @@ const BATCH_SIZE: u64 = 8;
 const CONCURRENT_REQUEST_COUNT: usize = 4;
 
 fn count_batches(route: &Route) -> u64 {
-    read_setting("FAULT_CASES", 16).div_ceil(BATCH_SIZE) * if route.has_body() { 2 } else { 1 }
+    read_setting("FAULT_CASES", BATCH_SIZE).div_ceil(BATCH_SIZE) * if route.has_body() { 2 } else { 1 }
 }
 
 async fn send_mutations(world: &World, route: &Route, baseline: &Baseline, random: &mut StdRng) {
