@@ -3,7 +3,7 @@
 import i18next from 'i18next';
 import { z } from 'zod';
 import { setApiUrl } from '@/core/api/http';
-import common from '@/locales/en/common.json';
+import { common } from '@/locales/en/messages.json';
 
 setApiUrl(window.location.origin);
 

@@ -1,11 +1,11 @@
-import { en } from './en';
-import { es } from './es';
-import { ko } from './ko';
-import { pt } from './pt';
-import { ru } from './ru';
-import { tr } from './tr';
-import { vi } from './vi';
-import { zh } from './zh';
+import en from './en/messages.json';
+import es from './es/messages.json';
+import ko from './ko/messages.json';
+import pt from './pt/messages.json';
+import ru from './ru/messages.json';
+import tr from './tr/messages.json';
+import vi from './vi/messages.json';
+import zh from './zh/messages.json';
 
 export const LANGUAGES = ['en', 'zh', 'ru', 'es', 'pt', 'tr', 'ko', 'vi'] as const;
 

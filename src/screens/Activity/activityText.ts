@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { shortenAddress } from '@/components';
 import type { ActivityItem } from '@/core/query/activity';
-import { en } from '@/locales/en';
+import en from '@/locales/en/messages.json';
 
 type FailureReason = keyof typeof en.activity.failures;
 
