@@ -19,7 +19,7 @@ mod two_factor;
 mod two_factor_routes;
 
 pub use access_cache::AccessCache;
-pub use codes::{generate_numeric_code, is_numeric_code, normalize_code};
+pub use codes::{compute_digest, generate_numeric_code, is_numeric_code, normalize_code};
 pub use credentials::VerifiedPassword;
 pub use current_user::{CurrentUser, VerifiedUser, authenticate_token, get_bearer_token, require_admin, require_staff};
 pub use password::{hash_new_password, verify_password};

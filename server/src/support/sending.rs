@@ -5,7 +5,7 @@ use serde_json::json;
 use super::{
     message::{ChatMessage, ChatSender, get_message},
     queue::get_own_thread,
-    thread::{ThreadRow, get_thread_row},
+    thread::{ThreadRow, find_open_thread, get_thread_row},
 };
 use crate::{
     auth::CurrentUser,
@@ -146,17 +146,14 @@ async fn find_or_open_thread(
     user_id: Id,
     language: Language,
 ) -> ApiResult<ThreadRow> {
-    sqlx::query!(
-        "INSERT INTO chat_threads (user_id, language, created_at) VALUES (?, ?, ?) ON CONFLICT DO NOTHING",
+    if let Some(thread) = find_open_thread(transaction.connection(), user_id).await? {
+        return Ok(thread);
+    }
+    let thread_id = sqlx::query_scalar!(
+        r#"INSERT INTO chat_threads (user_id, language, created_at) VALUES (?, ?, ?) RETURNING id AS "id!: Id""#,
         user_id,
         language,
         transaction.now
-    )
-    .execute(transaction.connection())
-    .await?;
-    let thread_id = sqlx::query_scalar!(
-        r#"SELECT id AS "id!: Id" FROM chat_threads WHERE user_id = ? AND status = 'open'"#,
-        user_id
     )
     .fetch_one(transaction.connection())
     .await?;

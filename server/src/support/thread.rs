@@ -76,14 +76,19 @@ pub async fn list_thread_rows(executor: impl SqliteExecutor<'_>, thread_ids: &[I
     Ok(query.fetch_all(executor).await?)
 }
 
-/// Closes the user's open thread, if there is one.
-pub async fn close_user_thread(transaction: &mut WriteTransaction, user_id: Id) -> ApiResult<()> {
+pub async fn find_open_thread(connection: &mut SqliteConnection, user_id: Id) -> ApiResult<Option<ThreadRow>> {
     let query = sqlx::query_scalar!(
         r#"SELECT id AS "id!: Id" FROM chat_threads WHERE user_id = ? AND status = 'open'"#,
         user_id
     );
-    let Some(thread_id) = query.fetch_optional(transaction.connection()).await? else { return Ok(()) };
-    get_thread_row(transaction.connection(), thread_id).await?.close(transaction).await
+    let Some(thread_id) = query.fetch_optional(&mut *connection).await? else { return Ok(None) };
+    get_thread_row(connection, thread_id).await.map(Some)
+}
+
+/// Closes the user's open thread, if there is one.
+pub async fn close_user_thread(transaction: &mut WriteTransaction, user_id: Id) -> ApiResult<()> {
+    let Some(thread) = find_open_thread(transaction.connection(), user_id).await? else { return Ok(()) };
+    thread.close(transaction).await
 }
 
 impl ThreadRow {

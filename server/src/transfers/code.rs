@@ -2,9 +2,7 @@
 
 use actix_web::http::StatusCode;
 use chrono::TimeDelta;
-use hmac::{Hmac, KeyInit, Mac};
 use serde::{Deserialize, Serialize};
-use sha2::Sha256;
 use utoipa::ToSchema;
 
 use super::record::TransferRecord;
@@ -48,7 +46,7 @@ pub async fn issue_code(transaction: &mut WriteTransaction, record: &mut Transfe
     }
     transaction.state.providers.require_mailer()?;
     let code = auth::generate_numeric_code();
-    record.code_hash = Some(build_mac(&transaction.state.config, record.id, &code).finalize().into_bytes().to_vec());
+    record.code_hash = Some(compute_code_digest(&transaction.state.config, record.id, &code));
     record.code_send_count += 1;
 
     let mut arguments = record.build_arguments(&transaction.state.catalog)?;
@@ -65,8 +63,7 @@ pub async fn verify_code(transaction: &mut WriteTransaction, record: &TransferRe
     if uses_totp(transaction, record).await? {
         return auth::consume_second_factor(transaction, record.get_owner_id()?, &code).await;
     }
-    let mac = build_mac(&transaction.state.config, record.id, &code);
-    Ok(record.code_hash.as_ref().is_some_and(|code_hash| mac.verify_slice(code_hash).is_ok()))
+    Ok(record.code_hash == Some(compute_code_digest(&transaction.state.config, record.id, &code)))
 }
 
 pub fn has_expired(record: &TransferRecord, now: Timestamp) -> bool {
@@ -112,9 +109,6 @@ fn parse_code(text: &str) -> ApiResult<String> {
     Ok(code)
 }
 
-/// Keyed, because an unkeyed hash of six digits is reversed by enumeration.
-fn build_mac(config: &Config, transfer_id: Id, code: &str) -> Hmac<Sha256> {
-    Hmac::<Sha256>::new_from_slice(&config.derive_key("transfer code"))
-        .expect("HMAC accepts a key of any length")
-        .chain_update(format!("{transfer_id}:{code}"))
+fn compute_code_digest(config: &Config, transfer_id: Id, code: &str) -> Vec<u8> {
+    auth::compute_digest(config, "transfer code", &format!("{transfer_id}:{code}"))
 }

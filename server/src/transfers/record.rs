@@ -166,7 +166,7 @@ impl TransferRecord {
         .execute(transaction.connection())
         .await?;
         if self.requires_approval || self.user_id.is_none() {
-            transaction.publish(Topic::Staff, ServerMessage::Changed { resource: "transfers" });
+            publish_staff_change(transaction);
         }
         let Some(user_id) = self.user_id else { return Ok(()) };
         let event = build_activity_event(self, user_id, &transaction.state.catalog)?;
@@ -199,6 +199,11 @@ impl TransferRecord {
             ("address", address.as_str().into()),
         ])
     }
+}
+
+/// Makes the consoles fetch their lists of withdrawals and of deposits in suspense again.
+pub fn publish_staff_change(transaction: &mut WriteTransaction) {
+    transaction.publish(Topic::Staff, ServerMessage::Changed { resource: "transfers" });
 }
 
 /// `None` when the asset has no price.

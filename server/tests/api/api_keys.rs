@@ -1,5 +1,5 @@
 use crate::{
-    harness::{Client, TestUser, Value, json},
+    harness::{Client, Response, TestUser, Value, json},
     trading::{Exchange, build_limit, cancel_order, place_order},
 };
 
@@ -8,6 +8,10 @@ async fn create_key(owner: &TestUser, path: &str, scopes: &[&str]) -> (Value, Cl
     let key = owner.post(path, json!({ "name": "Bot", "scopes": scopes })).await.expect_success();
     let client = owner.with_token(key["secret"].as_str().unwrap());
     (key, client)
+}
+
+async fn revoke_key(user: &TestUser, key: &Value) -> Response {
+    user.delete(&format!("/api-keys/{}", key["id"].as_str().unwrap())).await
 }
 
 fn build_feed_update() -> Value {
@@ -88,12 +92,20 @@ async fn creating_a_key_mails_its_owner() {
 }
 
 #[actix_web::test]
-async fn revoked_key_is_refused_and_disconnected() {
+async fn revoked_key_is_refused() {
+    let exchange = Exchange::start().await;
+    let (key, bot) = create_key(&exchange.buyer, "/api-keys", &["read"]).await;
+    bot.get("/balances").await.expect_success();
+    revoke_key(&exchange.buyer, &key).await.expect_success();
+    bot.get("/balances").await.assert_error(401, "unauthorized");
+}
+
+#[actix_web::test]
+async fn revoked_key_is_disconnected() {
     let exchange = Exchange::start().await;
     let (key, bot) = create_key(&exchange.buyer, "/api-keys", &["read"]).await;
     let mut socket = bot.open_socket().await;
-    exchange.buyer.delete(&format!("/api-keys/{}", key["id"].as_str().unwrap())).await.expect_success();
-    bot.get("/balances").await.assert_error(401, "unauthorized");
+    revoke_key(&exchange.buyer, &key).await.expect_success();
     assert_eq!(socket.receive_message().await, None);
 }
 
@@ -101,7 +113,7 @@ async fn revoked_key_is_refused_and_disconnected() {
 async fn another_users_key_cannot_be_revoked() {
     let exchange = Exchange::start().await;
     let (key, _) = create_key(&exchange.buyer, "/api-keys", &["read"]).await;
-    exchange.seller.delete(&format!("/api-keys/{}", key["id"].as_str().unwrap())).await.assert_error(404, "not_found");
+    revoke_key(&exchange.seller, &key).await.assert_error(404, "not_found");
 }
 
 #[actix_web::test]

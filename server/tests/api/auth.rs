@@ -16,7 +16,7 @@ async fn sign_in(app: &TestApp, email: &str, password: &str) -> Response {
     app.anonymous.post("/auth/login", json!({ "email": email, "password": password })).await
 }
 
-async fn refresh(app: &TestApp, tokens: &Value) -> Response {
+async fn refresh_tokens(app: &TestApp, tokens: &Value) -> Response {
     app.anonymous.post("/auth/refresh", json!({ "refreshToken": tokens["refreshToken"] })).await
 }
 
@@ -115,17 +115,17 @@ async fn refresh_token_is_not_an_access_token() {
 #[actix_web::test]
 async fn refresh_whose_response_was_lost_can_be_repeated() {
     let (app, tokens) = start_signed_up().await;
-    refresh(&app, &tokens).await.expect_success();
-    let retried_tokens = refresh(&app, &tokens).await.expect_success();
-    assert_eq!(refresh(&app, &retried_tokens).await.status, 200);
+    refresh_tokens(&app, &tokens).await.expect_success();
+    let retried_tokens = refresh_tokens(&app, &tokens).await.expect_success();
+    assert_eq!(refresh_tokens(&app, &retried_tokens).await.status, 200);
 }
 
 #[actix_web::test]
 async fn reusing_a_rotated_refresh_token_ends_the_session() {
     let (app, first_tokens) = start_signed_up().await;
-    let second_tokens = refresh(&app, &first_tokens).await.expect_success();
-    let third_tokens = refresh(&app, &second_tokens).await.expect_success();
-    refresh(&app, &first_tokens).await.assert_error(401, "unauthorized");
+    let second_tokens = refresh_tokens(&app, &first_tokens).await.expect_success();
+    let third_tokens = refresh_tokens(&app, &second_tokens).await.expect_success();
+    refresh_tokens(&app, &first_tokens).await.assert_error(401, "unauthorized");
     get_me(&app, &third_tokens["accessToken"]).await.assert_error(401, "unauthorized");
 }
 

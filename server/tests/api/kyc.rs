@@ -123,7 +123,7 @@ async fn json_body_is_refused() {
 }
 
 #[tokio::test]
-async fn second_submission_is_refused_and_leaves_no_file() {
+async fn refused_second_submission_leaves_no_file() {
     let app = TestApp::start().await;
     let user = create_user_with_status(&app, "pending").await;
 

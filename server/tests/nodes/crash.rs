@@ -19,7 +19,7 @@ async fn server_killed_after_the_node_accepts_pays_once(exchange: Exchange<impl 
 async fn assert_single_payment<Node: TestNode>(exchange: Exchange<Node>, interruption: Interruption) {
     // Enough for a second payment, so that a lack of funds cannot hide one.
     exchange.fund_hot_wallet(dec!(2)).await;
-    exchange.deposit(dec!(1)).await;
+    exchange.make_deposit(dec!(1)).await;
     let (id, recipient) = exchange.request_native_withdrawal(dec!(0.4)).await;
 
     let proxy = StallingProxy::start(exchange.node.get_rpc_address(), Node::BROADCAST_METHOD, interruption);
@@ -33,11 +33,11 @@ async fn assert_single_payment<Node: TestNode>(exchange: Exchange<Node>, interru
     let (_second_server, user) = start_server_process(&exchange, exchange.node.get_rpc_address()).await;
     let get_transfer = async || user.get(&format!("/transfers/{id}")).await.expect_success();
     wait_until("the withdrawal is broadcast", async || get_transfer().await["status"] == "broadcast").await;
-    exchange.node.mine(exchange.network.required_confirmations()).await;
+    exchange.node.mine_blocks(exchange.network.required_confirmations()).await;
     wait_until("the withdrawal is confirmed", async || get_transfer().await["status"] == "confirmed").await;
 
     assert_eq!(get_transfer().await["txHash"], interrupted["txHash"]);
-    assert_eq!(exchange.node.get_received(&recipient).await, dec!(0.4));
+    assert_eq!(exchange.node.get_received_amount(&recipient).await, dec!(0.4));
 }
 
 /// Starts a server process on the exchange's database, and returns it with the user's client.

@@ -9,6 +9,7 @@ mod crash;
 mod each_node;
 mod evm_deposits;
 mod evm_withdrawals;
+mod holds;
 mod litecoin;
 mod smtp;
 mod startup;

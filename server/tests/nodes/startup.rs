@@ -98,9 +98,9 @@ async fn changed_mnemonic_stops_the_server() {
 #[tokio::test]
 async fn database_holds_no_key() {
     let exchange = Exchange::<Anvil>::start().await;
-    exchange.deposit(dec!(1)).await;
+    exchange.make_deposit(dec!(1)).await;
     exchange.request_native_withdrawal(dec!(0.4)).await;
-    exchange.synchronise().await;
+    exchange.run_chain_job().await;
 
     let query = sqlx::query_scalar("SELECT lower(group_concat(key || value)) FROM chain_state");
     let state: String = query.fetch_one(exchange.app.state.readers()).await.unwrap();
@@ -128,7 +128,7 @@ async fn evm_node_with_an_old_tip_pauses_only_its_network() {
 #[tokio::test]
 async fn litecoin_node_with_missing_blocks_pauses_only_its_network() {
     let (litecoind, peer) = (Litecoind::start_empty().await, Litecoind::start_empty().await);
-    peer.mine(4).await;
+    peer.mine_blocks(4).await;
     litecoind.copy_chain(&peer, 1).await;
     assert_eq!(list_statuses(&Anvil::start().await, &litecoind).await, ["available", "paused"]);
 }

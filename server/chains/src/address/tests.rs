@@ -12,7 +12,7 @@ fn create_address(network: Network) -> String {
     encode_address(network, &KEY)
 }
 
-fn parse(network: Network, text: &str) -> Result<Address, AddressError> {
+fn parse_mainnet_address(network: Network, text: &str) -> Result<Address, AddressError> {
     parse_address(network, ChainKind::Mainnet, text)
 }
 
@@ -40,17 +40,17 @@ fn create_ton_address(tag: u8) -> String {
 fn encoded_address_is_canonical_on_every_network() {
     for network in Network::ALL {
         let text = create_address(network);
-        assert_eq!(parse(network, &text), Ok(Address::new(&text)), "{network}");
+        assert_eq!(parse_mainnet_address(network, &text), Ok(Address::new(&text)), "{network}");
     }
 }
 
 #[test]
 fn transposed_characters_fail_the_checksum() {
-    for network in Network::ALL.into_iter().filter(|&n| n != Network::Solana) {
+    for network in Network::ALL.into_iter().filter(|&network| network != Network::Solana) {
         let mut bytes = create_address(network).into_bytes();
-        let index = (12..).find(|&i| bytes[i] != bytes[i + 1]).unwrap();
+        let index = (12..).find(|&index| bytes[index] != bytes[index + 1]).unwrap();
         bytes.swap(index, index + 1);
-        let result = parse(network, &String::from_utf8(bytes).unwrap());
+        let result = parse_mainnet_address(network, &String::from_utf8(bytes).unwrap());
         assert_eq!(result, Err(AddressError::InvalidChecksum), "{network}");
     }
 }
@@ -59,13 +59,13 @@ fn transposed_characters_fail_the_checksum() {
 fn truncated_address_is_refused_on_every_network() {
     for network in Network::ALL {
         let text = create_address(network);
-        assert!(parse(network, &text[..text.len() - 3]).is_err(), "{network}");
+        assert!(parse_mainnet_address(network, &text[..text.len() - 3]).is_err(), "{network}");
     }
 }
 
 #[test]
 fn surrounding_whitespace_and_zero_width_characters_are_ignored() {
-    let address = parse(Network::Bitcoin, &format!(" \u{200B}{BITCOIN_ADDRESS}\n"));
+    let address = parse_mainnet_address(Network::Bitcoin, &format!(" \u{200B}{BITCOIN_ADDRESS}\n"));
     assert_eq!(address.unwrap().text, BITCOIN_ADDRESS);
 }
 
@@ -77,7 +77,7 @@ fn address_of_another_network_names_that_network() {
         (Network::Ethereum, Network::Tron),
         (Network::Solana, Network::Ethereum),
     ] {
-        let result = parse(selected, &create_address(actual));
+        let result = parse_mainnet_address(selected, &create_address(actual));
         assert_eq!(result, Err(AddressError::WrongNetwork(actual)));
     }
 }
@@ -93,7 +93,7 @@ fn testnet_addresses_are_named_as_such() {
         (Network::Ton, create_ton_address(0x91)),
         (Network::Cardano, ::bech32::encode::<Bech32>(cardano_prefix, &KEY).unwrap()),
     ] {
-        assert_eq!(parse(network, &text), Err(AddressError::Testnet), "{text}");
+        assert_eq!(parse_mainnet_address(network, &text), Err(AddressError::Testnet), "{text}");
     }
 }
 
@@ -106,30 +106,30 @@ fn regtest_chain_accepts_only_regtest_addresses() {
 
 #[test]
 fn taproot_address_is_accepted() {
-    assert!(parse(Network::Bitcoin, &create_segwit_address("bc", Fe32::P)).is_ok());
+    assert!(parse_mainnet_address(Network::Bitcoin, &create_segwit_address("bc", Fe32::P)).is_ok());
 }
 
 #[test]
 fn unassigned_witness_version_is_refused() {
-    let result = parse(Network::Bitcoin, &create_segwit_address("bc", Fe32::Z));
+    let result = parse_mainnet_address(Network::Bitcoin, &create_segwit_address("bc", Fe32::Z));
     assert_eq!(result, Err(AddressError::UnsupportedType));
 }
 
 #[test]
 fn lower_case_evm_address_gets_its_checksum() {
     let text = create_address(Network::Base);
-    assert_eq!(parse(Network::Base, &text.to_lowercase()).unwrap().text, text);
+    assert_eq!(parse_mainnet_address(Network::Base, &text.to_lowercase()).unwrap().text, text);
 }
 
 #[test]
 fn evm_zero_address_is_refused() {
-    let result = parse(Network::Ethereum, &format!("0x{}", "0".repeat(40)));
+    let result = parse_mainnet_address(Network::Ethereum, &format!("0x{}", "0".repeat(40)));
     assert_eq!(result, Err(AddressError::Unspendable));
 }
 
 #[test]
 fn x_address_yields_classic_address_and_tag() {
-    let address = parse(Network::Xrp, &create_x_address([0x05, 0x44], 9001)).unwrap();
+    let address = parse_mainnet_address(Network::Xrp, &create_x_address([0x05, 0x44], 9001)).unwrap();
     assert_eq!(address.text, create_address(Network::Xrp));
     assert_eq!(address.memo.as_deref(), Some("9001"));
 }
@@ -137,7 +137,7 @@ fn x_address_yields_classic_address_and_tag() {
 #[test]
 fn bounceable_ton_address_keeps_its_flag_and_shares_the_account() {
     let text = create_ton_address(0x11);
-    let address = parse(Network::Ton, &text).unwrap();
+    let address = parse_mainnet_address(Network::Ton, &text).unwrap();
     assert_eq!((address.text, address.account), (text, create_address(Network::Ton)));
 }
 
@@ -151,7 +151,7 @@ fn upper_case_bip21_uri_is_accepted() {
 
 #[test]
 fn mixed_case_bech32_address_is_refused() {
-    let result = parse(Network::Bitcoin, &BITCOIN_ADDRESS.replace('w', "W"));
+    let result = parse_mainnet_address(Network::Bitcoin, &BITCOIN_ADDRESS.replace('w', "W"));
     assert_eq!(result, Err(AddressError::MixedCase));
 }
 

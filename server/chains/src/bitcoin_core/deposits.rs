@@ -87,7 +87,7 @@ impl BitcoinCoreGateway {
     }
 
     /// The cursor is the hash of the newest block that had the required confirmations.
-    pub(super) async fn scan(&self, cursor: Option<&str>) -> Result<DepositScan, GatewayError> {
+    pub(super) async fn scan_wallet(&self, cursor: Option<&str>) -> Result<DepositScan, GatewayError> {
         let cursor = cursor.filter(|block_hash| !block_hash.is_empty());
         if let Some(block_hash) = cursor {
             let header: BlockHeader = self.rpc.call("getblockheader", json!([block_hash])).await?;

@@ -156,7 +156,7 @@ impl ChainGateway for BitcoinCoreGateway {
     }
 
     async fn scan_deposits(&self, _assets: &[ChainAsset], cursor: Option<&str>) -> Result<DepositScan, GatewayError> {
-        self.scan(cursor).await
+        self.scan_wallet(cursor).await
     }
 
     async fn sign_withdrawal(&self, request: &WithdrawalRequest) -> Result<SignedWithdrawal, GatewayError> {

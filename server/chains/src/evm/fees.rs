@@ -80,7 +80,7 @@ impl EvmGateway {
             .input(TransactionInput::both(call.input.clone()));
         if call.is_token_transfer() {
             // Some tokens return nothing on success, and some return false instead of reverting.
-            let output = self.rpc.simulate(&request).await?;
+            let output = self.rpc.simulate_call(&request).await?;
             if !output.is_empty() && output.iter().all(|byte| *byte == 0) {
                 return Err(GatewayError::Rejected(format!("token {} refused the transfer", call.to)));
             }

@@ -57,7 +57,7 @@ impl EvmGateway {
     }
 
     /// Fixes where scans begin. It waits for the gateway's lock only the first time.
-    async fn start_following(&self) -> Result<Position, GatewayError> {
+    async fn initialise_position(&self) -> Result<Position, GatewayError> {
         if let Some(position) = self.find_position().await? {
             return Ok(position);
         }
@@ -86,18 +86,18 @@ impl ChainGateway for EvmGateway {
 
     async fn check_health(&self) -> Result<(), GatewayError> {
         self.check_node().await?;
-        self.check_position(self.start_following().await?).await
+        self.check_position(self.initialise_position().await?).await
     }
 
     async fn get_deposit_address(&self, index: u32) -> Result<DepositAddress, GatewayError> {
-        self.start_following().await?;
+        self.initialise_position().await?;
         let address = self.wallet.issue_address(index).await?;
         Ok(DepositAddress { address: address.to_string(), memo: None })
     }
 
     async fn scan_deposits(&self, assets: &[ChainAsset], cursor: Option<&str>) -> Result<DepositScan, GatewayError> {
         let mut window = self.window.lock().await;
-        self.scan(&mut window, assets, cursor).await
+        self.scan_blocks(&mut window, assets, cursor).await
     }
 
     async fn sign_withdrawal(&self, request: &WithdrawalRequest) -> Result<SignedWithdrawal, GatewayError> {
@@ -124,7 +124,7 @@ impl ChainGateway for EvmGateway {
     async fn sweep_deposits(&self, assets: &[ChainAsset]) -> Result<(), GatewayError> {
         let _lock = self.window.lock().await;
         let tip = self.rpc.get_tip().await?;
-        let resend_result = self.resend_unmined(&tip).await;
+        let resend_result = self.resend_unmined_transactions(&tip).await;
         resend_result.and(self.start_sweeps(assets, &tip).await)
     }
 

@@ -144,7 +144,7 @@ impl EvmGateway {
 
     /// Signs `call` with the sender's next nonce. The caller holds the gateway's lock, and writes
     /// `build_insertion` before the transaction leaves the process.
-    pub(super) async fn sign_next(
+    pub(super) async fn sign_next_transaction(
         &self,
         purpose: Purpose,
         sender: Address,
@@ -155,11 +155,11 @@ impl EvmGateway {
         let stored_nonce = self.load_next_nonce(sender).await?;
         // The chain is ahead after the operator has used the key elsewhere, as for cold storage.
         let nonce = self.rpc.get_transaction_count(sender, tip.hash).await?.max(stored_nonce);
-        let raw = self.sign(sender, nonce, &call, &fees)?;
+        let raw = self.sign_call(sender, nonce, &call, &fees)?;
         Ok(OutgoingTransaction { purpose, sender, nonce, call, fees, signed_at: tip.timestamp, raw })
     }
 
-    pub(super) async fn broadcast(&self, transaction: &OutgoingTransaction) -> Result<(), GatewayError> {
+    pub(super) async fn broadcast_transaction(&self, transaction: &OutgoingTransaction) -> Result<(), GatewayError> {
         let Err(error) = self.rpc.send_raw_transaction(&transaction.raw).await else {
             return Ok(());
         };
@@ -174,7 +174,7 @@ impl EvmGateway {
 
     /// Rebroadcasts every transaction that is in no block, at a higher price if it is stuck. One
     /// failure does not stop the others.
-    pub(super) async fn resend_unmined(&self, tip: &Header) -> Result<(), GatewayError> {
+    pub(super) async fn resend_unmined_transactions(&self, tip: &Header) -> Result<(), GatewayError> {
         let mut mined_counts = HashMap::new();
         let mut result = Ok(());
         for transaction in self.list_open_transactions().await? {
@@ -194,7 +194,7 @@ impl EvmGateway {
                     transaction
                 }
             };
-            result = result.and(self.broadcast(&transaction).await);
+            result = result.and(self.broadcast_transaction(&transaction).await);
         }
         result
     }
@@ -239,13 +239,13 @@ impl EvmGateway {
             self.check_hot_native_balance(extra_cost, tip).await?;
         }
 
-        replacement.raw = self.sign(stuck.sender, stuck.nonce, &replacement.call, &replacement.fees)?;
+        replacement.raw = self.sign_call(stuck.sender, stuck.nonce, &replacement.call, &replacement.fees)?;
         self.store.write(vec![replacement.build_update()]).await?;
         tracing::info!(network = %self.network, stuck = %stuck.get_hash(), replacement = %replacement.get_hash(), "replaced a stuck transaction");
         Ok(Some(replacement))
     }
 
-    fn sign(&self, sender: Address, nonce: u64, call: &Call, fees: &FeeBudget) -> Result<Bytes, GatewayError> {
+    fn sign_call(&self, sender: Address, nonce: u64, call: &Call, fees: &FeeBudget) -> Result<Bytes, GatewayError> {
         let mut transaction = TxEip1559 {
             chain_id: self.chain_id,
             nonce,

@@ -156,13 +156,13 @@ impl EvmRpc {
     }
 
     /// Returns the output of `call`, or `Rejected` if it fails in the EVM.
-    pub async fn simulate(&self, call: &TransactionRequest) -> Result<Bytes, GatewayError> {
-        self.execute("eth_call", call).await
+    pub async fn simulate_call(&self, call: &TransactionRequest) -> Result<Bytes, GatewayError> {
+        self.execute_call("eth_call", call).await
     }
 
     /// Returns `Rejected` if `call` fails in the EVM.
     pub async fn estimate_gas(&self, call: &TransactionRequest) -> Result<u64, GatewayError> {
-        Ok(self.execute::<U64>("eth_estimateGas", call).await?.to())
+        Ok(self.execute_call::<U64>("eth_estimateGas", call).await?.to())
     }
 
     pub async fn send_raw_transaction(&self, raw: &Bytes) -> Result<(), GatewayError> {
@@ -186,24 +186,30 @@ impl EvmRpc {
         block.ok_or_else(|| GatewayError::Behind(format!("block {tag} is missing")))
     }
 
-    async fn execute<T: DeserializeOwned>(
+    async fn execute_call<T: DeserializeOwned>(
         &self,
         method: &'static str,
         call: &TransactionRequest,
     ) -> Result<T, GatewayError> {
-        self.send(method, json!([call, BlockNumberOrTag::Latest])).await.map_err(|error| match error.as_error_resp() {
-            Some(response) if is_execution_failure(&response.message) => {
-                GatewayError::Rejected(response.message.to_string())
+        self.send_request(method, json!([call, BlockNumberOrTag::Latest])).await.map_err(|error| {
+            match error.as_error_resp() {
+                Some(response) if is_execution_failure(&response.message) => {
+                    GatewayError::Rejected(response.message.to_string())
+                }
+                _ => to_gateway_error(method, &error),
             }
-            _ => to_gateway_error(method, &error),
         })
     }
 
     async fn request<T: DeserializeOwned>(&self, method: &'static str, params: Value) -> Result<T, GatewayError> {
-        self.send(method, params).await.map_err(|error| to_gateway_error(method, &error))
+        self.send_request(method, params).await.map_err(|error| to_gateway_error(method, &error))
     }
 
-    async fn send<T: DeserializeOwned>(&self, method: &'static str, params: Value) -> Result<T, TransportError> {
+    async fn send_request<T: DeserializeOwned>(
+        &self,
+        method: &'static str,
+        params: Value,
+    ) -> Result<T, TransportError> {
         let result: Box<serde_json::value::RawValue> = self.client.request(method, params).await?;
         serde_json::from_str(result.get()).map_err(|error| RpcError::deser_err(error, result.get()))
     }

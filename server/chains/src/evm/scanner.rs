@@ -71,7 +71,7 @@ impl EvmGateway {
         Ok(())
     }
 
-    pub(super) async fn scan(
+    pub(super) async fn scan_blocks(
         &self,
         window: &mut Window,
         assets: &[ChainAsset],

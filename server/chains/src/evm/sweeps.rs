@@ -36,9 +36,9 @@ enum SweepProgress {
 
 impl EvmGateway {
     pub(super) async fn start_sweeps(&self, assets: &[ChainAsset], tip: &Header) -> Result<(), GatewayError> {
-        let busy_addresses = self.list_addresses_in_sweep().await?;
+        let addresses_in_sweep = self.list_addresses_in_sweep().await?;
         let mut addresses: Vec<Address> = self.store.list(SWEEP_PREFIX).await?;
-        addresses.retain(|address| !busy_addresses.contains(address));
+        addresses.retain(|address| !addresses_in_sweep.contains(address));
         // Each block selects another batch, so that postponed addresses cannot starve the rest.
         let batches: Vec<&[Address]> = addresses.chunks(MAX_ADDRESSES_PER_RUN).collect();
         let Some(batch_index) = (tip.number as usize).checked_rem(batches.len()) else {
@@ -146,7 +146,7 @@ impl EvmGateway {
             let amount = max_cost + max_cost / U256::from(2) - account.native_balance;
             return self.fund_gas(account.address, amount, tip).await;
         }
-        self.send(Purpose::Sweep, account.address, call, fees, tip).await
+        self.send_transaction(Purpose::Sweep, account.address, call, fees, tip).await
     }
 
     async fn fund_gas(&self, address: Address, amount: U256, tip: &Header) -> Result<SweepProgress, GatewayError> {
@@ -156,10 +156,10 @@ impl EvmGateway {
         self.check_hot_native_balance(amount, tip).await?;
         let fees = self.estimate_fees(hot_address, &call, tip).await?;
         self.check_hot_native_balance(amount + fees.get_max_cost(), tip).await?;
-        self.send(Purpose::GasFunding, hot_address, call, fees, tip).await
+        self.send_transaction(Purpose::GasFunding, hot_address, call, fees, tip).await
     }
 
-    async fn send(
+    async fn send_transaction(
         &self,
         purpose: Purpose,
         sender: Address,
@@ -167,9 +167,9 @@ impl EvmGateway {
         fees: FeeBudget,
         tip: &Header,
     ) -> Result<SweepProgress, GatewayError> {
-        let transaction = self.sign_next(purpose, sender, call, fees, tip).await?;
+        let transaction = self.sign_next_transaction(purpose, sender, call, fees, tip).await?;
         self.store.write(transaction.build_insertion()).await?;
-        self.broadcast(&transaction).await?;
+        self.broadcast_transaction(&transaction).await?;
         Ok(SweepProgress::Sent)
     }
 }

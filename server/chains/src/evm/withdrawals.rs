@@ -54,10 +54,10 @@ impl EvmGateway {
         match self.load_withdrawal(withdrawal_id).await? {
             WithdrawalRecord::Unsent(transaction) => {
                 self.open_withdrawal(withdrawal_id, &transaction).await?;
-                self.broadcast(&transaction).await
+                self.broadcast_transaction(&transaction).await
             }
             WithdrawalRecord::Open { nonce } => {
-                self.broadcast(&self.load_hot_transaction(withdrawal_id, nonce).await?).await
+                self.broadcast_transaction(&self.load_hot_transaction(withdrawal_id, nonce).await?).await
             }
             WithdrawalRecord::Settled { .. } => Ok(()),
         }
@@ -128,7 +128,7 @@ impl EvmGateway {
         self.check_hot_native_balance(call.value + fees.get_max_cost(), &tip).await?;
 
         let purpose = Purpose::Withdrawal { id: request.id.clone() };
-        let transaction = self.sign_next(purpose, hot_address, call, fees, &tip).await?;
+        let transaction = self.sign_next_transaction(purpose, hot_address, call, fees, &tip).await?;
         let tx_hash = transaction.get_hash();
         let record = WithdrawalRecord::Unsent(Box::new(transaction));
         self.store.write(vec![Change::put(format_withdrawal_key(&request.id), &record)]).await?;

@@ -2,7 +2,7 @@ use super::*;
 
 const USDT_CONTRACT: &str = "0xdac17f958d2ee523a2206206994597c13d831ec7";
 
-async fn parse(network: &str, text: &str) -> Response {
+async fn parse_text(network: &str, text: &str) -> Response {
     let (_app, user) = start_with_sender().await;
     user.post("/addresses/parse", json!({ "network": network, "text": text })).await
 }
@@ -21,24 +21,24 @@ fn build_token_uri(contract: &str, chain_id: u64) -> String {
 
 #[tokio::test]
 async fn address_between_a_space_and_a_newline_is_accepted() {
-    let parsed = parse("bitcoin", &format!(" {BITCOIN_ADDRESS}\n")).await.expect_success();
+    let parsed = parse_text("bitcoin", &format!(" {BITCOIN_ADDRESS}\n")).await.expect_success();
     assert_eq!(parsed["address"], BITCOIN_ADDRESS);
 }
 
 #[tokio::test]
 async fn upper_case_uri_is_accepted() {
-    let parsed = parse("bitcoin", &format!("BITCOIN:{}", BITCOIN_ADDRESS.to_uppercase())).await.expect_success();
+    let parsed = parse_text("bitcoin", &format!("BITCOIN:{}", BITCOIN_ADDRESS.to_uppercase())).await.expect_success();
     assert_eq!(parsed["address"], BITCOIN_ADDRESS);
 }
 
 #[tokio::test]
 async fn mixed_case_address_is_refused() {
-    parse("bitcoin", &BITCOIN_ADDRESS.replace("bc1", "BC1")).await.assert_error(422, "address_mixed_case");
+    parse_text("bitcoin", &BITCOIN_ADDRESS.replace("bc1", "BC1")).await.assert_error(422, "address_mixed_case");
 }
 
 #[tokio::test]
 async fn bip21_uri_fills_symbol_and_amount() {
-    let parsed = parse("bitcoin", &format!("bitcoin:{BITCOIN_ADDRESS}?amount=0.25&label=Shop")).await;
+    let parsed = parse_text("bitcoin", &format!("bitcoin:{BITCOIN_ADDRESS}?amount=0.25&label=Shop")).await;
     let expected =
         json!({ "address": BITCOIN_ADDRESS, "network": "bitcoin", "symbol": "BTC", "amount": "0.25", "memo": null });
     assert_eq!(parsed.expect_success(), expected);
@@ -46,13 +46,13 @@ async fn bip21_uri_fills_symbol_and_amount() {
 
 #[tokio::test]
 async fn uri_amount_with_a_comma_is_refused() {
-    let response = parse("bitcoin", &format!("bitcoin:{BITCOIN_ADDRESS}?amount=2,5")).await;
+    let response = parse_text("bitcoin", &format!("bitcoin:{BITCOIN_ADDRESS}?amount=2,5")).await;
     response.assert_error(422, "payment_request_amount_invalid");
 }
 
 #[tokio::test]
 async fn token_uri_pays_the_recipient_and_not_the_contract() {
-    let parsed = parse("ethereum", &build_token_uri(USDT_CONTRACT, 1)).await.expect_success();
+    let parsed = parse_text("ethereum", &build_token_uri(USDT_CONTRACT, 1)).await.expect_success();
     let address = create_external_address(Network::Ethereum);
     assert_eq!(
         parsed,
@@ -63,17 +63,17 @@ async fn token_uri_pays_the_recipient_and_not_the_contract() {
 #[tokio::test]
 async fn uri_for_an_unknown_token_is_refused() {
     let uri = build_token_uri(&create_external_address(Network::Ethereum), 1);
-    parse("ethereum", &uri).await.assert_error(422, "unknown_token");
+    parse_text("ethereum", &uri).await.assert_error(422, "unknown_token");
 }
 
 #[tokio::test]
 async fn uri_for_an_unknown_chain_is_refused() {
-    parse("ethereum", &build_token_uri(USDT_CONTRACT, 999)).await.assert_error(422, "unknown_network");
+    parse_text("ethereum", &build_token_uri(USDT_CONTRACT, 999)).await.assert_error(422, "unknown_network");
 }
 
 #[tokio::test]
 async fn uri_for_another_network_is_refused_by_default() {
-    parse("base", &build_token_uri(USDT_CONTRACT, 1)).await.assert_error(422, "address_wrong_network");
+    parse_text("base", &build_token_uri(USDT_CONTRACT, 1)).await.assert_error(422, "address_wrong_network");
 }
 
 /// The network and symbol of a URI for Polygon, read while `symbol` on Ethereum is selected.
@@ -97,34 +97,34 @@ async fn uri_for_another_network_replaces_a_coin_that_it_lacks() {
 
 #[tokio::test]
 async fn unknown_network_is_refused() {
-    parse("moonchain", BITCOIN_ADDRESS).await.assert_error(422, "unknown_network");
+    parse_text("moonchain", BITCOIN_ADDRESS).await.assert_error(422, "unknown_network");
 }
 
 #[tokio::test]
 async fn qr_code_of_a_web_page_is_refused() {
-    parse("bitcoin", "https://example.com/menu").await.assert_error(422, "payment_request_invalid");
+    parse_text("bitcoin", "https://example.com/menu").await.assert_error(422, "payment_request_invalid");
 }
 
 #[tokio::test]
 async fn mistyped_address_is_refused() {
-    parse("bitcoin", &BITCOIN_ADDRESS.replace("508", "580")).await.assert_error(422, "address_checksum_invalid");
+    parse_text("bitcoin", &BITCOIN_ADDRESS.replace("508", "580")).await.assert_error(422, "address_checksum_invalid");
 }
 
 #[tokio::test]
 async fn testnet_address_is_refused() {
-    parse("bitcoin", "tb1qw508d6qejxtdg4y5r3zarvary0c5xw7kxpjzsx").await.assert_error(422, "address_testnet");
+    parse_text("bitcoin", "tb1qw508d6qejxtdg4y5r3zarvary0c5xw7kxpjzsx").await.assert_error(422, "address_testnet");
 }
 
 #[tokio::test]
 async fn address_of_another_network_names_both_networks() {
-    let response = parse("litecoin", BITCOIN_ADDRESS).await;
+    let response = parse_text("litecoin", BITCOIN_ADDRESS).await;
     assert_eq!(response.body["message"], "This address is for Bitcoin, but you chose Litecoin.");
 }
 
 #[tokio::test]
 async fn token_contract_is_refused_on_every_evm_network() {
     for network in ["ethereum", "base"] {
-        parse(network, USDT_CONTRACT).await.assert_error(422, "address_is_contract");
+        parse_text(network, USDT_CONTRACT).await.assert_error(422, "address_is_contract");
     }
 }
 

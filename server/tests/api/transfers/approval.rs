@@ -44,11 +44,25 @@ async fn approved_withdrawal_is_broadcast() {
 }
 
 #[tokio::test]
-async fn rejection_releases_the_funds_and_notifies_the_user() {
+async fn rejection_releases_the_funds() {
     let (app, user, id) = start_with_send("0.5").await;
     review_withdrawal(&app.create_admin().await, &id, "reject").await.expect_success();
     assert_eq!(user.get_balance("BTC").await, ["1", "0", "0"]);
+}
+
+#[tokio::test]
+async fn rejection_notifies_the_user() {
+    let (app, user, id) = start_with_send("0.5").await;
+    review_withdrawal(&app.create_admin().await, &id, "reject").await.expect_success();
     assert_eq!(list_notification_kinds(&user).await, ["withdrawal_failed"]);
+}
+
+#[tokio::test]
+async fn approval_updates_the_other_consoles() {
+    let (app, _user, id) = start_with_send("0.5").await;
+    let mut socket = app.create_admin().await.open_socket().await;
+    review_withdrawal(&app.create_admin().await, &id, "approve").await.expect_success();
+    assert_eq!(socket.wait_for_message("changed").await["resource"], "transfers");
 }
 
 #[tokio::test]

@@ -23,7 +23,7 @@ impl AwaitingSend {
         self.code = read_code(&self.app, &self.user).await;
     }
 
-    async fn confirm(&self) -> Response {
+    async fn submit_code(&self) -> Response {
         confirm_with_code(&self.user, &self.id, &self.code).await
     }
 
@@ -88,14 +88,14 @@ async fn right_code_is_accepted_at_the_fifth_attempt() {
     let send = AwaitingSend::start().await;
     let response = send.submit_wrong_codes(4).await;
     assert_eq!(response.body["message"], "That code isn’t right. You have 1 attempt left.");
-    assert_eq!(send.confirm().await.expect_success()["status"], "pending");
+    assert_eq!(send.submit_code().await.expect_success()["status"], "pending");
 }
 
 #[tokio::test]
 async fn fifth_wrong_code_fails_the_send_and_releases_the_funds() {
     let send = AwaitingSend::start().await;
     send.submit_wrong_codes(5).await;
-    send.confirm().await.assert_error(409, "transfer_code_attempts_exceeded");
+    send.submit_code().await.assert_error(409, "transfer_code_attempts_exceeded");
     assert_eq!(send.user.get_balance("BTC").await, ["1", "0", "0"]);
 }
 
@@ -113,14 +113,14 @@ async fn wrong_codes_across_transfers_pause_sending() {
 async fn code_is_valid_until_ten_minutes_have_passed() {
     let send = AwaitingSend::start().await;
     send.app.advance_time(TimeDelta::seconds(599)).await;
-    assert_eq!(send.confirm().await.expect_success()["status"], "pending");
+    assert_eq!(send.submit_code().await.expect_success()["status"], "pending");
 }
 
 #[tokio::test]
 async fn expired_code_is_refused_before_the_expiry_job_runs() {
     let send = AwaitingSend::start().await;
     send.app.fakes.clock.advance(TimeDelta::minutes(10));
-    send.confirm().await.assert_error(409, "transfer_code_expired");
+    send.submit_code().await.assert_error(409, "transfer_code_expired");
 }
 
 #[tokio::test]
@@ -135,14 +135,14 @@ async fn expiry_releases_the_funds() {
 async fn cancelled_send_cannot_be_confirmed() {
     let send = AwaitingSend::start().await;
     cancel_transfer(&send.user, &send.id).await.expect_success();
-    send.confirm().await.assert_error(409, "transfer_closed");
+    send.submit_code().await.assert_error(409, "transfer_closed");
 }
 
 #[tokio::test]
 async fn resent_code_replaces_the_previous_one() {
     let send = AwaitingSend::start().await;
     send.resend_after(60).await.expect_success();
-    send.confirm().await.assert_error(422, "transfer_code_invalid");
+    send.submit_code().await.assert_error(422, "transfer_code_invalid");
     confirm_with_code(&send.user, &send.id, &read_code(&send.app, &send.user).await).await.expect_success();
 }
 
@@ -170,8 +170,8 @@ async fn fourth_resend_is_refused() {
 #[tokio::test]
 async fn retried_confirmation_returns_the_same_transfer_and_debits_once() {
     let send = AwaitingSend::start().await;
-    send.confirm().await.expect_success();
-    assert_eq!(send.confirm().await.expect_id(), send.id);
+    send.submit_code().await.expect_success();
+    assert_eq!(send.submit_code().await.expect_id(), send.id);
     mine_withdrawals(&send.app).await;
     assert_eq!(send.user.get_balance("BTC").await, ["0.89995", "0", "0"]);
 }

@@ -106,18 +106,29 @@ async fn deposit_below_the_ledgers_precision_is_ignored() {
     assert!(user.list("/transfers").await.is_empty());
 }
 
-#[tokio::test]
-async fn deposit_without_a_memo_waits_in_suspense_until_staff_assign_it_once() {
+/// Deposits 25 XRP without a memo. Returns its intended owner, an admin, and the path that assigns it.
+async fn start_with_deposit_in_suspense() -> (TestApp, TestUser, TestUser, String) {
     let (app, user, output) = prepare_deposit("XRP", Network::Xrp, "25").await;
     process_output(&app, Network::Xrp, FakeOutput { memo: None, ..output }).await;
-    assert_eq!(user.get_balance("XRP").await[0], "0");
-
     let admin = app.create_admin().await;
     let id = admin.list("/admin/suspense-deposits").await[0]["id"].as_str().unwrap().to_owned();
-    let (path, body) = (format!("/admin/suspense-deposits/{id}/assign"), json!({ "userId": user.account.user_id }));
+    (app, user, admin, format!("/admin/suspense-deposits/{id}/assign"))
+}
+
+#[tokio::test]
+async fn deposit_without_a_memo_is_credited_when_staff_assign_it() {
+    let (_app, user, admin, path) = start_with_deposit_in_suspense().await;
+    assert_eq!(user.get_balance("XRP").await[0], "0");
+    admin.post(&path, json!({ "userId": user.account.user_id })).await.expect_success();
+    assert_eq!(user.get_balance("XRP").await[0], "25");
+}
+
+#[tokio::test]
+async fn deposit_in_suspense_is_assigned_once() {
+    let (_app, user, admin, path) = start_with_deposit_in_suspense().await;
+    let body = json!({ "userId": user.account.user_id });
     admin.post(&path, body.clone()).await.expect_success();
     admin.post(&path, body).await.assert_error(409, "deposit_not_in_suspense");
-    assert_eq!(user.get_balance("XRP").await[0], "25");
 }
 
 #[tokio::test]
@@ -131,11 +142,7 @@ async fn deposit_of_a_user_deleted_before_its_confirmation_goes_to_suspense() {
 
 #[tokio::test]
 async fn deposit_in_suspense_cannot_be_assigned_to_staff() {
-    let (app, _user, output) = prepare_deposit("XRP", Network::Xrp, "25").await;
-    process_output(&app, Network::Xrp, FakeOutput { memo: None, ..output }).await;
-    let admin = app.create_admin().await;
-    let id = admin.list("/admin/suspense-deposits").await[0]["id"].as_str().unwrap().to_owned();
-    let path = format!("/admin/suspense-deposits/{id}/assign");
+    let (_app, _user, admin, path) = start_with_deposit_in_suspense().await;
     admin.post(&path, json!({ "userId": admin.account.user_id })).await.assert_error(404, "not_found");
 }
 

@@ -33,11 +33,17 @@ async fn deposit_address_is_valid_on_every_network() {
 }
 
 #[tokio::test]
-async fn deposit_address_is_stable_and_personal() {
+async fn deposit_address_is_stable() {
+    let (_app, user) = start_with_sender().await;
+    let address = get_deposit_address(&user, "BTC", "bitcoin").await;
+    assert_eq!(get_deposit_address(&user, "BTC", "bitcoin").await, address);
+}
+
+#[tokio::test]
+async fn each_user_has_their_own_deposit_address() {
     let (app, user) = start_with_sender().await;
     let address = get_deposit_address(&user, "BTC", "bitcoin").await;
     assert_ne!(get_deposit_address(&app.create_user(json!({})).await, "BTC", "bitcoin").await, address);
-    assert_eq!(get_deposit_address(&user, "BTC", "bitcoin").await, address);
 }
 
 #[tokio::test]
@@ -73,4 +79,12 @@ async fn network_without_a_gateway_gives_no_address_and_takes_no_send() {
     let app = TestApp::start_with(|_, providers| providers.chains.clear()).await;
     assert_eq!(list_ether_network_statuses(&app).await, ["unavailable"; 4]);
     assert_bitcoin_is_refused(&app, "provider_not_configured").await;
+}
+
+#[tokio::test]
+async fn admin_sees_what_the_hot_wallet_holds() {
+    let app = TestApp::start().await;
+    app.fakes.chains.fund_hot_wallet(Network::Bitcoin, "BTC", rust_decimal::dec!(1.5));
+    let wallet = app.create_admin().await.get("/admin/networks/bitcoin/hot-wallet").await.expect_success();
+    assert_eq!(wallet["holdings"], json!({ "BTC": "1.5" }));
 }

@@ -69,7 +69,7 @@ impl Anvil {
         self.call("anvil_setCode", json!([address, format!("0x{}", TOKEN_CODE.trim())])).await;
     }
 
-    pub async fn mint(&self, token: &str, recipient: &str, base_units: u128) {
+    pub async fn mint_tokens(&self, token: &str, recipient: &str, base_units: u128) {
         let data = encode_call("mint(address,uint256)", &[recipient, &format!("{base_units:x}")]);
         self.send(token, Decimal::ZERO, &data).await;
     }
@@ -87,7 +87,7 @@ impl Anvil {
     pub async fn mine_with_high_base_fee(&self) {
         self.call("anvil_setNextBlockBaseFeePerGas", json!([100_000_000_000_u64])).await;
         self.call("evm_increaseTime", json!([300])).await;
-        self.mine(1).await;
+        self.mine_blocks(1).await;
     }
 
     async fn get_tip_number(&self) -> u128 {
@@ -122,11 +122,11 @@ impl TestNode for Anvil {
         }
     }
 
-    async fn pay(&self, address: &str, amount: Decimal) -> String {
+    async fn send_payment(&self, address: &str, amount: Decimal) -> String {
         self.send(address, amount, "0x").await
     }
 
-    async fn mine(&self, block_count: u32) {
+    async fn mine_blocks(&self, block_count: u32) {
         self.call("anvil_mine", json!([block_count])).await;
     }
 
@@ -140,7 +140,7 @@ impl TestNode for Anvil {
         Address::from_word(keccak256(Uuid::new_v4())).to_string()
     }
 
-    async fn get_received(&self, address: &str) -> Decimal {
+    async fn get_received_amount(&self, address: &str) -> Decimal {
         to_coins(parse_quantity(&self.call("eth_getBalance", json!([address, "latest"])).await))
     }
 

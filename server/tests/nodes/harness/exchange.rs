@@ -5,6 +5,7 @@ use sterna_chains::{
     gateway::{Holdings, SignedWithdrawal, WithdrawalRequest},
 };
 use sterna_server::{
+    jobs,
     providers::{SystemClock, nodes::NodeConfig},
     transfers,
 };
@@ -54,39 +55,39 @@ impl<Node: TestNode> Exchange<Node> {
     }
 
     /// Runs the network's job once.
-    pub async fn synchronise(&self) {
+    pub async fn run_chain_job(&self) {
         transfers::process_network(&self.app.state, self.network).await.unwrap();
     }
 
-    pub async fn mine(&self, block_count: u32) {
-        self.node.mine(block_count).await;
-        self.synchronise().await;
+    pub async fn mine_blocks(&self, block_count: u32) {
+        self.node.mine_blocks(block_count).await;
+        self.run_chain_job().await;
     }
 
     /// Gives every sent transaction the required confirmations.
     pub async fn confirm_transactions(&self) {
-        self.mine(self.network.required_confirmations()).await;
+        self.mine_blocks(self.network.required_confirmations()).await;
     }
 
     /// Credits native coins to the user, and lets their sweep finish.
-    pub async fn deposit(&self, amount: Decimal) {
-        self.node.pay(&self.deposit_address, amount).await;
+    pub async fn make_deposit(&self, amount: Decimal) {
+        self.node.send_payment(&self.deposit_address, amount).await;
         self.confirm_transactions().await;
         self.confirm_transactions().await;
     }
 
     /// Adds the operator's own coins.
     pub async fn fund_hot_wallet(&self, amount: Decimal) {
-        self.node.pay(&self.get_holdings().await.hot_wallet_address, amount).await;
-        self.node.mine(self.network.required_confirmations()).await;
+        self.node.send_payment(&self.get_holdings().await.hot_wallet_address, amount).await;
+        self.node.mine_blocks(self.network.required_confirmations()).await;
     }
 
     /// Creates a send and confirms its code, without running the network's job. Returns its id.
     pub async fn request_withdrawal(&self, symbol: &str, address: &str, amount: Decimal) -> String {
         let body = json!({ "symbol": symbol, "network": self.network, "address": address, "amount": amount });
         let id = self.user.post("/transfers", body).await.expect_id();
-        let mail = self.app.list_mail(&self.user.account.email).await;
-        let code = mail[0].text.split_whitespace().find(|word| word.len() == 6 && word.parse::<u32>().is_ok()).unwrap();
+        jobs::run_job(&self.app.state, "send_due_mail").await.unwrap();
+        let code = self.app.fakes.mailer.find_code(&self.user.account.email).unwrap();
         self.user.post(&format!("/transfers/{id}/confirm"), json!({ "code": code })).await.expect_success();
         id
     }
@@ -123,7 +124,7 @@ impl<Node: TestNode> Exchange<Node> {
         self.user.list("/transfers?kind=deposit").await
     }
 
-    pub async fn get_available(&self, symbol: &str) -> Decimal {
+    pub async fn get_available_balance(&self, symbol: &str) -> Decimal {
         self.user.get_balance(symbol).await[0].parse().unwrap()
     }
 

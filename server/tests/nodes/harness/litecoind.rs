@@ -83,7 +83,7 @@ impl TestNode for Litecoind {
 
     async fn start() -> Self {
         let node = Self::start_empty().await;
-        node.mine(INITIAL_BLOCK_COUNT).await;
+        node.mine_blocks(INITIAL_BLOCK_COUNT).await;
         node
     }
 
@@ -104,11 +104,11 @@ impl TestNode for Litecoind {
         }
     }
 
-    async fn pay(&self, address: &str, amount: Decimal) -> String {
+    async fn send_payment(&self, address: &str, amount: Decimal) -> String {
         self.call_payer("sendtoaddress", json!([address, amount])).await.as_str().unwrap().to_owned()
     }
 
-    async fn mine(&self, block_count: u32) {
+    async fn mine_blocks(&self, block_count: u32) {
         self.call_payer("generatetoaddress", json!([block_count, self.create_address().await])).await;
     }
 
@@ -129,7 +129,7 @@ impl TestNode for Litecoind {
         self.call_payer("getnewaddress", json!([])).await.as_str().unwrap().to_owned()
     }
 
-    async fn get_received(&self, address: &str) -> Decimal {
+    async fn get_received_amount(&self, address: &str) -> Decimal {
         parse_amount(&self.call_payer("getreceivedbyaddress", json!([address])).await)
     }
 

@@ -31,9 +31,9 @@ pub trait TestNode: Sized {
     fn build_config(&self, rpc_address: SocketAddr) -> NodeConfig;
 
     /// Pays native coins without mining a block, and returns the transaction's hash.
-    async fn pay(&self, address: &str, amount: Decimal) -> String;
+    async fn send_payment(&self, address: &str, amount: Decimal) -> String;
 
-    async fn mine(&self, block_count: u32);
+    async fn mine_blocks(&self, block_count: u32);
 
     /// Reorganises the chain so that the mined payment `tx_hash` never happened.
     async fn undo_payment(&self, tx_hash: &str);
@@ -42,7 +42,7 @@ pub trait TestNode: Sized {
     async fn create_address(&self) -> String;
 
     /// The native coins that `address` has received in blocks.
-    async fn get_received(&self, address: &str) -> Decimal;
+    async fn get_received_amount(&self, address: &str) -> Decimal;
 
     /// What the exchange has paid in gas or miner fees.
     async fn sum_exchange_fees(&self) -> Decimal;
