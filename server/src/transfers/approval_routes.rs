@@ -20,7 +20,7 @@ use crate::{
     staff_log,
     state::AppState,
     transaction::WriteTransaction,
-    users::{self, UserStatus},
+    users::UserStatus,
 };
 
 #[derive(Serialize, ToSchema)]
@@ -57,8 +57,9 @@ async fn list_open_withdrawals(
     search: Query<SearchQuery>,
     page: Query<PageQuery>,
 ) -> ApiResult<Json<Page<OpenWithdrawal>>> {
-    let ids = sqlx::query_scalar!(
-        r#"SELECT transfers.id AS "id!: Id" FROM transfers JOIN users ON users.id = user_id
+    let rows = sqlx::query!(
+        r#"SELECT transfers.id AS "id!: Id", email, users.status AS "user_status: UserStatus"
+           FROM transfers JOIN users ON users.id = user_id
            WHERE transfers.status IN ('pending', 'broadcast') AND kind = 'withdrawal' AND transfers.id < ?
                AND (requires_approval OR NOT ?) AND instr(lower(concat_ws(' ', email, symbol, address)), ?)
            ORDER BY transfers.id DESC LIMIT ?"#,
@@ -69,15 +70,15 @@ async fn list_open_withdrawals(
     )
     .fetch_all(state.readers())
     .await?;
+    let ids: Vec<Id> = rows.iter().map(|row| row.id).collect();
     let mut withdrawals = Vec::new();
-    for record in list_records(state.readers(), &ids).await? {
-        let user = users::get_user(state.readers(), record.get_owner_id()?).await?;
-        let transfer = Transfer::from_record(&state, record)?;
+    // Both lists are ordered by descending id, and a transfer is never deleted.
+    for (row, record) in rows.into_iter().zip(list_records(state.readers(), &ids).await?) {
         withdrawals.push(OpenWithdrawal {
-            transfer,
-            user_id: user.id,
-            user_email: user.email,
-            user_status: user.status,
+            user_id: record.get_owner_id()?,
+            user_email: row.email,
+            user_status: row.user_status,
+            transfer: Transfer::from_record(&state, record)?,
         });
     }
     Ok(Json(page.build_page(withdrawals, |withdrawal| withdrawal.transfer.id)))
