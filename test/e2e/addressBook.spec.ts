@@ -49,3 +49,17 @@ test('leaving an unsaved address asks first', async ({ app }) => {
 
   await expect(app.getText('What you entered will be lost.')).toBeVisible();
 });
+
+test('a saved address’s tag is not kept for another recipient', async ({ app, server }) => {
+  const user = await app.openAsNewUser({ balances: { XRP: '100' } });
+  const address = 'rHb9CJAWyB4rj91VRWn96DkukG4bwdtyTh';
+  await saveAddress(server, user, { label: 'Exchange', network: 'xrp', address, memo: '123' });
+  await app.navigate('Send', { symbol: 'XRP' });
+  await app.getButton('Address book').click();
+  await app.getRadio(/^Exchange/).click();
+  await expect(app.getField('Destination tag')).toHaveValue('123');
+
+  await app.getField('Address').fill('rPT1Sjq2YGrBMTttX4GZHjKu9dyfzbpAYe');
+
+  await expect(app.getField('Destination tag')).toHaveValue('');
+});

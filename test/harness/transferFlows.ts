@@ -55,7 +55,7 @@ export async function chooseNetwork(app: AppPage, name: string): Promise<void> {
 export async function saveAddress(
   server: DevServer,
   user: TestUser,
-  body: { label: string; network: string; address: string },
+  body: { label: string; network: string; address: string; memo?: string },
 ): Promise<void> {
   await server.request('POST', '/address-book', { body, user });
 }

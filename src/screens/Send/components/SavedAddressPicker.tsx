@@ -35,8 +35,7 @@ export function SavedAddressPicker({ selection, recipient }: SavedAddressPickerP
     const entry = entries.find((candidate) => candidate.id === id);
     if (!entry) return;
     selection.selectNetwork(entry.network);
-    recipient.setAddressText(entry.address);
-    recipient.setMemoText(entry.memo ?? '');
+    recipient.fillDestination(entry);
   }
 
   return (

@@ -11,6 +11,12 @@ interface RecipientOptions {
   onParse?: (parsed: Schemas['ParsedAddress']) => void;
 }
 
+interface MemoInput {
+  text: string;
+  /** The address that supplied `text`. A typed memo has none. */
+  address?: string;
+}
+
 export type Recipient = ReturnType<typeof useRecipient>;
 
 /**
@@ -23,8 +29,10 @@ export function useRecipient(
 ) {
   const { symbol, asset, network } = selection;
   const [addressText, setAddressText] = useState(initial?.address ?? '');
-  const [memoText, setMemoText] = useState(initial?.memo ?? '');
+  const [memoInput, setMemoInput] = useState<MemoInput>({ text: initial?.memo ?? '' });
   const address = addressText.trim();
+  // One address's memo would credit a stranger's account at another address.
+  const memoText = (memoInput.address ?? address) === address ? memoInput.text : '';
   const memo = network?.memoKind ? memoText.trim() : '';
   const debouncedAddress = useDebouncedValue(address, CHECK_DELAY_MS);
   const debouncedMemo = useDebouncedValue(memo, CHECK_DELAY_MS);
@@ -38,10 +46,15 @@ export function useRecipient(
   const parsed = network || parseQuery.data?.network ? parseQuery.data : undefined;
   const error = network ? parseQuery.error : null;
 
+  function fillDestination(fields: { address: string; memo: string | null }) {
+    setAddressText(fields.address);
+    setMemoInput({ text: fields.memo ?? '', address: fields.address });
+  }
+
   const fillFields = useEffectEvent((fields: Schemas['ParsedAddress']) => {
     selection.selectAsset(fields.symbol ?? symbol, fields.network ?? networkId);
-    setAddressText(fields.address);
-    if (fields.memo !== null) setMemoText(fields.memo);
+    if (fields.memo === null) setAddressText(fields.address);
+    else fillDestination(fields);
     onParse?.(fields);
   });
 
@@ -56,7 +69,8 @@ export function useRecipient(
     addressText,
     memoText,
     setAddressText,
-    setMemoText,
+    setMemoText: (text: string) => setMemoInput({ text }),
+    fillDestination,
     destination,
     /** The address is valid, and the user has stopped typing. */
     isChecked: isValid && memo === debouncedMemo,
