@@ -69,3 +69,14 @@ test('prices refresh within 5 s of reconnecting', async ({ app, page, context, s
   });
   await expect(app.getButton('Buy')).toBeEnabled();
 });
+
+test('airplane mode greys the cached price in Markets', async ({ app, page, context }) => {
+  const price = page.getByTestId('market-BTC').getByText('$50,000.00');
+  await app.openAsNewUser();
+  await app.navigate('Tabs', { screen: 'Markets' });
+  await expect(price).not.toHaveCSS('color', MUTED_COLOR);
+
+  await context.setOffline(true);
+
+  await expect(price).toHaveCSS('color', MUTED_COLOR);
+});

@@ -50,12 +50,19 @@ test('a quote can be confirmed on a phone whose clock is an hour fast', async ({
   await expect(app.getText('You bought Bitcoin')).toBeVisible();
 });
 
-test('a declined card fails the order and leaves the balance unchanged', async ({ app, page }) => {
-  await app.openAsNewUser({ card: 'declines', balances: { BTC: '0.01' } });
+test('a declined card fails the order and leaves the balance unchanged', async ({
+  app,
+  page,
+  server,
+}) => {
+  const user = await app.openAsNewUser({ card: 'declines', balances: { BTC: '0.01' } });
 
   await placeOrder(app, 'Buy', '100');
 
   await expect(app.getText('Your card was declined')).toBeVisible();
+  expect(await server.request('GET', '/orders', { user })).toMatchObject({
+    items: [{ status: 'failed' }],
+  });
   await app.getButton('Done').click();
   await expect(page.getByTestId('holding-BTC')).toContainText('0.01 BTC');
   await expect(page.getByTestId('total-balance')).toHaveText('$500.00');

@@ -16,7 +16,7 @@ test('a weekly plan whose card fails three times is paused and notified', async 
   page,
   server,
 }) => {
-  await app.openAsNewUser({ card: 'declines' });
+  const user = await app.openAsNewUser({ card: 'declines' });
   await app.getButton('Recurring').click();
   await app.getButton('New recurring buy').click();
   await typeOnKeypad(app, '50');
@@ -29,6 +29,9 @@ test('a weekly plan whose card fails three times is paused and notified', async 
 
   await expect(app.getText('Three buys in a row failed')).toBeVisible();
   await expect(app.getText('Your card was declined')).toHaveCount(3);
+  expect(await server.request('GET', '/recurring', { user })).toMatchObject({
+    items: [{ frequency: 'weekly', status: 'paused' }],
+  });
   await expect
     .poll(() => page.evaluate(() => window.sternaDevice.shownNotifications.at(-1)?.title))
     .toBe('Your recurring buy is paused');

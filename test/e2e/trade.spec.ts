@@ -29,6 +29,7 @@ test('cancelling a limit buy returns its locked funds', async ({ app, page, serv
   await expect(app.getText('0.01 BTC at $50,000.00')).toBeVisible();
   await expect(app.getButton(/^Bid 50,000.00/)).toBeVisible();
   await expect(page.getByTestId('available-funds')).toContainText('$499.');
+  expect(Number((await getBalance(server, user, 'USD'))?.locked)).toBeGreaterThanOrEqual(500);
 
   await app.getButton('Cancel order').click();
 
