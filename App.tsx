@@ -14,6 +14,7 @@ import { queryClient } from '@/core/query/client';
 import { persistOptions } from '@/core/query/persistence';
 import { useConnectivityMonitor } from '@/core/sync/useConnectivityMonitor';
 import { useStartup } from '@/core/sync/useStartup';
+import { CrashBoundary } from '@/navigation/CrashBoundary';
 import { linking } from '@/navigation/linking';
 import { navigationRef } from '@/navigation/navigationRef';
 import { RootNavigator } from '@/navigation/RootNavigator';
@@ -43,7 +44,9 @@ export function App({ services, apiUrl }: AppProps) {
               <ThemeProvider preference={theme}>
                 <AppLock>
                   <ToastProvider>
-                    <Navigation />
+                    <CrashBoundary>
+                      <Navigation />
+                    </CrashBoundary>
                   </ToastProvider>
                 </AppLock>
                 <services.PrivacyCover />

@@ -22,7 +22,7 @@ export type RootStackParamList = {
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   AssetDetail: { symbol: string };
-  LiteOrder: { side: Schemas['Side']; symbol?: string };
+  LiteOrder: { side: Schemas['Side']; symbol?: string; initialUsd?: string };
   Receipt: { orderId: string };
   Alerts: undefined;
   Recurring: undefined;

@@ -24,3 +24,15 @@ test('a stalled request times out and can be retried', async ({ app, page, serve
 
   await expect(app.getText('We’re checking your details')).toBeVisible();
 });
+
+test('a response that breaks a screen leads to a retry', async ({ app, page }) => {
+  const items = [{ symbol: 'BTC', available: 'not a number', locked: '0', earning: '0' }];
+  await page.route('**/balances', (route) => route.fulfill({ json: { items } }));
+  await app.openAsNewUser();
+  await expect(app.getText('That didn’t load')).toBeVisible();
+  await page.unrouteAll();
+
+  await app.getButton('Try again').click();
+
+  await expect(app.getText('Buy your first crypto').first()).toBeVisible();
+});

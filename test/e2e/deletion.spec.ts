@@ -70,3 +70,20 @@ test('a pending transfer leads to Activity', async ({ app, page }) => {
 
   await expect(page.getByRole('heading', { name: 'Activity' })).toBeVisible();
 });
+
+test('a cash balance leads to Cash out', async ({ app, page }) => {
+  await openDeletion(app, { USD: '20' });
+
+  await app.getButton(/^\$20\.00/).click();
+
+  await expect(page.getByRole('heading', { name: 'Cash out' })).toBeVisible();
+});
+
+test('funds in Earn lead to the Earn tab', async ({ app, page }) => {
+  await app.openAs(SEEDED_HOLDER);
+  await app.navigate('DeleteAccount');
+
+  await app.getButton(/^Funds in Earn/).click();
+
+  await expect(page.getByRole('heading', { name: 'Earn', exact: true })).toBeVisible();
+});

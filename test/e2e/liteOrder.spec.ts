@@ -68,6 +68,15 @@ test('a declined card fails the order and leaves the balance unchanged', async (
   await expect(page.getByTestId('total-balance')).toHaveText('$500.00');
 });
 
+test('trying again after a declined card keeps the amount', async ({ app }) => {
+  await app.openAsNewUser({ card: 'declines' });
+  await placeOrder(app, 'Buy', '73');
+
+  await app.getButton('Try again').click();
+
+  await expect(app.getText(/^\$73$/)).toBeVisible();
+});
+
 test('a receipt follows a pending charge until it times out', async ({ app, server }) => {
   await app.openAsNewUser({ card: 'pending' });
   await placeOrder(app, 'Buy', '100');

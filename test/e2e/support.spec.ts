@@ -1,4 +1,5 @@
 import { expect, test } from '../harness';
+import { createLargeWithdrawal, freezeAccount, rejectWithdrawal } from '../harness/staffWork';
 import { getLatestThread, replyAsAgent, sendChatMessage } from '../harness/supportFlows';
 
 test('messages queued offline survive a restart and arrive once, in order', async ({
@@ -82,4 +83,24 @@ test('another language ends the chat and applies to the next one', async ({ app,
   await sendChatMessage(app, 'Hola');
 
   await expect.poll(() => getLatestThread(server, user)).toMatchObject({ language: 'es' });
+});
+
+test('a frozen account leads to support', async ({ app, server }) => {
+  await freezeAccount(server, await app.openAsNewUser());
+
+  await app.getButton(/^Your account is frozen/).click();
+
+  await expect(app.getText('How can we help?')).toBeVisible();
+});
+
+test('a send that staff rejected leads to support', async ({ app, server }) => {
+  await server.setPrice('BTC', '50000');
+  const { user, transferId } = await createLargeWithdrawal(server);
+  await rejectWithdrawal(server, transferId);
+  await app.openAs(user);
+  await app.navigate('Transfer', { id: transferId });
+
+  await app.getButton('Chat with support').click();
+
+  await expect(app.getText('How can we help?')).toBeVisible();
 });

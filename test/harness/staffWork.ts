@@ -1,6 +1,6 @@
-// Funds that wait for an admin.
+// An admin's work: funds that wait for one, and their decisions.
 
-import type { DevServer } from './DevServer';
+import type { DevServer, TestUser } from './DevServer';
 import { createCardholder, payByCard } from './spendCardFlows';
 
 const BITCOIN_ADDRESS = 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4';
@@ -35,4 +35,15 @@ export async function createUnassignedRefund(server: DevServer, merchant: string
   await server.request('POST', '/dev/card-refunds', {
     body: { authorizationId, fiatAmount: '40' },
   });
+}
+
+export async function rejectWithdrawal(server: DevServer, transferId: string): Promise<void> {
+  const user = await server.createUser({ role: 'admin' });
+  await server.request('POST', `/admin/withdrawals/${transferId}/reject`, { user });
+}
+
+export async function freezeAccount(server: DevServer, { userId }: TestUser): Promise<void> {
+  const user = await server.createUser({ role: 'admin' });
+  const body = { reason: 'Stolen card reported' };
+  await server.request('POST', `/admin/users/${userId}/freeze`, { user, body });
 }

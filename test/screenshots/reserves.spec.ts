@@ -18,3 +18,8 @@ test('reserves and protection fund', async ({ app, page, server }) => {
   await app.getText('Share of fees').first().scrollIntoViewIfNeeded();
   await app.captureScreenshots('protection-fund-history');
 });
+
+test('reserves with a shortfall', async ({ app, server }) => {
+  await openReservesAfterSnapshot(app, server, { LTC: '50000000' });
+  await captureWhenShown(app, 'held less than we owe', 'reserves-shortfall');
+});

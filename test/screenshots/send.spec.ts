@@ -87,4 +87,6 @@ test('address book', async ({ app, server }) => {
   await captureWhenShown(app, 'Savings', 'address-book');
   await app.getButton(/^Savings/).click();
   await captureWhenShown(app, 'Save name', 'address-edit');
+  await app.getButton('Remove address').click();
+  await captureWhenShown(app, 'Your past sends to it', 'address-removal');
 });

@@ -11,7 +11,7 @@ import { OrderForm } from './components/OrderForm';
 
 export function LiteOrderScreen({ route, navigation }: RootScreenProps<'LiteOrder'>) {
   const { t } = useTranslation();
-  const { side, symbol } = route.params;
+  const { side, symbol, initialUsd } = route.params;
   const { isLocked } = useMoneyActions();
   const assetsQuery = useAssets();
   const balancesQuery = useBalances();
@@ -42,6 +42,7 @@ export function LiteOrderScreen({ route, navigation }: RootScreenProps<'LiteOrde
         side={side}
         asset={asset}
         choices={choices}
+        initialUsd={initialUsd}
         onSelectAsset={(selectedSymbol) => navigation.setParams({ symbol: selectedSymbol })}
         onPlaced={(orderId) => navigation.replace('Receipt', { orderId })}
       />

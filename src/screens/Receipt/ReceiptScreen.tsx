@@ -10,7 +10,12 @@ export function ReceiptScreen({ route, navigation }: RootScreenProps<'Receipt'>)
   const order = orderQuery.data;
   const retry =
     order?.status === 'failed'
-      ? () => navigation.replace('LiteOrder', { side: order.side, symbol: order.symbol })
+      ? () =>
+          navigation.replace('LiteOrder', {
+            side: order.side,
+            symbol: order.symbol,
+            initialUsd: order.fiatAmount ?? undefined,
+          })
       : undefined;
 
   return (

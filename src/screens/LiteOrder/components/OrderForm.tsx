@@ -20,11 +20,19 @@ interface OrderFormProps {
   asset: Asset;
   /** The coins that the picker offers. */
   choices: Asset[];
+  initialUsd?: string;
   onSelectAsset: (symbol: string) => void;
   onPlaced: (orderId: string) => void;
 }
 
-export function OrderForm({ side, asset, choices, onSelectAsset, onPlaced }: OrderFormProps) {
+export function OrderForm({
+  side,
+  asset,
+  choices,
+  initialUsd,
+  onSelectAsset,
+  onPlaced,
+}: OrderFormProps) {
   const { t } = useTranslation();
   const format = useFormatter();
   const addCardAction = useAddCardAction();
@@ -35,7 +43,7 @@ export function OrderForm({ side, asset, choices, onSelectAsset, onPlaced }: Ord
   const needsCard = side === 'buy' && !source.isLoading && source.cards.length === 0 && !hasCash;
   const isPaidByCard = needsCard || (side === 'buy' && source.card !== undefined);
   const feeRate = (isPaidByCard ? fees?.cardRate : fees?.takerRate) ?? '0';
-  const amount = useOrderAmount({ side, asset, feeRate, isPaidByCard });
+  const amount = useOrderAmount({ side, asset, feeRate, isPaidByCard, initialUsd });
 
   const createQuote = useCreateQuote();
   const [quote, setQuote] = useState<TimedQuote>();

@@ -24,10 +24,17 @@ interface OrderAmountOptions {
   asset: Asset;
   feeRate: string;
   isPaidByCard: boolean;
+  initialUsd?: string;
 }
 
 /** The typed amount: `entry` is for `AmountEntry`, and `request` is set once it can be quoted. */
-export function useOrderAmount({ side, asset, feeRate, isPaidByCard }: OrderAmountOptions) {
+export function useOrderAmount({
+  side,
+  asset,
+  feeRate,
+  isPaidByCard,
+  initialUsd,
+}: OrderAmountOptions) {
   const { t } = useTranslation();
   const format = useFormatter();
   const fiat = useDisplayFiat();
@@ -38,7 +45,11 @@ export function useOrderAmount({ side, asset, feeRate, isPaidByCard }: OrderAmou
   const availableCoin = useAvailableAmount(symbol);
   const cash = useSpendableCash();
 
-  const [input, setInput] = useState({ text: '', unit: 'fiat' as AmountUnit, symbol });
+  const [input, setInput] = useState(() => ({
+    text: initialUsd ? fiat.fromUsd(initialUsd).round(fiat.decimals).toFixed() : '',
+    unit: 'fiat' as AmountUnit,
+    symbol,
+  }));
   // An amount of one coin means nothing for another.
   if (input.symbol !== symbol) {
     setInput({ ...input, text: input.unit === 'fiat' ? input.text : '', symbol });
