@@ -22,6 +22,31 @@ impl SearchQuery {
     pub fn get_pattern(&self) -> String {
         build_search_pattern(&self.get_term())
     }
+
+    /// The term as a pattern for `GLOB` on text that is stored in any letter case, since SQLite folds only ASCII.
+    pub fn get_case_insensitive_pattern(&self) -> String {
+        let term = self.search.as_deref().unwrap_or_default().trim();
+        let characters: String = term.chars().take(MAX_PATTERN_TERM_LENGTH).map(build_character_pattern).collect();
+        format!("*{characters}*")
+    }
+}
+
+/// The `GLOB` pattern of `character` in either case.
+fn build_character_pattern(character: char) -> String {
+    match character {
+        // Turkish pairs these differently from other languages.
+        'i' | 'I' | 'ı' | 'İ' => "[iIıİ]".to_owned(),
+        '*' | '?' | '[' => format!("[{character}]"),
+        // SQLite would end the pattern here.
+        '\0' => char::REPLACEMENT_CHARACTER.to_string(),
+        _ if character.is_alphabetic() => {
+            // The upper case of a letter such as ß has two characters, which one pair of brackets cannot match.
+            let cases = [character.to_lowercase().to_string(), character.to_uppercase().to_string()];
+            let single_characters: String = cases.into_iter().filter(|case| case.chars().count() == 1).collect();
+            format!("[{character}{single_characters}]")
+        }
+        _ => character.to_string(),
+    }
 }
 
 /// The `GLOB` pattern of any text that contains `term`.

@@ -61,11 +61,11 @@ async fn list_open_withdrawals(
         r#"SELECT transfers.id AS "id!: Id", email, users.status AS "user_status: UserStatus"
            FROM transfers JOIN users ON users.id = user_id
            WHERE transfers.status IN ('pending', 'broadcast') AND kind = 'withdrawal' AND transfers.id < ?
-               AND (requires_approval OR NOT ?) AND instr(lower(concat_ws(' ', email, symbol, address)), ?)
+               AND (requires_approval OR NOT ?) AND concat_ws(' ', email, symbol, address) GLOB ?
            ORDER BY transfers.id DESC LIMIT ?"#,
         page.get_before_id()?,
         filter.needs_approval.unwrap_or(false),
-        search.get_term(),
+        search.get_case_insensitive_pattern(),
         page.get_row_limit()?
     )
     .fetch_all(state.readers())

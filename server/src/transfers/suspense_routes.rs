@@ -44,10 +44,10 @@ async fn list_suspense_deposits(
 ) -> ApiResult<Json<Page<Transfer>>> {
     let ids = sqlx::query_scalar!(
         r#"SELECT id AS "id!: Id" FROM transfers WHERE user_id IS NULL AND status = 'confirmed' AND id < ?
-               AND instr(lower(concat_ws(' ', symbol, tx_hash, memo)), ?)
+               AND concat_ws(' ', symbol, tx_hash, memo) GLOB ?
            ORDER BY id DESC LIMIT ?"#,
         page.get_before_id()?,
-        search.get_term(),
+        search.get_case_insensitive_pattern(),
         page.get_row_limit()?
     )
     .fetch_all(state.readers())

@@ -72,10 +72,10 @@ async fn list_house_fundings(
         r#"SELECT fundings.id, email AS staff_email, account AS "account: _", direction AS "direction: _", symbol,
                   amount AS "amount: _", reference, fundings.created_at
            FROM house_fundings AS fundings JOIN users ON users.id = staff_id
-           WHERE fundings.id < ? AND instr(lower(symbol || ' ' || reference), ?)
+           WHERE fundings.id < ? AND symbol || ' ' || reference GLOB ?
            ORDER BY fundings.id DESC LIMIT ?"#,
         page.get_before_id()?,
-        search.get_term(),
+        search.get_case_insensitive_pattern(),
         page.get_row_limit()?
     )
     .fetch_all(state.readers())

@@ -42,6 +42,30 @@ async fn negative_funding_is_refused() {
     admin.post(FUNDINGS_PATH, build_funding("deposit", "-5")).await.assert_error(422, "amount_not_positive");
 }
 
+async fn count_matches(reference: &str, term: &str) -> usize {
+    let (_app, admin) = start_with_admin().await;
+    let mut funding = build_funding("deposit", "250");
+    funding["reference"] = json!(reference);
+    admin.post(FUNDINGS_PATH, funding).await.expect_success();
+    admin.list(&format!("{FUNDINGS_PATH}?search={term}")).await.len()
+}
+
+#[actix_web::test]
+async fn search_finds_a_reference_in_any_script_and_case() {
+    for (reference, term) in
+        [("ПЕРЕВОД 17", "перевод"), ("перевод", "ПЕРЕВОД"), ("İŞLEM", "işlem"), ("Straße", "straße")]
+    {
+        assert_eq!(count_matches(reference, term).await, 1, "{term}");
+    }
+}
+
+#[actix_web::test]
+async fn pattern_characters_in_a_search_are_literal() {
+    for (term, expected_count) in [("e*7", 0), ("w%3Fre", 0), ("wire%00", 0), ("[17]", 1)] {
+        assert_eq!(count_matches("Wire [17]", term).await, expected_count, "{term}");
+    }
+}
+
 #[actix_web::test]
 async fn balances_page_by_symbol() {
     let (_app, admin) = start_with_admin().await;

@@ -58,6 +58,14 @@ async fn rejection_notifies_the_user() {
 }
 
 #[tokio::test]
+async fn open_withdrawal_is_found_by_its_symbol_in_any_case() {
+    let (app, _user, _id) = start_with_send("0.5").await;
+    let admin = app.create_admin().await;
+    assert_eq!(admin.list("/admin/withdrawals?search=btc").await.len(), 1);
+    assert_eq!(admin.list("/admin/withdrawals?search=usdt").await.len(), 0);
+}
+
+#[tokio::test]
 async fn approval_updates_the_other_consoles() {
     let (app, _user, id) = start_with_send("0.5").await;
     let mut socket = app.create_admin().await.open_socket().await;

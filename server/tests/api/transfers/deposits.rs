@@ -132,6 +132,15 @@ async fn deposit_in_suspense_is_assigned_once() {
 }
 
 #[tokio::test]
+async fn deposit_in_suspense_is_found_by_its_memo_in_any_case() {
+    let (app, _user, output) = prepare_deposit("XRP", Network::Xrp, "25").await;
+    process_output(&app, Network::Xrp, FakeOutput { memo: Some("ИВАН".to_owned()), ..output }).await;
+    let admin = app.create_admin().await;
+    assert_eq!(admin.list("/admin/suspense-deposits?search=иван").await.len(), 1);
+    assert_eq!(admin.list("/admin/suspense-deposits?search=анна").await.len(), 0);
+}
+
+#[tokio::test]
 async fn deposit_of_a_user_deleted_before_its_confirmation_goes_to_suspense() {
     let (app, _user, output) = prepare_deposit("BTC", Network::Bitcoin, "0.5").await;
     process_output(&app, Network::Bitcoin, FakeOutput { confirmations: 1, ..output.clone() }).await;
