@@ -87,6 +87,20 @@ test('a receipt follows a pending charge until it times out', async ({ app, serv
   await expect(app.getText('Your bank didn’t answer')).toBeVisible();
 });
 
+test('a rate-limited retry leaves the outcome unknown', async ({ app, page }) => {
+  await app.openAsNewUser({ card: 'succeeds' });
+  await reviewOrder(app, 'Buy', '100');
+  await page.route('**/orders', (route) => route.fulfill({ status: 500 }), { times: 1 });
+  await app.getButton('Confirm').click();
+  await expect(app.getButton('Try again')).toBeVisible();
+  const json = { code: 'rate_limited', message: 'Too many requests.' };
+  await page.route('**/orders', (route) => route.fulfill({ status: 429, json }));
+
+  await Promise.all([page.waitForResponse('**/orders'), app.getButton('Try again').click()]);
+
+  await expect(app.getText('this may have gone through')).toBeVisible();
+});
+
 test('a confirmation whose response is lost buys once when retried', async ({ app, page }) => {
   await app.openAsNewUser({ card: 'succeeds' });
   await reviewOrder(app, 'Buy', '100');

@@ -50,19 +50,18 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
-/** A 4xx response changed nothing. After any other failure, a write may have been committed. */
-export function isRefusal(error: unknown): boolean {
-  return error instanceof ApiError && error.status !== undefined && error.status < 500;
-}
-
 /** Authentication, a proxy and the rate limit answer before the route sees the request. */
 function isTransient({ status, code = 'rate_limited' }: ApiError): boolean {
   return status === 401 || status === 408 || (status === 429 && code === 'rate_limited');
 }
 
-/** Whether the server examined the request and refused it, so that repeating it cannot succeed. */
-export function isFinalRefusal(error: unknown): boolean {
-  return error instanceof ApiError && isRefusal(error) && !isTransient(error);
+/**
+ * Whether the server examined the request and refused it, so that repeating it cannot succeed.
+ * After any other failure, this attempt or an earlier one may have been committed.
+ */
+export function isRefusal(error: unknown): boolean {
+  if (!(error instanceof ApiError) || error.status === undefined) return false;
+  return error.status < 500 && !isTransient(error);
 }
 
 /** Returns displayable text for any thrown value. */

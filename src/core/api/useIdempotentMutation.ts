@@ -5,7 +5,7 @@ import {
   useMutation,
 } from '@tanstack/react-query';
 import { v7 as createUuidV7 } from 'uuid';
-import { isFinalRefusal } from './ApiError';
+import { isRefusal } from './ApiError';
 import {
   findUnansweredRequest,
   removeUnansweredRequest,
@@ -38,7 +38,7 @@ export function useIdempotentMutation<Data, Variables = void>({
       await removeUnansweredRequest(intent);
       return data;
     } catch (error) {
-      if (isFinalRefusal(error)) await removeUnansweredRequest(intent);
+      if (isRefusal(error)) await removeUnansweredRequest(intent);
       throw error;
     }
   }
@@ -54,7 +54,7 @@ export function useIdempotentMutation<Data, Variables = void>({
         } catch (error) {
           // A refusal proves that the earlier request was never executed, so a newer one can follow.
           const isSameRequest = hashKey([earlierRequest.variables]) === hashKey([variables]);
-          if (isSameRequest || !isFinalRefusal(error)) throw error;
+          if (isSameRequest || !isRefusal(error)) throw error;
         }
       }
       return sendRequest(intent, {
