@@ -2,7 +2,7 @@ use serde::{Deserialize, Serialize};
 use sqlx::{FromRow, QueryBuilder, Sqlite, SqlitePool, types::Json};
 use utoipa::{IntoParams, ToSchema};
 
-use super::{ActivityCategory, ActivityDetails, ActivityKind, ActivityStatus};
+use super::{ActivityCategory, ActivityDetails, ActivityKind, ActivityStatus, indexes::choose_index};
 use crate::{
     error::{ApiError, ApiResult},
     http::{Page, PageQuery},
@@ -54,16 +54,6 @@ impl ActivityFilter {
             _ => Ok(()),
         }
     }
-
-    /// Left to itself, SQLite can prefer `activity_by_user` for the cursor's range and read the whole history.
-    fn choose_index(&self) -> &'static str {
-        match (self.category, &self.symbol) {
-            (None, None) => "activity_by_user",
-            (Some(_), None) => "activity_by_category",
-            (None, Some(_)) => "activity_by_symbol",
-            (Some(_), Some(_)) => "activity_by_category_and_symbol",
-        }
-    }
 }
 
 /// A page of the user's events, newest first. Each filter has an index, so the cost does not grow with the history.
@@ -79,7 +69,7 @@ pub async fn list_page(
 
     // Built at run time, because SQLite cannot choose an index for a condition that a parameter switches off.
     let mut query = QueryBuilder::<Sqlite>::new("SELECT * FROM activity INDEXED BY ");
-    query.push(filter.choose_index()).push(" WHERE user_id = ").push_bind(user_id);
+    query.push(choose_index(filter)).push(" WHERE user_id = ").push_bind(user_id);
     if let Some(category) = filter.category {
         query.push(" AND category = ").push_bind(category);
     }

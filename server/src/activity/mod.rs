@@ -1,6 +1,7 @@
 //! One list of everything that happened in an account.
 
 mod event;
+mod indexes;
 mod list;
 mod routes;
 mod statement;
