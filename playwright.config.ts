@@ -4,6 +4,7 @@ import { findChromium } from './test/harness/chromium';
 export default defineConfig({
   testMatch: '*.spec.ts',
   globalSetup: './test/harness/servePreview.ts',
+  fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
   expect: { timeout: 20_000 },

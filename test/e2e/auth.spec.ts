@@ -103,11 +103,12 @@ test.describe('sign-in', () => {
 test.describe('session', () => {
   test('outlives its access token and a restart', async ({ app, page, server }) => {
     const user = await app.openAsNewUser();
+    await app.close();
+    await server.advanceClock(3600);
     const refreshResponse = page.waitForResponse(
       (response) => response.url().endsWith('/auth/refresh') && response.ok(),
     );
 
-    await server.advanceClock(3600);
     await app.open('profile');
     await refreshResponse;
 

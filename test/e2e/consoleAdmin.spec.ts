@@ -7,9 +7,6 @@ import {
   createUnassignedRefund,
 } from '../harness/staffWork';
 
-// These tests change the catalogue, countries and reserves, so they get a server of their own.
-test.use({ serverFlags: ['--no-rate-limit', '--no-simulator'] });
-
 test.beforeEach(({ server }) => server.setPrice('BTC', '50000'));
 
 async function openSubmission(staffConsole: ConsolePage, user: TestUser): Promise<void> {
@@ -18,7 +15,6 @@ async function openSubmission(staffConsole: ConsolePage, user: TestUser): Promis
   await staffConsole.getRow(user.email).getByRole('link').click();
 }
 
-/** Tests share a server, so each one edits a tier of its own. */
 async function createTier(server: DevServer, tier: string, member?: TestUser): Promise<void> {
   const user = await server.createUser({ role: 'admin' });
   const body = { makerRate: '0.0002', takerRate: '0.0005', cardRate: '0.01' };

@@ -59,7 +59,6 @@ test('giving a halted coin to the fund enables deletion', async ({ app, server }
   await submitDonation(app, user.password);
 
   await expect(app.getButton('Delete account')).toBeEnabled();
-  await server.request('POST', '/admin/assets/DOT/resume', { user: admin });
 });
 
 test('a pending transfer leads to Activity', async ({ app, page }) => {

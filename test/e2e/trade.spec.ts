@@ -19,8 +19,6 @@ test.beforeEach(async ({ server }) => {
   seller = await server.createUser({ balances: { BTC: '1' } });
 });
 
-test.afterEach(({ server }) => server.request('DELETE', '/orders', { user: seller }));
-
 test('cancelling a limit buy returns its locked funds', async ({ app, page, server }) => {
   const user = await app.openAsNewUser({ balances: { USD: '1000' } });
   await switchToPro(app);

@@ -4,9 +4,6 @@ import { switchToPro } from '../harness/tradeFlows';
 
 const CHART_Y = 170;
 
-// Other tests move the clock, which leaves gaps in the candles, so these get a server of their own.
-test.use({ serverFlags: ['--no-rate-limit', '--no-simulator'] });
-
 /** Touches the chart with one finger per x of the first frame, and moves them through the rest. */
 async function touchChart(page: Page, frames: number[][]): Promise<void> {
   const session = await page.context().newCDPSession(page);

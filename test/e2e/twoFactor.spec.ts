@@ -52,8 +52,9 @@ test('the authenticator app is opened with the displayed key', async ({ app, pag
 
   await app.getButton('Open authenticator app').click();
 
-  const [url = ''] = await page.evaluate(() => window.sternaDevice.openedUrls);
-  expect(new URL(url).searchParams.get('secret')).toBe(await readSetupKey(app));
+  await expect
+    .poll(() => page.evaluate(() => window.sternaDevice.openedUrls))
+    .toEqual([expect.stringMatching(`[?&]secret=${await readSetupKey(app)}(&|$)`)]);
 });
 
 test('a missing code moves the focus to its field', async ({ app, server }) => {
@@ -80,8 +81,9 @@ test('the saved file holds the displayed recovery codes', async ({ app, page, se
 
   await app.getButton('Save file').click();
 
-  const [file] = await page.evaluate(() => window.sternaDevice.sharedFiles);
-  expect(file?.content.split('\n')).toEqual(await app.getText(RECOVERY_CODE).allInnerTexts());
+  await expect
+    .poll(() => page.evaluate(() => window.sternaDevice.sharedFiles[0]?.content.split('\n')))
+    .toEqual(await app.getText(RECOVERY_CODE).allInnerTexts());
 });
 
 test('sign-in completes with an authenticator code', async ({ app, server }) => {

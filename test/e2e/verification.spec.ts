@@ -85,7 +85,7 @@ test('a denied camera permission leads to system settings', async ({ app, page }
 
   await app.getButton('Open settings').click();
 
-  expect(await page.evaluate(() => window.sternaDevice.openSettingsCount)).toBe(1);
+  await expect.poll(() => page.evaluate(() => window.sternaDevice.openSettingsCount)).toBe(1);
 });
 
 test('a photo can be chosen when the camera is denied', async ({ app }) => {

@@ -5,7 +5,7 @@ import { captureVariants } from './screenshots';
 
 const TOKENS_STORAGE_KEY = 'secure-storage:session.tokens';
 
-/** The app's browser preview, connected to the worker's server. */
+/** The app's browser preview, connected to the test's server. */
 export class AppPage {
   private readonly page: Page;
   private readonly server: DevServer;
@@ -24,6 +24,11 @@ export class AppPage {
     await this.page.waitForFunction(() => window.sternaPreview?.isReady());
   }
 
+  /** Quits the app. Its storage remains for the next `open`. */
+  async close(): Promise<void> {
+    await this.page.goto('about:blank');
+  }
+
   /** Launches the app with a saved session, without the sign-in form. */
   async openAs(
     { email, password }: Pick<TestUser, 'email' | 'password'>,
@@ -35,14 +40,18 @@ export class AppPage {
       { body: { email, password, totpCode, deviceName: 'iPhone' } },
     );
     await this.page.addInitScript(
-      ({ key, tokens }) => {
+      ({ origin, key, tokens }) => {
         // A reload must keep rotated or removed tokens, so each pair is written only once.
-        if (window === window.top && !sessionStorage.getItem(tokens)) {
+        if (location.origin === origin && !sessionStorage.getItem(tokens)) {
           sessionStorage.setItem(tokens, 'written');
           localStorage.setItem(key, tokens);
         }
       },
-      { key: TOKENS_STORAGE_KEY, tokens: JSON.stringify({ accessToken, refreshToken }) },
+      {
+        origin: new URL(`${process.env.PREVIEW_URL}`).origin,
+        key: TOKENS_STORAGE_KEY,
+        tokens: JSON.stringify({ accessToken, refreshToken }),
+      },
     );
     await this.open();
   }

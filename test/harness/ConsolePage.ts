@@ -5,7 +5,7 @@ import { SCREENSHOT_DIRECTORY } from './screenshots';
 
 export const DESKTOP_VIEWPORT = { width: 1360, height: 850 };
 
-/** The console's production build, as the worker's server serves it, in a window of its own. */
+/** The console's production build, as the test's server serves it, in a window of its own. */
 export class ConsolePage {
   readonly page: Page;
   private readonly server: DevServer;

@@ -1,8 +1,9 @@
+import { cp, rm } from 'node:fs/promises';
 import { test as baseTest, expect } from '@playwright/test';
 import { AppPage } from './AppPage';
 import { ConsolePage, DESKTOP_VIEWPORT } from './ConsolePage';
 import { DevServer } from './DevServer';
-import { startServerProcess } from './serverProcess';
+import { createDataDirectory, startServerProcess } from './serverProcess';
 
 export type { AppPage } from './AppPage';
 export type { ConsolePage } from './ConsolePage';
@@ -10,39 +11,54 @@ export type { DevServer, TestUser } from './DevServer';
 export { SEEDED_HOLDER } from './DevServer';
 export { expect };
 
-const SERVER_START_TIMEOUT_MS = 120_000;
+const SEED_TIMEOUT_MS = 120_000;
 
 interface TestFixtures {
-  /** Shared by the tests of one worker, so a test sets every price that it depends on. */
+  /** Moves prices and runs market makers. Without it, prices stay constant. */
+  isSimulatorEnabled: boolean;
+  /** The test's own server, on a copy of the seed data. */
   server: DevServer;
   app: AppPage;
   staffConsole: ConsolePage;
 }
 
 interface WorkerFixtures {
-  /** `test.use({ serverFlags })` at the top of a file gives it a separate server. */
-  serverFlags: string[];
-  serverUrl: string;
+  /** Seeding takes seconds, so each worker does it once. */
+  seedDirectory: string;
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
-  serverFlags: [['--no-simulator', '--no-rate-limit'], { scope: 'worker', option: true }],
+  isSimulatorEnabled: [false, { option: true }],
 
-  serverUrl: [
-    async ({ serverFlags }, use) => {
-      const serverProcess = await startServerProcess(serverFlags);
-      await use(serverProcess.url);
+  seedDirectory: [
+    // biome-ignore lint/correctness/noEmptyPattern: Playwright requires a destructuring pattern.
+    async ({}, use) => {
+      const directory = await createDataDirectory();
+      const serverProcess = await startServerProcess(directory);
       await serverProcess.stop();
+      await use(directory);
+      await rm(directory, { recursive: true });
     },
-    { scope: 'worker', timeout: SERVER_START_TIMEOUT_MS },
+    { scope: 'worker', timeout: SEED_TIMEOUT_MS },
   ],
 
-  server: async ({ serverUrl }, use) => {
-    const server = new DevServer(serverUrl);
-    await use(server);
-    await server.setFaults({});
-    expect(await server.getAuditViolations()).toEqual([]);
-  },
+  server: [
+    async ({ seedDirectory, isSimulatorEnabled }, use) => {
+      const directory = await createDataDirectory();
+      await cp(seedDirectory, directory, { recursive: true });
+      const serverProcess = await startServerProcess(directory, { isSimulatorEnabled });
+      const server = new DevServer(serverProcess.url);
+      try {
+        await use(server);
+        expect(await server.getAuditViolations()).toEqual([]);
+      } finally {
+        await serverProcess.stop();
+        await rm(directory, { recursive: true });
+      }
+    },
+    // An automatic fixture is set up before `page`, so the server outlives the page's requests.
+    { auto: true },
+  ],
 
   app: async ({ page, server }, use) => {
     const uncaughtErrors: Error[] = [];

@@ -1,70 +1,53 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { type AddressInfo, createServer } from 'node:net';
+import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { createInterface } from 'node:readline';
 
 const EXECUTABLE_PATH = path.join(__dirname, '../../server/target/debug/sterna-dev');
 const CONSOLE_DIRECTORY = path.join(__dirname, '../../dist/console');
-const HEALTH_POLL_INTERVAL_MS = 100;
+const ADDRESS_LINE = /^API listening on (\S+)$/;
 
 export interface ServerProcess {
   url: string;
   stop(): Promise<void>;
 }
 
-async function findFreePort(): Promise<number> {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
+export function createDataDirectory(): Promise<string> {
+  return mkdtemp(path.join(tmpdir(), 'sterna-test-'));
 }
 
-function isHealthy(url: string): Promise<boolean> {
-  return fetch(`${url}/health`).then(
-    (response) => response.ok,
-    () => false,
-  );
-}
-
-/** Starts `sterna-dev` on a free port with an empty temporary data directory. */
-export async function startServerProcess(flags: string[]): Promise<ServerProcess> {
-  const port = await findFreePort();
-  const url = `http://127.0.0.1:${port}`;
-  const dataDirectory = await mkdtemp(path.join(tmpdir(), 'sterna-test-'));
+/** Starts `sterna-dev` on a free port, and resolves once it listens. */
+export async function startServerProcess(
+  dataDirectory: string,
+  { isSimulatorEnabled = false } = {},
+): Promise<ServerProcess> {
   const child = spawn(
     EXECUTABLE_PATH,
     [
-      '--port',
-      `${port}`,
-      '--data-directory',
-      dataDirectory,
-      '--console-directory',
-      CONSOLE_DIRECTORY,
-      ...flags,
+      '--port=0',
+      `--data-directory=${dataDirectory}`,
+      `--console-directory=${CONSOLE_DIRECTORY}`,
+      '--no-rate-limit',
+      ...(isSimulatorEnabled ? [] : ['--no-simulator']),
     ],
-    { stdio: ['ignore', 'ignore', 'pipe'] },
+    { stdio: ['ignore', 'pipe', 'inherit'] },
   );
-  let errorOutput = '';
-  child.stderr.on('data', (chunk) => {
-    errorOutput += chunk;
-  });
-  await once(child, 'spawn');
   const exit = once(child, 'exit');
   const kill = () => child.kill('SIGKILL');
   process.once('exit', kill);
 
-  while (!(await isHealthy(url))) {
-    if (child.exitCode !== null || child.signalCode !== null) {
-      throw new Error(
-        `sterna-dev exited with ${child.exitCode ?? child.signalCode}:\n${errorOutput}`,
-      );
-    }
-    await sleep(HEALTH_POLL_INTERVAL_MS);
-  }
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      const address = line.match(ADDRESS_LINE)?.[1];
+      if (address) resolve(address);
+    });
+    exit.then(
+      ([code, signal]) => reject(new Error(`sterna-dev exited with ${code ?? signal}`)),
+      reject,
+    );
+  });
 
   return {
     url,
@@ -72,7 +55,6 @@ export async function startServerProcess(flags: string[]): Promise<ServerProcess
       process.off('exit', kill);
       kill();
       await exit;
-      await rm(dataDirectory, { recursive: true });
     },
   };
 }

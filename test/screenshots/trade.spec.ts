@@ -3,7 +3,7 @@ import { captureWhenShown } from '../harness/captureWhenShown';
 import { failRequests, stallRequests } from '../harness/requestFaults';
 import { placeLimitBuy, selectOrderType, switchToPro } from '../harness/tradeFlows';
 
-test.use({ serverFlags: ['--no-rate-limit'] });
+test.use({ isSimulatorEnabled: true });
 
 test('trade', async ({ app, page }) => {
   test.slow();
