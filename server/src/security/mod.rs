@@ -7,6 +7,6 @@ mod status;
 pub use indirect_withdrawals::check_indirect_withdrawal;
 pub use routes::configure_routes;
 pub use status::{
-    SECURITY_DELAY, SecurityStatus, check_withdrawals_not_paused, count_hours_until, get_status, pause_withdrawals,
-    publish_status,
+    SECURITY_DELAY, SecurityStatus, check_withdrawals_not_paused, count_hours_until, get_status, has_paused_since,
+    pause_withdrawals, publish_status,
 };

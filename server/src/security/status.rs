@@ -69,6 +69,12 @@ pub async fn pause_withdrawals(transaction: &mut WriteTransaction, user_id: Id) 
     transfers::cancel_revocable_sends(transaction, user_id).await
 }
 
+/// Whether withdrawals were paused at `time` or have been at any moment after it.
+pub async fn has_paused_since(executor: impl SqliteExecutor<'_>, user_id: Id, time: Timestamp) -> ApiResult<bool> {
+    // The end of the latest pause stays stored after it has passed.
+    Ok(get_status(executor, user_id, time).await?.withdrawals_paused_until.is_some())
+}
+
 pub async fn check_withdrawals_not_paused(
     executor: impl SqliteExecutor<'_>,
     user_id: Id,

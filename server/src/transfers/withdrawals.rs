@@ -12,11 +12,14 @@ use super::{
     record::{TransferFailureReason, TransferRecord, TransferStatus, get_record},
     settlement::{fail_withdrawal, settle_withdrawal},
 };
-use crate::{error::ApiResult, id::Id, security, state::AppState, time::Timestamp, users};
+use crate::{error::ApiResult, id::Id, security, state::AppState, users};
 
-/// Why a withdrawal's owner may not send at present.
+/// Why a withdrawal may not be broadcast.
+#[derive(PartialEq)]
 enum Restriction {
+    /// It waits until its owner is unfrozen.
     Frozen,
+    /// A withdrawal pause began after its creation. That cancels it, even if the pause has ended since.
     Paused,
 }
 
@@ -71,7 +74,7 @@ async fn advance_withdrawal(run: &ChainRun<'_>, record: &mut TransferRecord) -> 
     let status = run.gateway.get_withdrawal_status(&withdrawal_id).await?;
     if matches!(status, WithdrawalStatus::Pending { .. }) {
         // Signing waits for the node, so the owner may have been restricted since the claim.
-        if is_owner_restricted(run.state, record).await? && release_unsent_claim(run, record).await? {
+        if is_restricted(run.state, record).await? && release_unsent_claim(run, record).await? {
             return Ok(());
         }
         run.gateway.broadcast_withdrawal(&withdrawal_id).await?;
@@ -87,9 +90,8 @@ async fn claim_withdrawal(state: &AppState, id: Id) -> ApiResult<Option<Transfer
     if record.status != TransferStatus::Pending {
         return Ok(None);
     }
-    match find_restriction(transaction.connection(), &record, state.now()).await? {
+    match find_restriction(transaction.connection(), &record).await? {
         Some(Restriction::Frozen) => return Ok(None),
-        // The pause could not cancel it at its start, because the withdrawal was claimed at that moment.
         Some(Restriction::Paused) => {
             fail_withdrawal(&mut transaction, &mut record, TransferFailureReason::Cancelled).await?;
         }
@@ -103,6 +105,8 @@ async fn claim_withdrawal(state: &AppState, id: Id) -> ApiResult<Option<Transfer
 }
 
 /// Undoes a claim, and discards its transaction, if no broadcast was attempted. Returns whether it did.
+///
+/// A pause cannot cancel a claimed withdrawal, so one that began during the claim cancels it here.
 async fn release_unsent_claim(run: &ChainRun<'_>, record: &mut TransferRecord) -> Result<bool, ChainRunError> {
     let may_be_unsent = record.is_irrevocable && record.status == TransferStatus::Pending;
     if !may_be_unsent || !run.gateway.discard_unsent_withdrawal(&record.id.to_string()).await? {
@@ -110,23 +114,27 @@ async fn release_unsent_claim(run: &ChainRun<'_>, record: &mut TransferRecord) -
     }
     record.is_irrevocable = false;
     record.tx_hash = None;
-    commit_record(run.state, record).await?;
+    let mut transaction = run.state.begin_write().await?;
+    if find_restriction(transaction.connection(), record).await? == Some(Restriction::Paused) {
+        fail_withdrawal(&mut transaction, record, TransferFailureReason::Cancelled).await?;
+    } else {
+        record.save(&mut transaction).await?;
+    }
+    transaction.commit().await?;
     Ok(true)
 }
 
-async fn is_owner_restricted(state: &AppState, record: &TransferRecord) -> ApiResult<bool> {
+async fn is_restricted(state: &AppState, record: &TransferRecord) -> ApiResult<bool> {
     let mut connection = state.readers().acquire().await?;
-    Ok(find_restriction(&mut connection, record, state.now()).await?.is_some())
+    Ok(find_restriction(&mut connection, record).await?.is_some())
 }
 
 async fn find_restriction(
     connection: &mut SqliteConnection,
     record: &TransferRecord,
-    now: Timestamp,
 ) -> ApiResult<Option<Restriction>> {
     let owner = users::get_user(&mut *connection, record.get_owner_id()?).await?;
-    let status = security::get_status(connection, owner.id, now).await?;
-    Ok(if status.withdrawals_paused_until.is_some() {
+    Ok(if security::has_paused_since(connection, owner.id, record.created_at).await? {
         Some(Restriction::Paused)
     } else {
         owner.check_can_move_money().is_err().then_some(Restriction::Frozen)

@@ -1,4 +1,4 @@
-//! A freeze holds a signed withdrawal until its first broadcast, on both adapters.
+//! Until its first broadcast, a freeze holds a signed withdrawal and a pause cancels it, on both adapters.
 
 use crate::harness::*;
 
@@ -8,6 +8,8 @@ test_on_each_node!(
     held_withdrawal_does_not_block_another_user,
     held_withdrawal_is_paid_once_after_the_freeze,
     freeze_holds_a_withdrawal_that_a_crash_left_signed,
+    ended_pause_cancels_a_signed_withdrawal,
+    cancelled_withdrawal_frees_its_nonce_or_inputs,
 );
 
 async fn broadcast_withdrawal_is_not_discarded(exchange: Exchange<impl TestNode>) {
@@ -69,4 +71,34 @@ async fn freeze_holds_a_withdrawal_that_a_crash_left_signed(mut exchange: Exchan
     exchange.confirm_transactions().await;
 
     assert_eq!(exchange.node.get_received_amount(&recipient).await, dec!(0));
+}
+
+/// Runs the job on a withdrawal of 0.4 that was signed before a pause, which has ended. Returns the recipient.
+async fn run_job_after_pause(exchange: &Exchange<impl TestNode>) -> String {
+    exchange.make_deposit(dec!(1)).await;
+    let (id, recipient) = exchange.request_native_withdrawal(dec!(0.4)).await;
+    exchange.sign_withdrawal(&id, &recipient, dec!(0.4)).await.unwrap();
+    let sql = "UPDATE users SET withdrawals_paused_until = (SELECT max(created_at) FROM transfers);
+               UPDATE transfers SET is_irrevocable = TRUE, created_at = created_at - 1 WHERE kind = 'withdrawal'";
+    exchange.app.execute_sql(sql).await;
+    exchange.run_chain_job().await;
+    recipient
+}
+
+async fn ended_pause_cancels_a_signed_withdrawal(exchange: Exchange<impl TestNode>) {
+    let recipient = run_job_after_pause(&exchange).await;
+    exchange.confirm_transactions().await;
+
+    assert_eq!(exchange.node.get_received_amount(&recipient).await, dec!(0));
+    assert_eq!(exchange.user.get_balance(exchange.symbol).await, ["1", "0", "0"]);
+}
+
+async fn cancelled_withdrawal_frees_its_nonce_or_inputs(exchange: Exchange<impl TestNode>) {
+    run_job_after_pause(&exchange).await;
+    let (_, recipient) = exchange.request_native_withdrawal(dec!(0.8)).await;
+
+    exchange.run_chain_job().await;
+    exchange.mine_blocks(1).await;
+
+    assert_eq!(exchange.node.get_received_amount(&recipient).await, dec!(0.8));
 }

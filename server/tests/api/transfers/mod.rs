@@ -6,6 +6,7 @@ mod codes;
 mod deposits;
 mod internal;
 mod networks;
+mod pauses;
 mod sends;
 mod withdrawals;
 
