@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactNode, useCallback, useContext, useEffect, useRef, useState } from 'react';
+import { memo, type ReactNode, useCallback, useContext, useEffect, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,7 +38,7 @@ export function Sheet({ visible, onClose, ...props }: SheetProps) {
   if (!isMounted) return null;
 
   return (
-    <MountedSheet
+    <MemoizedSheet
       visible={visible}
       onClose={onClose}
       onDismissed={() => setIsMounted(false)}
@@ -46,6 +46,10 @@ export function Sheet({ visible, onClose, ...props }: SheetProps) {
     />
   );
 }
+
+// A closing sheet is not rendered again. The library would put a render that coincides with the end
+// of the animation back into its portal, where the sheet would stay as an invisible modal dialog.
+const MemoizedSheet = memo(MountedSheet, (previous, next) => !previous.visible && !next.visible);
 
 function MountedSheet({
   visible,
