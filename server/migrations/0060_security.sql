@@ -6,6 +6,7 @@ ALTER TABLE users ADD COLUMN allowlist_ends_at INTEGER;
 ALTER TABLE sessions ADD COLUMN device_digest BLOB;
 ALTER TABLE sessions ADD COLUMN device_name TEXT;
 ALTER TABLE sessions ADD COLUMN ip_address TEXT;
+ALTER TABLE sessions ADD COLUMN reauthenticated_at INTEGER;
 
 CREATE INDEX sessions_by_refresh_time ON sessions (refreshed_at);
 

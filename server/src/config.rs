@@ -10,8 +10,9 @@ use clap::{ArgAction, Parser};
 use hmac::{Hmac, KeyInit, Mac};
 use secrecy::{ExposeSecret, SecretString};
 use sha2::Sha256;
+use url::Url;
 
-use crate::{money::DecimalString, providers::nodes::NodeConfig};
+use crate::{money::DecimalString, providers::nodes::NodeConfig, users::Email};
 
 const MIN_SECRET_KEY_LENGTH: usize = 32;
 
@@ -81,6 +82,18 @@ pub struct Config {
     #[arg(long, env = "STERNA_MAIL_SENDER")]
     pub mail_sender: Option<String>,
 
+    /// The e-mail address that the app gives to a user who cannot sign in.
+    #[arg(long, env = "STERNA_SUPPORT_EMAIL", value_parser = parse_email)]
+    pub support_email: Option<Email>,
+
+    /// The https URL of the terms of service, which the app links to.
+    #[arg(long, env = "STERNA_TERMS_URL", value_parser = parse_https_url)]
+    pub terms_url: Option<Url>,
+
+    /// The https URL of the privacy policy, which the app links to.
+    #[arg(long, env = "STERNA_PRIVACY_URL", value_parser = parse_https_url)]
+    pub privacy_url: Option<Url>,
+
     #[command(flatten)]
     pub nodes: NodeConfig,
 }
@@ -113,4 +126,16 @@ fn parse_secret_key(text: &str) -> Result<SecretString, String> {
         return Err(format!("expected at least {MIN_SECRET_KEY_LENGTH} characters"));
     }
     Ok(text.into())
+}
+
+fn parse_email(text: &str) -> Result<Email, &'static str> {
+    Email::parse(text).map_err(|_| "expected an e-mail address without a display name")
+}
+
+/// `GET /config` publishes the URL, so it must hold no credentials.
+fn parse_https_url(text: &str) -> Result<Url, &'static str> {
+    Url::parse(text)
+        .ok()
+        .filter(|url| url.scheme() == "https" && url.username().is_empty() && url.password().is_none())
+        .ok_or("expected an https URL without credentials")
 }

@@ -36,6 +36,10 @@ struct PublicConfig {
     min_sale_usd: DecimalString,
     /// The share of an NFT's price that its seller pays.
     nft_fee_rate: DecimalString,
+    /// The contact for a user who cannot sign in. Null unless the operator has set it, like the two URLs.
+    support_email: Option<String>,
+    terms_url: Option<String>,
+    privacy_url: Option<String>,
 }
 
 /// Whether the operator has set up the provider that each feature needs.
@@ -88,5 +92,8 @@ async fn get_config(state: AppState) -> Json<PublicConfig> {
         min_purchase_usd: MIN_PURCHASE_USD.into(),
         min_sale_usd: MIN_SALE_USD.into(),
         nft_fee_rate: nft::SELLER_FEE_RATE.into(),
+        support_email: state.config.support_email.as_ref().map(|email| email.as_str().to_owned()),
+        terms_url: state.config.terms_url.clone().map(String::from),
+        privacy_url: state.config.privacy_url.clone().map(String::from),
     })
 }

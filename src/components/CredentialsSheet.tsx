@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
 import {
@@ -25,12 +25,7 @@ interface CredentialsSheetProps extends SheetControlProps {
 }
 
 /** Asks for the password, and the second factor if it is on, before a sensitive action. */
-export function CredentialsSheet({
-  onSubmit,
-  onClose,
-  children,
-  ...sheetProps
-}: CredentialsSheetProps) {
+export function CredentialsSheet({ onSubmit, children, ...sheetProps }: CredentialsSheetProps) {
   const { t } = useTranslation();
   const hasSecondFactor = useUser().data?.twoFactorEnabled ?? false;
   const form = useServerForm({
@@ -42,16 +37,18 @@ export function CredentialsSheet({
     fieldsByErrorCode: { wrong_password: 'password', ...mapSecondFactorErrors('code') },
     onSubmit,
   });
+  const { reset } = form;
+
+  // A closed sheet keeps no password, whether it was submitted or dismissed.
+  useEffect(() => {
+    if (!sheetProps.visible) reset();
+  }, [sheetProps.visible, reset]);
 
   return (
     <ConfirmSheet
       loading={form.isSubmitting}
       error={form.errorMessage}
       onConfirm={form.submit}
-      onClose={() => {
-        form.reset();
-        onClose();
-      }}
       {...sheetProps}
     >
       {children}

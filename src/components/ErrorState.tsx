@@ -1,6 +1,7 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { ApiError } from '@/core/api';
+import { ApiError, hasErrorCode } from '@/core/api';
 import { joinClasses } from '@/utils';
 import { EmptyState } from './EmptyState';
 
@@ -28,11 +29,14 @@ function getRefusalMessage(error: unknown): string | undefined {
 
 export function ErrorState({ error, message, onRetry, retrying, className }: ErrorStateProps) {
   const { t } = useTranslation();
+  // The user dismissed the password prompt, and a retry opens it again.
+  const needsPassword = hasErrorCode(error, 'reauthentication_required');
+  const titleKey = titleKeys[error instanceof ApiError ? error.kind : 'response'];
 
   return (
     <EmptyState
-      icon={CloudAlert}
-      title={t(titleKeys[error instanceof ApiError ? error.kind : 'response'])}
+      icon={needsPassword ? Lock : CloudAlert}
+      title={t(needsPassword ? 'auth.reauthenticate.title' : titleKey)}
       message={getRefusalMessage(error) ?? message ?? t('components.error.message')}
       action={{ label: t('components.error.retry'), onPress: onRetry, loading: retrying }}
       className={joinClasses('grow', className)}

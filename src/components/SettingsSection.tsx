@@ -23,7 +23,7 @@ export function SettingsSection({ title, children }: { title: string; children: 
   );
 }
 
-interface SettingsRowProps extends Pick<ListRowProps, 'aria-label' | 'trailing'> {
+interface SettingsRowProps extends Pick<ListRowProps, 'aria-label' | 'role' | 'trailing'> {
   icon: IconComponent;
   title: string;
   /** The current state of the setting. */

@@ -83,6 +83,7 @@ export * from './TextField';
 export * from './Toast';
 export * from './TotalBalance';
 export * from './useCopyText';
+export * from './useLegalLinks';
 export * from './useRefreshControl';
 export * from './VerificationLock';
 export * from './WatchButton';

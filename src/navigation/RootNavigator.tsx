@@ -44,6 +44,7 @@ import { TwoFactorScreen } from '@/screens/TwoFactor/TwoFactorScreen';
 import { VerifyIdentityScreen } from '@/screens/VerifyIdentity/VerifyIdentityScreen';
 import { WelcomeScreen } from '@/screens/Welcome/WelcomeScreen';
 import { useIsSignedIn } from '@/stores';
+import { ReauthenticationSheet } from './ReauthenticationSheet';
 import { SignedInEffects } from './SignedInEffects';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
@@ -110,6 +111,7 @@ export function RootNavigator() {
         )}
       </Stack.Navigator>
       {isSignedIn && <SignedInEffects />}
+      {isSignedIn && <ReauthenticationSheet />}
     </>
   );
 }

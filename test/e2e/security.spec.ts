@@ -57,6 +57,25 @@ test('the e-mail address is confirmed with a mailed code', async ({ app, server 
   await expect(app.getText(/^Confirmed$/)).toBeVisible();
 });
 
+test('the e-mail address is confirmed with a resent code', async ({ app, page, server }) => {
+  await page.clock.install();
+  const { email } = await app.openAsNewUser({ emailConfirmed: false });
+  await app.navigate('Security');
+  await app.getButton(/Not confirmed/).click();
+  await expect(app.getText(/^New code in/)).toBeVisible();
+  await server.advanceClock(60);
+  await page.clock.fastForward(60_000);
+
+  await app.getButton('Send a new code').click();
+  await expect(async () => {
+    const mail = await server.getMail(email);
+    expect(mail.filter(({ subject }) => subject === 'Confirm your e-mail address')).toHaveLength(2);
+  }).toPass();
+  await app.getField('Code from the e-mail').fill(await waitForMailedCode(server, email));
+
+  await expect(app.getText(/^Confirmed$/)).toBeVisible();
+});
+
 test('the summary counts a protection that is turned on', async ({ app }) => {
   await app.openAsNewUser({ emailConfirmed: true });
   await app.navigate('Security');

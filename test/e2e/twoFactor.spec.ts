@@ -86,6 +86,19 @@ test('the saved file holds the displayed recovery codes', async ({ app, page, se
     .toEqual(await app.getText(RECOVERY_CODE).allInnerTexts());
 });
 
+test('Copy puts the displayed recovery codes on the clipboard', async ({ app, page, server }) => {
+  await openScanStep(app, server);
+  const code = await createTotpCode(server, await readSetupKey(app));
+  await app.getField('Authenticator code').fill(code);
+  // The previous step has a Copy button too.
+  await expect(app.getText(RECOVERY_CODE)).toHaveCount(10);
+
+  await app.getButton('Copy').click();
+
+  const copiedText = await page.evaluate(() => window.sternaDevice.clipboardText);
+  expect(copiedText.split('\n')).toEqual(await app.getText(RECOVERY_CODE).allInnerTexts());
+});
+
 test('sign-in completes with an authenticator code', async ({ app, server }) => {
   const { secret } = await startTwoFactorSignIn(app, server);
 
@@ -110,6 +123,49 @@ test('sign-in names a wrong code', async ({ app, server }) => {
   await app.getField('Authenticator code').fill('000000');
 
   await expect(app.getText('That code isn’t right')).toBeVisible();
+});
+
+test('a user without a code can write to support', async ({ app, page, server }) => {
+  await startTwoFactorSignIn(app, server);
+
+  await app.getButton('Can’t get a code?').click();
+  await app.getButton('Write to support').click();
+
+  const openedUrls = await page.evaluate(() => window.sternaDevice.openedUrls);
+  expect(openedUrls).toEqual(['mailto:support@example.com']);
+});
+
+test('without a support address the user is sent to the store', async ({ app, page, server }) => {
+  const config = await server.request<object>('GET', '/config');
+  await page.route(`${server.url}/config`, (route) =>
+    route.fulfill({ json: { ...config, supportEmail: null } }),
+  );
+  await startTwoFactorSignIn(app, server);
+
+  await app.getButton('Can’t get a code?').click();
+
+  await expect(app.getText('Sterna’s page in your app store')).toBeVisible();
+});
+
+test('after an admin’s reset the password alone signs in', async ({
+  app,
+  server,
+  staffConsole,
+}) => {
+  const user = await server.createUser();
+  await enableTwoFactor(server, user);
+  await staffConsole.openAsNewStaff('admin', `/users/${user.userId}`);
+
+  await staffConsole.getButton('Reset 2-factor').click();
+  await staffConsole.fillFields({
+    Reason: 'Matched the passport on a video call',
+    'Your 2-factor code': await server.getTotpCode(),
+  });
+  await staffConsole.submitDialog('Reset 2-factor');
+
+  await app.open();
+  await submitSignIn(app, user);
+  await expect(app.getText('Total balance')).toBeVisible();
 });
 
 test('recovery codes can be replaced', async ({ app, page, server }) => {

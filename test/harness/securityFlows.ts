@@ -6,6 +6,7 @@ import type { DevServer, TestUser } from './DevServer';
 
 const BASE32_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ234567';
 const TOTP_STEP_SECONDS = 30;
+const MAX_AUTHENTICATION_AGE_SECONDS = 15 * 60;
 
 function decodeBase32(text: string): Buffer {
   const bits = [...text].map((digit) =>
@@ -74,6 +75,12 @@ export async function submitIdentityStep(
 export async function readSetupKey(app: AppPage): Promise<string> {
   const groupedKey = await app.getText(/^([A-Z2-7]{4} ){7}[A-Z2-7]{4}$/).innerText();
   return groupedKey.replaceAll(' ', '');
+}
+
+/** Waits until the app is signed in, then lets that sign-in become too old for a sensitive step. */
+export async function expireAuthentication(app: AppPage, server: DevServer): Promise<void> {
+  await expect(app.getText('Total balance')).toBeVisible();
+  await server.advanceClock(MAX_AUTHENTICATION_AGE_SECONDS);
 }
 
 export function getSheetButton(page: Page, name: string) {

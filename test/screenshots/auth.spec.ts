@@ -13,6 +13,15 @@ test('welcome and sign-up', async ({ app }) => {
   await app.captureScreenshots('sign-up');
 });
 
+test('end of the sign-up form', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open();
+  await app.getButton('Create account').click();
+  await page.getByRole('link', { name: 'Privacy policy' }).waitFor();
+  await app.getButton('Create account').scrollIntoViewIfNeeded();
+  await app.captureScreenshots('sign-up-end');
+});
+
 test('sign-up errors and sheets', async ({ app, page }) => {
   await app.open();
   await app.getButton('Create account').click();

@@ -1,5 +1,6 @@
 import { type DevServer, expect, type TestUser, test } from '../harness';
 import { claimChat, postChatMessage, sendReply } from '../harness/consoleFlows';
+import { enableTwoFactor } from '../harness/securityFlows';
 import { createLargeWithdrawal, createUnassignedDeposit } from '../harness/staffWork';
 
 async function createCustomer(server: DevServer): Promise<TestUser> {
@@ -62,6 +63,22 @@ test('console chats', async ({ staffConsole, server }) => {
   await staffConsole.submitDialog('Freeze');
   await expect(staffConsole.getRow('Froze an account')).toBeVisible();
   await staffConsole.captureScreenshots('user');
+});
+
+test('console 2-factor reset', async ({ staffConsole, server }) => {
+  const customer = await createCustomer(server);
+  await enableTwoFactor(server, customer);
+  await staffConsole.openAsNewStaff('admin', `/users/${customer.userId}`);
+  await staffConsole.getButton('Reset 2-factor').click();
+  await staffConsole.fillFields({
+    Reason: 'Lost phone. Matched the passport on a video call.',
+    'Your 2-factor code': await server.getTotpCode(),
+  });
+  await staffConsole.captureScreenshots('two-factor-reset');
+
+  await staffConsole.submitDialog('Reset 2-factor');
+  await expect(staffConsole.getRow('Reset a user’s 2-factor')).toBeVisible();
+  await staffConsole.captureScreenshots('two-factor-reset-done');
 });
 
 test('console admin pages', async ({ staffConsole, server }) => {

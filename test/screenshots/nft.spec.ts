@@ -1,7 +1,8 @@
 import type { Route } from '@playwright/test';
 import { expect, SEEDED_HOLDER, test } from '../harness';
 import { captureWhenShown } from '../harness/captureWhenShown';
-import { getNftTiles, openMarketplace } from '../harness/nftFlows';
+import { createNftOwner, getNftTiles, listNftInEther, openMarketplace } from '../harness/nftFlows';
+import { expireAuthentication } from '../harness/securityFlows';
 
 test('NFT marketplace', async ({ app, page }) => {
   await app.openAsNewUser({ balances: { ETH: '5', SOL: '20', USDT: '900' } });
@@ -86,4 +87,16 @@ test('NFTs while loading, and after an error', async ({ app, page }) => {
   await page.route('**/nft?*', (retry) => retry.fulfill({ status: 500 }));
   await route.fulfill({ status: 500 });
   await captureWhenShown(app, 'We couldn’t load the NFTs.', 'nfts-error');
+});
+
+test('password before buying from another user', async ({ app, server }) => {
+  const { owner, nft } = await createNftOwner(server);
+  await listNftInEther(server, owner, nft, '0.5');
+  await app.openAsNewUser({ balances: { ETH: '1' } });
+  await expireAuthentication(app, server);
+  await app.navigate('NftDetail', { id: nft.id });
+  await app.getButton('Buy for 0.5 ETH').click();
+  await app.getButton('Pay 0.5 ETH').click();
+  await expect(app.getField('Password')).toBeInViewport();
+  await app.captureScreenshots('nft-reauthentication');
 });

@@ -2,6 +2,7 @@ import { expect, test } from '../harness';
 import { captureWhenShown } from '../harness/captureWhenShown';
 import { submitCardForm } from '../harness/cardFlows';
 import { typeOnKeypad } from '../harness/liteOrder';
+import { expireAuthentication } from '../harness/securityFlows';
 
 test('payment methods', async ({ app, page }) => {
   await app.openAsNewUser();
@@ -46,4 +47,14 @@ test('cash out', async ({ app }) => {
   await app.getButton('Review').click();
   await app.getButton('Confirm').click();
   await captureWhenShown(app, 'Cash sent', 'cash-out-receipt');
+});
+
+test('password before a new card', async ({ app, server }) => {
+  await app.openAsNewUser();
+  await expireAuthentication(app, server);
+  await app.navigate('AddCard');
+  await captureWhenShown(app, 'Confirm it’s you', 'reauthentication');
+
+  await app.getButton('Cancel').click();
+  await captureWhenShown(app, 'Confirm your password to continue.', 'reauthentication-dismissed');
 });

@@ -40,6 +40,10 @@ test('sign-in code and forgotten password', async ({ app, server }) => {
   await app.getField('Authenticator code').fill('123456');
   await captureWhenShown(app, 'That code isn’t right', 'sign-in-code');
 
+  await app.getButton('Can’t get a code?').click();
+  await captureWhenShown(app, 'support@example.com', 'sign-in-lost-access');
+  await app.getButton('Close').last().click();
+
   await app.getButton('Back').click();
   await app.getButton('Forgot password?').click();
   await app.getButton('Send code').click();

@@ -19,6 +19,7 @@ use sterna_server::{
     operations::lock_data_directory,
     startup::{bind_server, configure_api},
     state::AppState,
+    users::Email,
 };
 use tracing_subscriber::EnvFilter;
 
@@ -55,6 +56,9 @@ async fn main() -> anyhow::Result<()> {
     config.listen_address = (options.host, options.port).into();
     config.console_directory = options.console_directory;
     config.rate_limits = !options.no_rate_limit;
+    config.support_email = Some(Email::parse("support@example.com")?);
+    config.terms_url = Some("https://example.com/terms".parse()?);
+    config.privacy_url = Some("https://example.com/privacy".parse()?);
     let fakes = Fakes::new(clock::restore_clock(&options.data_directory)?);
     fakes.chains.persist_to(options.data_directory.join("fake-chains.json"))?;
     let state = AppState::open(config, fakes.to_providers()).await?;

@@ -6,3 +6,9 @@ error-nft_price_changed = The seller changed the price to { $price } { $symbol }
 
 notification-nft_sold-title = You sold { $title }
 notification-nft_sold-body = It sold for { $price } { $symbol }. After the fee, { $proceeds } { $symbol } is in your wallet.
+
+mail-nft_bought-subject = You bought an NFT for { $price } { $symbol }
+mail-nft_bought-body =
+    Your Sterna account paid another user { $price } { $symbol } for “{ $title }”.
+
+    If this wasn’t you, change your password now and contact support.

@@ -30,3 +30,8 @@ mail-allowlist_card_added-body =
     { $card } was added to your Sterna account.
 
     It can receive funds from your account in 24 hours. If you didn’t add it, remove it, change your password and contact support.
+mail-card_added-subject = A card was added to your account
+mail-card_added-body =
+    { $card } was added to your Sterna account.
+
+    If you didn’t add it, change your password now, which pauses withdrawals. Then remove the card and contact support.

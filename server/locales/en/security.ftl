@@ -9,6 +9,7 @@ error-email_code_invalid = That code isn’t right or has expired. Use the code 
 error-email_code_malformed = Enter the 6 digits from our e-mail.
 error-email_not_confirmed = Confirm your e-mail address before you send.
 error-password_unchanged = Choose a password that differs from your current one.
+error-reauthentication_required = Confirm your password to continue.
 error-too_many_codes =
     { $minutes ->
         [one] Too many wrong codes. Try again in { $minutes } minute.
@@ -89,3 +90,10 @@ mail-two_factor_enabled-body =
     From now on, signing in and sending need a code from your authenticator app. Your other devices are signed out.
 
     If this wasn’t you, contact support now.
+mail-two_factor_reset-subject = Support reset your 2-factor authentication
+mail-two_factor_reset-body =
+    Sterna support turned off 2-factor authentication for your account. Your devices are signed out, your API keys are revoked, and sends that had not left yet are cancelled. Sending, cashing out, trading NFTs, donating and showing your card number are paused for 24 hours.
+
+    Sign in with your password, then set up 2-factor authentication again in Security.
+
+    If you didn’t ask for this, reset your password from the sign-in screen now and contact support.

@@ -6,3 +6,9 @@ error-nft_price_changed = El vendedor cambió el precio a { $price } { $symbol }
 
 notification-nft_sold-title = Vendiste { $title }
 notification-nft_sold-body = Se vendió por { $price } { $symbol }. Tras la comisión, recibiste { $proceeds } { $symbol } en tu billetera.
+
+mail-nft_bought-subject = Compraste un NFT por { $price } { $symbol }
+mail-nft_bought-body =
+    Tu cuenta de Sterna pagó { $price } { $symbol } a otro usuario por «{ $title }».
+
+    Si no fuiste tú, cambia ahora tu contraseña y contacta con soporte.

@@ -30,3 +30,8 @@ mail-allowlist_card_added-body =
     Se añadió la tarjeta { $card } a tu cuenta de Sterna.
 
     Podrá recibir fondos de tu cuenta en 24 horas. Si no la añadiste tú, elimínala, cambia tu contraseña y contacta con soporte.
+mail-card_added-subject = Se añadió una tarjeta a tu cuenta
+mail-card_added-body =
+    Se añadió la tarjeta { $card } a tu cuenta de Sterna.
+
+    Si no la añadiste tú, cambia ahora tu contraseña para pausar los retiros. Después, elimina la tarjeta y contacta con soporte.

@@ -9,6 +9,7 @@ error-email_code_invalid = El código es incorrecto o venció. Usa el de nuestro
 error-email_code_malformed = Introduce los 6 dígitos de nuestro correo.
 error-email_not_confirmed = Confirma tu correo antes de enviar.
 error-password_unchanged = Elige una contraseña distinta de la actual.
+error-reauthentication_required = Confirma tu contraseña para continuar.
 error-too_many_codes =
     { $minutes ->
         [one] Demasiados códigos incorrectos. Reinténtalo en { $minutes } minuto.
@@ -89,3 +90,10 @@ mail-two_factor_enabled-body =
     Desde ahora necesitarás un código de tu app de autenticación para iniciar sesión y enviar. Cerramos la sesión en tus otros dispositivos.
 
     Si no fuiste tú, contacta con soporte ahora.
+mail-two_factor_reset-subject = Soporte restableció tu verificación en dos pasos
+mail-two_factor_reset-body =
+    El soporte de Sterna desactivó la verificación en dos pasos de tu cuenta. Cerramos la sesión en tus dispositivos, revocamos tus claves API y cancelamos los envíos que aún no habían salido. Los envíos, los retiros, la compraventa de NFT, las donaciones y la consulta del número de tarjeta quedan en pausa 24 horas.
+
+    Inicia sesión con tu contraseña y vuelve a configurar la verificación en dos pasos en Seguridad.
+
+    Si no lo pediste tú, restablece ahora tu contraseña desde la pantalla de inicio de sesión y contacta con soporte.

@@ -6,3 +6,9 @@ error-nft_price_changed = 판매자가 가격을 변경했습니다. 새 가격�
 
 notification-nft_sold-title = { $title } 매도 완료
 notification-nft_sold-body = { $price } { $symbol }에 판매되었습니다. 수수료를 제하고 지갑에 { $proceeds } { $symbol } 입금되었습니다.
+
+mail-nft_bought-subject = NFT를 { $price } { $symbol }에 구매했습니다
+mail-nft_bought-body =
+    Sterna 계정에서 다른 사용자의 “{ $title }” NFT를 { $price } { $symbol }에 구매했습니다.
+
+    본인이 아니라면 지금 비밀번호를 변경하고 고객센터에 문의해 주세요.

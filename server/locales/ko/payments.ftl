@@ -26,3 +26,8 @@ mail-allowlist_card_added-body =
     Sterna 계정에 { $card } 카드가 추가되었습니다.
 
     24시간 후부터 이 카드로 출금할 수 있습니다. 직접 추가하지 않았다면 카드를 삭제하고 비밀번호를 변경한 뒤 고객센터에 문의해 주세요.
+mail-card_added-subject = 계정에 카드가 추가되었습니다
+mail-card_added-body =
+    Sterna 계정에 { $card } 카드가 추가되었습니다.
+
+    직접 추가하지 않았다면 지금 비밀번호를 변경해 출금을 중지하세요. 그런 다음 카드를 삭제하고 고객센터에 문의해 주세요.

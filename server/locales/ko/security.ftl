@@ -5,6 +5,7 @@ error-email_code_invalid = 코드가 틀렸거나 만료되었습니다. 가장 
 error-email_code_malformed = 이메일로 받은 6자리 숫자를 입력해 주세요.
 error-email_not_confirmed = 보내기 전에 이메일 주소를 인증해 주세요.
 error-password_unchanged = 현재 비밀번호와 다른 비밀번호를 입력해 주세요.
+error-reauthentication_required = 계속하려면 비밀번호를 확인해 주세요.
 error-too_many_codes = 코드를 너무 많이 틀렸습니다. { $minutes }분 후에 다시 시도해 주세요.
 error-totp_invalid = 코드가 올바르지 않습니다. 확인 후 다시 시도해 주세요.
 error-totp_required = OTP 앱의 코드를 입력해 주세요.
@@ -77,3 +78,10 @@ mail-two_factor_enabled-body =
     이제 로그인하거나 보낼 때 OTP 앱의 코드가 필요합니다. 다른 기기는 로그아웃되었습니다.
 
     본인이 아니라면 즉시 고객센터에 문의해 주세요.
+mail-two_factor_reset-subject = 고객센터에서 2단계 인증을 초기화했습니다
+mail-two_factor_reset-body =
+    Sterna 고객센터에서 계정의 2단계 인증을 껐습니다. 모든 기기는 로그아웃되고 API 키는 폐기되었으며, 아직 나가지 않은 전송은 취소되었습니다. 보내기, 출금, NFT 거래, 기부, 카드 번호 확인은 24시간 동안 제한됩니다.
+
+    비밀번호로 로그인한 뒤 보안 메뉴에서 2단계 인증을 다시 설정해 주세요.
+
+    직접 요청하지 않았다면 지금 로그인 화면에서 비밀번호를 재설정하고 고객센터에 문의해 주세요.

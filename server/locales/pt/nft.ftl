@@ -6,3 +6,9 @@ error-nft_price_changed = O vendedor mudou o preço para { $price } { $symbol }.
 
 notification-nft_sold-title = Você vendeu { $title }
 notification-nft_sold-body = Foi vendido por { $price } { $symbol }. Após a taxa, você recebeu { $proceeds } { $symbol } na carteira.
+
+mail-nft_bought-subject = Você comprou um NFT por { $price } { $symbol }
+mail-nft_bought-body =
+    Sua conta Sterna pagou { $price } { $symbol } a outro usuário por “{ $title }”.
+
+    Se não foi você, altere sua senha agora e fale com o suporte.

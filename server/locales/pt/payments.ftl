@@ -30,3 +30,8 @@ mail-allowlist_card_added-body =
     O cartão { $card } foi adicionado à sua conta Sterna.
 
     Ele poderá receber fundos da sua conta em 24 horas. Se não foi você, remova-o, altere sua senha e fale com o suporte.
+mail-card_added-subject = Um cartão foi adicionado à sua conta
+mail-card_added-body =
+    O cartão { $card } foi adicionado à sua conta Sterna.
+
+    Se não foi você, altere sua senha agora para pausar os saques. Depois, remova o cartão e fale com o suporte.

@@ -9,6 +9,7 @@ error-email_code_invalid = O código está errado ou expirou. Use o do nosso e-m
 error-email_code_malformed = Digite os 6 dígitos do nosso e-mail.
 error-email_not_confirmed = Confirme seu e-mail antes de enviar.
 error-password_unchanged = Escolha uma senha diferente da atual.
+error-reauthentication_required = Confirme sua senha para continuar.
 error-too_many_codes =
     { $minutes ->
         [one] Muitos códigos errados. Tente de novo em { $minutes } minuto.
@@ -89,3 +90,10 @@ mail-two_factor_enabled-body =
     A partir de agora, entrar e enviar exigem um código do app autenticador. Seus outros dispositivos foram desconectados.
 
     Se não foi você, fale com o suporte agora.
+mail-two_factor_reset-subject = O suporte redefiniu sua verificação em duas etapas
+mail-two_factor_reset-body =
+    O suporte da Sterna desativou a verificação em duas etapas da sua conta. Seus dispositivos foram desconectados, suas chaves de API foram revogadas e os envios que ainda não tinham saído foram cancelados. Envios, saques, negociação de NFTs, doações e exibição do número do cartão ficam pausados por 24 horas.
+
+    Entre com sua senha e configure a verificação em duas etapas novamente em Segurança.
+
+    Se você não pediu isso, redefina sua senha agora na tela de entrada e fale com o suporte.

@@ -6,3 +6,9 @@ error-nft_price_changed = Продавец изменил цену на { $price
 
 notification-nft_sold-title = Вы продали { $title }
 notification-nft_sold-body = Цена продажи — { $price } { $symbol }. После комиссии в кошелёк зачислено { $proceeds } { $symbol }.
+
+mail-nft_bought-subject = Вы купили NFT за { $price } { $symbol }
+mail-nft_bought-body =
+    С вашего аккаунта Sterna другому пользователю оплачена покупка «{ $title }» за { $price } { $symbol }.
+
+    Если это были не вы, немедленно смените пароль и напишите в поддержку.

@@ -6,3 +6,9 @@ error-nft_price_changed = Satıcı fiyatı { $price } { $symbol } olarak değiş
 
 notification-nft_sold-title = { $title } sattınız
 notification-nft_sold-body = { $price } { $symbol } karşılığında satıldı. Ücret sonrası { $proceeds } { $symbol } cüzdanınızda.
+
+mail-nft_bought-subject = { $price } { $symbol } karşılığında bir NFT aldınız
+mail-nft_bought-body =
+    Sterna hesabınızdan “{ $title }” için başka bir kullanıcıya { $price } { $symbol } ödendi.
+
+    Bu siz değilseniz hemen şifrenizi değiştirin ve desteğe başvurun.

@@ -26,3 +26,8 @@ mail-allowlist_card_added-body =
     Sterna hesabınıza { $card } kartı eklendi.
 
     24 saat sonra hesabınızdan bu karta para çekilebilir. Siz eklemediyseniz kartı kaldırın, şifrenizi değiştirin ve desteğe başvurun.
+mail-card_added-subject = Hesabınıza bir kart eklendi
+mail-card_added-body =
+    Sterna hesabınıza { $card } kartı eklendi.
+
+    Siz eklemediyseniz hemen şifrenizi değiştirin; bu, para çekmeyi durdurur. Ardından kartı kaldırın ve desteğe başvurun.

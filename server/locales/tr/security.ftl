@@ -5,6 +5,7 @@ error-email_code_invalid = Kod yanlış veya süresi dolmuş. Son e-postamızdak
 error-email_code_malformed = E-postamızdaki 6 haneli kodu girin.
 error-email_not_confirmed = Göndermeden önce e-posta adresinizi onaylayın.
 error-password_unchanged = Mevcut şifrenizden farklı bir şifre seçin.
+error-reauthentication_required = Devam etmek için şifrenizi onaylayın.
 error-too_many_codes = Çok fazla yanlış kod girildi. { $minutes } dakika sonra tekrar deneyin.
 error-totp_invalid = Kod yanlış. Kontrol edip tekrar deneyin.
 error-totp_required = Doğrulayıcı uygulamanızdaki kodu girin.
@@ -77,3 +78,10 @@ mail-two_factor_enabled-body =
     Artık giriş ve gönderim için doğrulayıcı uygulamanızdaki kod gerekiyor. Diğer cihazlarınızdaki oturumlar kapatıldı.
 
     Bu siz değilseniz hemen desteğe başvurun.
+mail-two_factor_reset-subject = Destek ekibi iki adımlı doğrulamanızı sıfırladı
+mail-two_factor_reset-body =
+    Sterna destek ekibi hesabınızda iki adımlı doğrulamayı kapattı. Cihazlarınızdaki oturumlar kapatıldı, API anahtarlarınız ve henüz çıkmamış gönderimleriniz iptal edildi. Gönderim, para çekme, NFT alım satımı, bağış ve kart numarasını görüntüleme 24 saat boyunca kapalı.
+
+    Şifrenizle giriş yapın, ardından Güvenlik bölümünden iki adımlı doğrulamayı yeniden kurun.
+
+    Bunu siz istemediyseniz hemen giriş ekranından şifrenizi sıfırlayın ve desteğe başvurun.

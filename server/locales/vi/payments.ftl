@@ -26,3 +26,8 @@ mail-allowlist_card_added-body =
     Thẻ { $card } đã được thêm vào tài khoản Sterna của bạn.
 
     Sau 24 giờ, thẻ này có thể nhận tiền từ tài khoản của bạn. Nếu không phải bạn thêm, hãy xóa thẻ, đổi mật khẩu và liên hệ hỗ trợ.
+mail-card_added-subject = Một thẻ đã được thêm vào tài khoản của bạn
+mail-card_added-body =
+    Thẻ { $card } đã được thêm vào tài khoản Sterna của bạn.
+
+    Nếu không phải bạn thêm, hãy đổi mật khẩu ngay để tạm dừng rút tiền. Sau đó xóa thẻ và liên hệ hỗ trợ.

@@ -5,6 +5,7 @@ error-email_code_invalid = Mã không đúng hoặc đã hết hạn. Hãy dùng
 error-email_code_malformed = Nhập 6 chữ số trong email của chúng tôi.
 error-email_not_confirmed = Hãy xác nhận email trước khi gửi.
 error-password_unchanged = Chọn mật khẩu khác với mật khẩu hiện tại.
+error-reauthentication_required = Hãy xác nhận mật khẩu để tiếp tục.
 error-too_many_codes = Nhập sai mã quá nhiều lần. Hãy thử lại sau { $minutes } phút.
 error-totp_invalid = Mã không đúng. Hãy kiểm tra và thử lại.
 error-totp_required = Nhập mã từ ứng dụng xác thực.
@@ -77,3 +78,10 @@ mail-two_factor_enabled-body =
     Từ giờ, việc đăng nhập và gửi cần mã từ ứng dụng xác thực. Các thiết bị khác đã bị đăng xuất.
 
     Nếu không phải bạn, hãy liên hệ hỗ trợ ngay.
+mail-two_factor_reset-subject = Bộ phận hỗ trợ đã đặt lại xác thực 2 lớp của bạn
+mail-two_factor_reset-body =
+    Bộ phận hỗ trợ Sterna đã tắt xác thực 2 lớp cho tài khoản của bạn. Các thiết bị đã bị đăng xuất, khóa API đã bị thu hồi và các lệnh gửi chưa đi đã bị hủy. Việc gửi, rút tiền, mua bán NFT, quyên tặng và xem số thẻ tạm dừng trong 24 giờ.
+
+    Hãy đăng nhập bằng mật khẩu, rồi thiết lập lại xác thực 2 lớp trong mục Bảo mật.
+
+    Nếu bạn không yêu cầu việc này, hãy đặt lại mật khẩu ngay từ màn hình đăng nhập và liên hệ hỗ trợ.

@@ -26,3 +26,8 @@ mail-allowlist_card_added-body =
     银行卡 { $card } 已添加到您的 Sterna 账户。
 
     24 小时后该卡即可接收您账户的资金。如非本人添加，请移除该卡、修改密码并联系客服。
+mail-card_added-subject = 您的账户新增了一张银行卡
+mail-card_added-body =
+    银行卡 { $card } 已添加到您的 Sterna 账户。
+
+    如非本人添加，请立即修改密码以暂停提现，然后移除该卡并联系客服。

@@ -5,6 +5,7 @@ error-email_code_invalid = 验证码错误或已过期，请使用最新邮件�
 error-email_code_malformed = 请输入邮件中的 6 位数字。
 error-email_not_confirmed = 发送前请先验证邮箱。
 error-password_unchanged = 新密码不能与当前密码相同。
+error-reauthentication_required = 请确认密码以继续。
 error-too_many_codes = 验证码错误次数过多，请 { $minutes } 分钟后重试。
 error-totp_invalid = 验证码错误，请检查后重试。
 error-totp_required = 请输入身份验证器中的验证码。
@@ -77,3 +78,10 @@ mail-two_factor_enabled-body =
     从现在起，登录和发送都需要身份验证器中的验证码。其他设备已退出登录。
 
     如非本人操作，请立即联系客服。
+mail-two_factor_reset-subject = 客服已重置您的双重验证
+mail-two_factor_reset-body =
+    Sterna 客服已关闭您账户的双重验证。您的设备已退出登录，API 密钥已撤销，尚未发出的转账已取消。发送、提现、NFT 交易、捐赠和查看卡号将暂停 24 小时。
+
+    请使用密码登录，然后在“安全”中重新设置双重验证。
+
+    如非本人申请，请立即在登录页面重置密码并联系客服。

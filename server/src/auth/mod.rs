@@ -10,6 +10,7 @@ mod email_codes;
 mod email_routes;
 mod password;
 mod password_routes;
+mod reauthentication;
 mod recovery_codes;
 mod routes;
 mod sessions;
@@ -23,7 +24,8 @@ pub use codes::{compute_digest, generate_numeric_code, is_numeric_code, normaliz
 pub use credentials::VerifiedPassword;
 pub use current_user::{CurrentUser, VerifiedUser, authenticate_token, get_bearer_token, require_admin, require_staff};
 pub use password::{hash_new_password, verify_password};
+pub use reauthentication::check_recent_authentication;
 pub use routes::configure_routes;
 pub use sessions::{SessionTokens, end_session, end_user_sessions, prune_expired_credentials, start_session};
 pub use tokens::TokenKeys;
-pub use two_factor::{consume_second_factor, disable_totp, enable_totp};
+pub use two_factor::{consume_second_factor, disable_totp, enable_totp, redeem_totp_code};

@@ -56,6 +56,7 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
     super::devices::configure_routes(routes);
     super::email_routes::configure_routes(routes);
     super::password_routes::configure_routes(routes);
+    super::reauthentication::configure_routes(routes);
     super::two_factor_routes::configure_routes(routes);
 }
 

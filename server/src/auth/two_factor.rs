@@ -53,6 +53,14 @@ pub async fn consume_second_factor(transaction: &mut WriteTransaction, user_id: 
     Ok(is_correct)
 }
 
+/// Like [`redeem_second_factor`], and refuses a recovery code, which does not prove that the authenticator is at hand.
+pub async fn redeem_totp_code(transaction: WriteTransaction, user_id: Id, code: &str) -> ApiResult<WriteTransaction> {
+    if !is_numeric_code(&normalize_code(code)) {
+        return Err(ApiError::unprocessable("totp_invalid", "totpCode must have 6 digits"));
+    }
+    redeem_second_factor(transaction, user_id, code).await
+}
+
 /// Uses up `code`. For a wrong code it commits the failed attempt and returns the refusal.
 pub async fn redeem_second_factor(
     mut transaction: WriteTransaction,

@@ -9,11 +9,12 @@ use super::{
     ListingRequest, NftItem, buy_item,
     item::get_item,
     list_user_nfts,
+    ownership::get_owner_id,
     search::{NftQuery, Scope, search_items},
     set_listing,
 };
 use crate::{
-    auth::{CurrentUser, VerifiedUser},
+    auth::{self, CurrentUser, VerifiedUser},
     error::ApiResult,
     http::{Json, Page, PageQuery, SearchQuery, ServiceConfig},
     id::Id,
@@ -135,7 +136,11 @@ async fn buy_nft(
     if let Some(first_result) = request.find_result(&mut transaction).await? {
         return Ok(Json(first_result));
     }
+    let seller_id = get_owner_id(&mut transaction, *id).await?;
     let item = buy_item(&mut transaction, user.id, *id, body.expected_price, &body.expected_price_symbol).await?;
+    if is_user(seller_id) {
+        auth::check_recent_authentication(transaction.connection(), user.session_id, state.now()).await?;
+    }
     request.store_result(&mut transaction, &item).await?;
     transaction.commit().await?;
     Ok(Json(item))
@@ -154,6 +159,7 @@ async fn set_nft_listing(
     // Selling for next to nothing is a send by another name.
     security::check_indirect_withdrawal(transaction.connection(), user.id, state.now()).await?;
     let item = set_listing(&mut transaction, user.id, *id, Some(&body)).await?;
+    auth::check_recent_authentication(transaction.connection(), user.session_id, state.now()).await?;
     transaction.commit().await?;
     Ok(Json(item))
 }

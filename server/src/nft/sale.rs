@@ -10,8 +10,10 @@ use super::{
 use crate::{
     activity::{self, ActivityDetails, ActivityEvent, ActivityKind, ActivityStatus},
     error::{ApiError, ApiResult},
+    i18n::Arguments,
     id::Id,
     ledger::{self, Account, EntryKind, HouseAccount, Reference, is_user},
+    mail,
     money::{Amount, CENT_DECIMALS, DecimalString, Rounding, multiply},
     notifications::{self, NewNotification},
     security,
@@ -77,6 +79,7 @@ pub async fn buy_item(
     activity::record(transaction, &[purchase]).await?;
     if is_user(seller_id) {
         sale.inform_seller(transaction, seller_id).await?;
+        mail::enqueue_template(transaction, buyer_id, "nft_bought", &sale.build_arguments()).await?;
     }
     get_item(transaction.connection(), buyer_id, nft_id).await
 }
@@ -127,6 +130,14 @@ impl Sale<'_> {
         }
     }
 
+    fn build_arguments(&self) -> Arguments {
+        vec![
+            ("title", self.item.title.as_str().into()),
+            ("price", DecimalString(self.price).into()),
+            ("symbol", self.item.price_symbol.as_str().into()),
+        ]
+    }
+
     async fn inform_seller(&self, transaction: &mut WriteTransaction, seller_id: Id) -> ApiResult<()> {
         let proceeds = self.price - self.fee;
         let mut event = self.build_event(transaction, seller_id, ActivityKind::NftSold, proceeds);
@@ -134,12 +145,8 @@ impl Sale<'_> {
         event.details.fee_symbol = Some(event.symbol.clone());
         activity::record(transaction, &[event]).await?;
 
-        let arguments = vec![
-            ("title", self.item.title.as_str().into()),
-            ("price", DecimalString(self.price).into()),
-            ("proceeds", DecimalString(proceeds).into()),
-            ("symbol", self.item.price_symbol.as_str().into()),
-        ];
+        let mut arguments = self.build_arguments();
+        arguments.push(("proceeds", DecimalString(proceeds).into()));
         let link = format!("nft/{}", self.item.id);
         let notification = NewNotification { kind: "nft_sold", arguments, link, is_mailed: true };
         notifications::notify(transaction, seller_id, notification).await

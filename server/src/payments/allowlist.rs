@@ -21,11 +21,10 @@ pub async fn check_payout(transaction: &mut WriteTransaction, user_id: Id, card:
     Ok(())
 }
 
-/// Mails the user if the allowlist applies, since the delay protects only an owner who knows of the card.
+/// Mails the user, since the card may be someone else's. Under the allowlist the mail also states the delay.
 pub(super) async fn announce_new_card(transaction: &mut WriteTransaction, user_id: Id, label: &str) -> ApiResult<()> {
     let now = transaction.now;
-    if !security::get_status(transaction.connection(), user_id, now).await?.is_allowlist_enforced() {
-        return Ok(());
-    }
-    mail::enqueue_template(transaction, user_id, "allowlist_card_added", &vec![("card", label.into())]).await
+    let status = security::get_status(transaction.connection(), user_id, now).await?;
+    let template = if status.is_allowlist_enforced() { "allowlist_card_added" } else { "card_added" };
+    mail::enqueue_template(transaction, user_id, template, &vec![("card", label.into())]).await
 }

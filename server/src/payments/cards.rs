@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 
 use super::{allowlist::announce_new_card, processing::call_provider};
 use crate::{
-    auth::{CurrentUser, VerifiedUser},
+    auth::{self, CurrentUser, VerifiedUser},
     error::{ApiError, ApiResult},
     http::{Json, Page, RateLimit, ServiceConfig},
     id::Id,
@@ -76,6 +76,8 @@ async fn create_payment_form(state: AppState, user: VerifiedUser) -> ApiResult<J
     let provider = state.providers.require_payments()?;
     state.rate_limits.check(RateLimit::CardFormPerUser, user.id)?;
     check_card_count(read_payment_methods(state.readers(), user.id).await?.len() + 1)?;
+    // The card can receive the whole balance as soon as it is saved.
+    auth::check_recent_authentication(state.readers(), user.session_id, state.now()).await?;
     let form = call_provider(provider.create_card_form(user.id, FORM_RETURN_URL)).await?;
     Ok(Json(PaymentForm { form_id: form.id, url: form.url, return_url: FORM_RETURN_URL }))
 }

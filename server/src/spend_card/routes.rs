@@ -9,7 +9,7 @@ use super::{
     spend::{CardSpend, list_spends},
 };
 use crate::{
-    auth::{CurrentUser, VerifiedUser},
+    auth::{self, CurrentUser, VerifiedUser},
     error::{ApiError, ApiResult},
     http::{Json, Page, PageQuery, RateLimit, ServiceConfig},
     id::Id,
@@ -100,6 +100,7 @@ async fn create_card_details_page(state: AppState, user: VerifiedUser) -> ApiRes
     // Whoever reads the number can spend the balance.
     security::check_indirect_withdrawal(&mut *state.readers().acquire().await?, user.id, state.now()).await?;
     let issuer_card_id = get_issued_card(state.readers(), user.id).await?.issuer_card_id.unwrap_or_default();
+    auth::check_recent_authentication(state.readers(), user.session_id, state.now()).await?;
     Ok(Json(CardDetailsPage { url: call_issuer(issuer.create_details_page(&issuer_card_id)).await? }))
 }
 

@@ -3,6 +3,7 @@
 mod email;
 mod routes;
 mod staff_routes;
+mod two_factor_reset;
 mod user;
 
 pub use email::Email;

@@ -27,7 +27,7 @@ use crate::{
 };
 
 const RECENT_ITEM_COUNT: usize = 10;
-const MAX_REASON_LENGTH: usize = 500;
+pub(super) const MAX_REASON_LENGTH: usize = 500;
 
 #[derive(Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
@@ -76,6 +76,7 @@ pub fn configure_agent_routes(routes: &mut ServiceConfig) {
 
 pub fn configure_admin_routes(routes: &mut ServiceConfig) {
     routes.service(freeze_user).service(unfreeze_user).service(set_user_fee_tier);
+    super::two_factor_reset::configure_admin_routes(routes);
 }
 
 /// The app's users, newest first. `search` is an id or part of an e-mail address.
@@ -202,7 +203,7 @@ async fn change_status(
 }
 
 /// Staff accounts are managed under `/admin/staff`, where an admin cannot lock themselves out.
-async fn get_app_user(executor: impl SqliteExecutor<'_>, user_id: Id) -> ApiResult<User> {
+pub(super) async fn get_app_user(executor: impl SqliteExecutor<'_>, user_id: Id) -> ApiResult<User> {
     let user = get_user(executor, user_id).await?;
     if user.role == Role::User { Ok(user) } else { Err(ApiError::not_found("user", user_id)) }
 }

@@ -8,6 +8,7 @@ mod api_keys;
 mod assets;
 mod auth;
 mod charts;
+mod config;
 mod deletion;
 mod earn;
 mod errors;

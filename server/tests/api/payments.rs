@@ -262,3 +262,10 @@ async fn card_saved_under_the_allowlist_is_mailed_once() {
     let subjects: Vec<_> = app.list_mail(&user.account.email).await.into_iter().map(|mail| mail.subject).collect();
     assert_eq!(subjects, ["A card was added to your account"]);
 }
+
+#[actix_web::test]
+async fn card_saved_without_the_allowlist_is_mailed() {
+    let (app, user) = start_with_card("succeeds").await;
+    user.post("/payment-methods", fill_in_card_form(&app, &user).await).await.expect_success();
+    assert!(app.list_mail(&user.account.email).await[0].text.contains("Visa •••• 4242 was added"));
+}

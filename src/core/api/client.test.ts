@@ -1,8 +1,10 @@
 import { createFakeDeviceServices } from '@test/fakes/deviceServices';
 import { createErrorBody, mockApi } from '@test/jest/mockApi';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
 import i18next from 'i18next';
 import type { SecureStorage } from '@/core/device';
 import { useConnectivityStore } from '@/stores/connectivity';
+import { finishReauthentication, useIsReauthenticationRequested } from '@/stores/reauthentication';
 import {
   endSession,
   getAccessToken,
@@ -187,5 +189,36 @@ describe('errors', () => {
     await expect(api.get('/me')).rejects.toMatchObject({ kind: 'response' });
 
     expect(isBackendReachable()).toBe(true);
+  });
+});
+
+describe('reauthentication', () => {
+  const REFUSAL = createErrorBody('reauthentication_required');
+
+  /** Resolves to the request's response body or error. */
+  async function sendAndAnswerPrompt(isConfirmed: boolean): Promise<unknown> {
+    const { result } = renderHook(useIsReauthenticationRequested);
+    const outcome = api.post('/payment-methods/forms').catch((error) => error);
+    await waitFor(() => expect(result.current).toBe(true));
+    act(() => finishReauthentication(isConfirmed));
+    return outcome;
+  }
+
+  it('repeats the request after the password', async () => {
+    mockApi.onPost().replyOnce(403, REFUSAL).onPost().replyOnce(200, { formId: 'form' });
+
+    expect(await sendAndAnswerPrompt(true)).toEqual({ formId: 'form' });
+  });
+
+  it('does not repeat the request when the prompt is dismissed', async () => {
+    mockApi.onPost().replyOnce(403, REFUSAL).onPost().replyOnce(200, { formId: 'form' });
+
+    expect(await sendAndAnswerPrompt(false)).toMatchObject({ code: REFUSAL.code });
+  });
+
+  it('rejects after a second refusal instead of prompting again', async () => {
+    mockApi.onPost().reply(403, REFUSAL);
+
+    expect(await sendAndAnswerPrompt(true)).toMatchObject({ code: REFUSAL.code });
   });
 });

@@ -1,5 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
+import { requestReauthentication } from '@/stores/reauthentication';
 import { endSession, getAccessToken, useSessionStore } from '@/stores/session';
+import { hasErrorCode } from './ApiError';
 import { sendHttpRequest } from './http';
 import { isUnauthorized, refreshAccessToken } from './refresh';
 import type {
@@ -83,12 +85,26 @@ export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Bod
   }
 }
 
+/** When the server asks for the password again, prompts for it and repeats the request once. */
+async function sendWithReauthentication<Body>(config: AxiosRequestConfig): Promise<Body> {
+  try {
+    return await sendRequest(config);
+  } catch (error) {
+    if (hasErrorCode(error, 'reauthentication_required') && (await requestReauthentication())) {
+      return sendRequest(config);
+    }
+    throw error;
+  }
+}
+
 function createMethod<Method extends HttpMethod>(method: Method) {
   return <Path extends ApiPath<Method>>(
     path: Path,
     ...[options]: RequestArguments<RequestOptions<Method, Path>>
   ): Promise<ResponseBody<Method, Path>> =>
-    sendRequest(buildConfig(method, path, options as UntypedRequestOptions | undefined));
+    sendWithReauthentication(
+      buildConfig(method, path, options as UntypedRequestOptions | undefined),
+    );
 }
 
 /**

@@ -50,6 +50,13 @@ export function useChangePassword() {
   );
 }
 
+export function useReauthenticate() {
+  return useMutation({
+    mutationFn: (body: Schemas['ReauthenticationRequest']) =>
+      api.post('/auth/reauthenticate', { body }),
+  });
+}
+
 export function useResetPassword() {
   return useMutation({
     mutationFn: (body: Schemas['ResetPasswordRequest']) =>

@@ -6,6 +6,7 @@ import type { RootScreenProps } from '@/navigation/types';
 import { AccountSection } from './components/AccountSection';
 import { AccountSummary, AccountSummarySkeleton } from './components/AccountSummary';
 import { HelpSection } from './components/HelpSection';
+import { LegalSection } from './components/LegalSection';
 import { PreferencesSection } from './components/PreferencesSection';
 import { SecuritySection } from './components/SecuritySection';
 import { SignOutButton } from './components/SignOutButton';
@@ -23,6 +24,7 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>) {
       <SecuritySection />
       {userQuery.data && <PreferencesSection user={userQuery.data} />}
       <HelpSection />
+      <LegalSection />
       <View className="gap-3">
         <SignOutButton />
         <Button

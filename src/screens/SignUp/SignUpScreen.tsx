@@ -10,6 +10,7 @@ import {
   Screen,
 } from '@/components';
 import { CountryField } from './components/CountryField';
+import { LegalLinks } from './components/LegalLinks';
 import { UsDeclarationField } from './components/UsDeclarationField';
 import { useSignUpForm } from './hooks/useSignUpForm';
 
@@ -43,6 +44,7 @@ export function SignUpScreen() {
       />
       {/* Not a pinned footer, which on a small phone would hide the declaration and its error. */}
       <View className="-mb-3 mt-auto gap-3 pt-2">
+        <LegalLinks />
         <FormFooter label={t('auth.createAccount')} form={form} />
       </View>
       <DiscardGuard hasUnsavedInput={form.hasUnsavedInput} />

@@ -40,6 +40,7 @@ const ACTION_NAMES: Record<string, string> = {
   'staff.reset_access': 'Reset a member’s access',
   'staff.update': 'Edited a staff member',
   'user.freeze': 'Froze an account',
+  'user.reset_two_factor': 'Reset a user’s 2-factor',
   'user.set_fee_tier': 'Changed a user’s fee tier',
   'user.unfreeze': 'Unfroze an account',
   'withdrawal.approve': 'Approved a withdrawal',

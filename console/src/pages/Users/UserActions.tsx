@@ -5,6 +5,7 @@ import { SecondaryButton } from '../../components';
 import { FormDialog, ReasonDialog, requiredText, SelectField } from '../../forms';
 import { formatIdentifier } from '../../utils/format';
 import { useFeeTiers } from '../Fees/useFeeTiers';
+import { TwoFactorResetDialog } from './TwoFactorResetDialog';
 
 const REASON_HINT = 'For the audit log. The user doesn’t see it.';
 
@@ -37,6 +38,7 @@ export function UserActions({ user }: { user: Schemas['User'] }) {
           />
         )}
       </FormDialog>
+      {user.twoFactorEnabled && <TwoFactorResetDialog userId={user.id} />}
       {user.status === 'frozen' ? (
         <ReasonDialog
           key="unfreeze"

@@ -2,6 +2,7 @@ mod browsing;
 mod deletion;
 mod purchases;
 mod search;
+mod sessions;
 mod staff;
 
 use std::io::Cursor;

@@ -2,7 +2,9 @@ mod allowlist;
 mod devices;
 mod email;
 mod passwords;
+mod reauthentication;
 mod two_factor;
+mod two_factor_reset;
 mod withdrawals;
 
 use chrono::TimeDelta;
@@ -14,6 +16,7 @@ use crate::{
 };
 
 pub const NEW_PASSWORD: &str = "a new long password";
+const MAX_AUTHENTICATION_AGE: TimeDelta = TimeDelta::minutes(15);
 const TOTP_STEP: TimeDelta = TimeDelta::seconds(30);
 
 /// An authenticator app that scanned the set-up QR code, and the recovery codes that came with it.
@@ -69,6 +72,15 @@ async fn sign_in(app: &TestApp, user: &TestUser, overrides: Value) -> Response {
 
 async fn sign_in_device(app: &TestApp, user: &TestUser, name: &str) -> Client {
     let tokens = sign_in(app, user, json!({ "deviceId": name, "deviceName": name })).await.expect_success();
+    app.anonymous.with_token(tokens["accessToken"].as_str().unwrap())
+}
+
+/// A session whose sign-in was 15 minutes ago, with a refreshed access token.
+pub async fn start_stale_session(app: &TestApp, user: &TestUser) -> Client {
+    let tokens = sign_in(app, user, json!({})).await.expect_success();
+    app.advance_time(MAX_AUTHENTICATION_AGE).await;
+    let body = json!({ "refreshToken": tokens["refreshToken"] });
+    let tokens = app.anonymous.post("/auth/refresh", body).await.expect_success();
     app.anonymous.with_token(tokens["accessToken"].as_str().unwrap())
 }
 

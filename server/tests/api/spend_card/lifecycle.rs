@@ -1,6 +1,7 @@
 use sterna_server::security;
 
 use super::*;
+use crate::security::start_stale_session;
 
 #[tokio::test]
 async fn every_route_refuses_a_country_without_the_card() {
@@ -146,4 +147,12 @@ async fn allowlist_hides_the_details() {
     holder.user.put("/me/allowlist", json!({ "enabled": true })).await.expect_success();
 
     holder.user.post("/card/details-page", json!({})).await.assert_error(403, "blocked_by_allowlist");
+}
+
+#[tokio::test]
+async fn stale_session_cannot_see_the_details() {
+    let holder = Cardholder::start().await;
+    let session = start_stale_session(&holder.app, &holder.user).await;
+
+    session.post("/card/details-page", json!({})).await.assert_error(403, "reauthentication_required");
 }

@@ -95,8 +95,8 @@ pub async fn create_test_account(state: &AppState, options: TestAccountOptions) 
         auth::enable_totp(&mut transaction, user_id, crate::totp::STAFF_TOTP_SECRET).await?;
     }
     let session = auth::start_session(&mut transaction, user_id).await?;
-    // The session must not be pruned while its long-lived access token is in use.
-    sqlx::query("UPDATE sessions SET refreshed_at = ? WHERE id = ?")
+    // While its long-lived access token is in use, the session must neither be pruned nor need the password again.
+    sqlx::query("UPDATE sessions SET refreshed_at = ?1, reauthenticated_at = ?1 WHERE id = ?2")
         .bind(state.now() + ACCESS_TOKEN_LIFETIME)
         .bind(session.session_id)
         .execute(transaction.connection())

@@ -19,7 +19,7 @@ pub use identity::{draw_id_photo, draw_selfie};
 pub use mailer::FakeMailer;
 pub use payments::{CardBehavior, FakePaymentProvider, configure_card_form_routes};
 use sterna_server::providers::Providers;
-pub use totp::{encode_staff_totp_secret, generate_totp_code};
+pub use totp::{encode_staff_totp_secret, generate_staff_totp_code, generate_totp_code};
 
 /// One fake of each provider, with its controls.
 #[derive(Clone)]

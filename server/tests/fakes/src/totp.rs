@@ -15,3 +15,7 @@ pub fn generate_totp_code(base32_secret: &str, now: Timestamp) -> anyhow::Result
     let totp = Builder::new().with_secret(Secret::try_from_base32(base32_secret)?).build_noncompliant();
     Ok(totp.generate(now.to_date_time().timestamp().unsigned_abs()).to_string())
 }
+
+pub fn generate_staff_totp_code(now: Timestamp) -> String {
+    generate_totp_code(&encode_staff_totp_secret(), now).expect("the encoded secret is valid Base32")
+}

@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod/v3';
-import { FormFooter, FormSecondFactorField, PageIntro, Screen } from '@/components';
+import { Button, FormFooter, FormSecondFactorField, PageIntro, Screen } from '@/components';
 import { createSecondFactorSchema, mapSecondFactorErrors } from '@/core/credentialSchemas';
 import { useServerForm } from '@/core/useServerForm';
+import { LostAccessSheet } from './LostAccessSheet';
 
 interface SecondFactorStepProps {
   onSubmit: (code: string) => Promise<void>;
@@ -11,6 +13,7 @@ interface SecondFactorStepProps {
 
 export function SecondFactorStep({ onSubmit, onBack }: SecondFactorStepProps) {
   const { t } = useTranslation();
+  const [isHelpVisible, setIsHelpVisible] = useState(false);
   const form = useServerForm({
     schema: z.object({ code: createSecondFactorSchema(t) }),
     defaultValues: { code: '' },
@@ -31,6 +34,14 @@ export function SecondFactorStep({ onSubmit, onBack }: SecondFactorStepProps) {
         autoFocus
         onComplete={form.submit}
       />
+      <Button
+        label={t('auth.lostAccess.link')}
+        variant="ghost"
+        size="medium"
+        className="-mt-4"
+        onPress={() => setIsHelpVisible(true)}
+      />
+      <LostAccessSheet visible={isHelpVisible} onClose={() => setIsHelpVisible(false)} />
     </Screen>
   );
 }

@@ -42,6 +42,7 @@ async fn prepare_body(app: &TestApp, user: &TestUser, route: &Route) -> Option<V
             user.post("/auth/password/forgot", json!({ "email": email })).await.expect_success();
             json!({ "email": email, "code": read_code(app, user).await, "newPassword": NEW_PASSWORD })
         }
+        "POST /auth/reauthenticate" => json!({ "password": TEST_PASSWORD }),
         "POST /auth/refresh" => json!({ "refreshToken": user.account.refresh_token }),
         "POST /auth/signup" => {
             let email = format!("{}@example.com", Uuid::new_v4());

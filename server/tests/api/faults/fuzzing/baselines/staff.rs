@@ -1,7 +1,7 @@
 //! The console's routes, other than chat.
 
 use sterna_chains::Network;
-use sterna_fakes::{FakeOutput, generate_tx_hash};
+use sterna_fakes::{FakeOutput, generate_staff_totp_code, generate_tx_hash};
 
 use super::{Baseline, Route, create_card_spend, create_cardholder, create_customer, get_first_id};
 use crate::{
@@ -11,10 +11,14 @@ use crate::{
         simulation::World,
     },
     harness::{Response, TestApp, Value, json},
+    security::enable_two_factor,
     transfers::{build_bitcoin_send, build_output, create_confirmed_send, process_output},
 };
 
 pub async fn prepare_baseline(world: &World, route: &Route) -> Option<Baseline> {
+    if route.name == "POST /admin/users/{id}/reset-two-factor" {
+        return Some(prepare_two_factor_reset(&world.app).await);
+    }
     let mut baseline = Baseline::new(&world.admin);
     if let Some((collection, _)) = route.template.split_once("/{id}") {
         baseline = baseline.with_id(prepare_id(world, route, collection).await);
@@ -26,6 +30,14 @@ pub async fn prepare_baseline(world: &World, route: &Route) -> Option<Baseline> 
     }
     baseline.bodies.extend(prepare_body(world, route).await);
     Some(baseline)
+}
+
+/// The caller is a new admin, because earlier requests may have used up the code or the attempts of another.
+async fn prepare_two_factor_reset(app: &TestApp) -> Baseline {
+    let user = app.create_user(json!({})).await;
+    enable_two_factor(app, &user).await;
+    let body = json!({ "reason": "Lost phone", "totpCode": generate_staff_totp_code(app.state.now()) });
+    Baseline::new(&*app.create_admin().await).with_id(user.account.user_id).with_body(body)
 }
 
 async fn prepare_id(world: &World, route: &Route, collection: &str) -> Value {
