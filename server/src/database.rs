@@ -39,6 +39,8 @@ impl Database {
             .statement_cache_capacity(500)
             .pragma("cache_size", "-65536")
             .pragma("temp_store", "MEMORY")
+            // Overwrites erased personal data. FAST would leave it in the pages that become free.
+            .pragma("secure_delete", "ON")
             // Writes wait for a checkpoint, so more pages would raise the p99 latency of orders.
             .pragma("wal_autocheckpoint", "4000");
         let has_access_change = Arc::new(AtomicBool::new(false));

@@ -1,4 +1,5 @@
 mod blockers;
+mod database_file;
 mod donations;
 mod erasure;
 
