@@ -11,6 +11,11 @@ use utoipa::ToSchema;
 #[schema(value_type = String, example = "42")]
 pub struct Id(pub i64);
 
+/// A JSON array of numbers, for `jsonb_each`. An [`Id`] by itself is serialised as a string.
+pub fn serialize_row_ids(ids: &[Id]) -> serde_json::Result<String> {
+    serde_json::to_string(&ids.iter().map(|id| id.0).collect::<Vec<_>>())
+}
+
 impl From<i64> for Id {
     fn from(row_id: i64) -> Self {
         Self(row_id)

@@ -9,7 +9,7 @@ use crate::{
     http::{Json, ServiceConfig},
     staff_log,
     state::AppState,
-    users,
+    users::{self, UserGroup},
 };
 
 #[derive(Deserialize, ToSchema)]
@@ -44,7 +44,7 @@ async fn update_country(
     )
     .execute(transaction.connection())
     .await?;
-    users::publish_shared_change(&mut transaction);
+    users::publish_shared_change(&mut transaction, UserGroup::Country(before.iso2.clone()));
     let after = CountryConfig { iso2: before.iso2.clone(), allowed, card_enabled };
     let target = format!("country:{}", after.iso2);
     staff_log::record(&mut transaction, admin.id, "country.update", &target, &before, &after).await?;

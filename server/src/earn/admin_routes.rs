@@ -1,12 +1,11 @@
 use actix_web::{get, patch, post, web::Path};
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
-use sqlx::SqliteConnection;
 use utoipa::ToSchema;
 
 use super::{
     RESOURCE,
-    funding::read_funding,
+    funding::{Funding, read_funding, read_fundings},
     interest::Apr,
     product::{EarnProduct, EarnType, Product, get_product, read_products},
 };
@@ -78,11 +77,10 @@ pub fn configure_admin_routes(routes: &mut ServiceConfig) {
 #[get("/earn/products")]
 async fn list_earn_product_reports(state: AppState) -> ApiResult<Json<Page<EarnProductReport>>> {
     let mut snapshot = state.readers().begin().await?;
-    let mut reports = Vec::new();
-    for product in read_products(&mut *snapshot).await? {
-        reports.push(build_report(&state, &mut snapshot, &product).await?);
-    }
-    Ok(Json(Page::complete(reports)))
+    let products = read_products(&mut *snapshot).await?;
+    let fundings = read_fundings(&mut snapshot, &products).await?;
+    let reports = products.iter().map(|product| build_report(&state, product, &fundings[&product.symbol]));
+    Ok(Json(Page::complete(reports.collect::<ApiResult<_>>()?)))
 }
 
 #[utoipa::path(responses((status = OK, body = EarnProductReport)))]
@@ -182,7 +180,8 @@ async fn commit_change(
 ) -> ApiResult<EarnProductReport> {
     let state = transaction.state.clone();
     let product = get_product(transaction.connection(), product_id).await?;
-    let report = build_report(&state, transaction.connection(), &product).await?;
+    let funding = read_funding(transaction.connection(), &product.symbol).await?;
+    let report = build_report(&state, &product, &funding)?;
     let target = format!("earn_product:{product_id}");
     staff_log::record(&mut transaction, admin_id, action, &target, &before, &report.product).await?;
     transaction.publish(Topic::Staff, ServerMessage::Changed { resource: RESOURCE });
@@ -190,12 +189,7 @@ async fn commit_change(
     Ok(report)
 }
 
-async fn build_report(
-    state: &AppState,
-    connection: &mut SqliteConnection,
-    product: &Product,
-) -> ApiResult<EarnProductReport> {
-    let funding = read_funding(connection, &product.symbol).await?;
+fn build_report(state: &AppState, product: &Product, funding: &Funding) -> ApiResult<EarnProductReport> {
     let decimals = state.catalog.get_decimals(&product.symbol)?;
     Ok(EarnProductReport {
         product: product.to_response(&state.catalog)?,

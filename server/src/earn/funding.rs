@@ -1,5 +1,7 @@
 //! Whether the house's interest account covers what Earn has promised.
 
+use std::collections::HashMap;
+
 use sqlx::SqliteConnection;
 
 use super::{
@@ -9,7 +11,8 @@ use super::{
 };
 use crate::{
     error::{ApiError, ApiResult},
-    ledger::{self, HouseAccount},
+    id::Id,
+    ledger::HouseAccount,
     money::Amount,
     notifications,
     state::AppState,
@@ -20,6 +23,7 @@ use crate::{
 const FUNDED_FLEXIBLE_DAY_COUNT: i64 = 30;
 
 /// The interest in one asset.
+#[derive(Default)]
 pub(super) struct Funding {
     /// Owed interest, locked interest to maturity, and 30 days of flexible interest.
     pub committed: Amount,
@@ -27,13 +31,30 @@ pub(super) struct Funding {
     pub funded: Amount,
 }
 
-pub(super) async fn read_funding(connection: &mut SqliteConnection, symbol: &str) -> ApiResult<Funding> {
-    let mut committed = Amount::ZERO;
-    for product in read_products(&mut *connection).await?.iter().filter(|product| product.symbol == symbol) {
-        committed = committed.checked_add(compute_commitment(product)?)?;
+/// By symbol. `products` must hold either all or none of an asset's products.
+pub(super) async fn read_fundings(
+    connection: &mut SqliteConnection,
+    products: &[Product],
+) -> ApiResult<HashMap<String, Funding>> {
+    let mut fundings: HashMap<String, Funding> = HashMap::new();
+    for product in products {
+        let funding = fundings.entry(product.symbol.clone()).or_default();
+        funding.committed = funding.committed.checked_add(compute_commitment(product)?)?;
     }
-    let funded = ledger::get_holding(connection, HouseAccount::EarnInterest, symbol).await?.available;
-    Ok(Funding { committed, funded })
+    let balances = sqlx::query!(
+        r#"SELECT symbol, available AS "available: Amount" FROM balances WHERE owner_id = ?"#,
+        Id::from(HouseAccount::EarnInterest)
+    );
+    for balance in balances.fetch_all(connection).await? {
+        fundings.entry(balance.symbol).or_default().funded = balance.available;
+    }
+    Ok(fundings)
+}
+
+pub(super) async fn read_funding(connection: &mut SqliteConnection, symbol: &str) -> ApiResult<Funding> {
+    let mut products = read_products(&mut *connection).await?;
+    products.retain(|product| product.symbol == symbol);
+    Ok(read_fundings(connection, &products).await?.remove(symbol).unwrap_or_default())
 }
 
 /// Call it after storing a new position, which then counts among the commitments.

@@ -6,7 +6,7 @@ use super::{interest::Apr, product::EarnType};
 use crate::{
     activity::{ActivityDetails, ActivityEvent, ActivityKind, ActivityStatus},
     error::{ApiError, ApiResult},
-    id::Id,
+    id::{Id, serialize_row_ids},
     ledger::{Account, Entry, EntryKind, Hold, Reference},
     money::{Amount, Rounding, USD_DECIMALS},
     state::AppState,
@@ -82,7 +82,6 @@ impl Position {
 
 /// The positions with `ids`, in that order.
 pub(super) async fn read_positions(executor: impl SqliteExecutor<'_>, ids: &[Id]) -> ApiResult<Vec<Position>> {
-    let row_ids: Vec<i64> = ids.iter().map(|id| id.0).collect();
     let positions = sqlx::query_as!(
         Position,
         r#"SELECT position.id AS "id!", user_id, product_id, position.symbol, amount,
@@ -91,7 +90,7 @@ pub(super) async fn read_positions(executor: impl SqliteExecutor<'_>, ids: &[Id]
                   next_accrual_at AS "next_accrual_at: _", start_at, matures_at AS "matures_at: _"
            FROM jsonb_each(?) CROSS JOIN earn_positions AS position ON position.id = value
            CROSS JOIN earn_products AS product ON product.id = product_id"#,
-        serde_json::to_string(&row_ids)?
+        serialize_row_ids(ids)?
     )
     .fetch_all(executor)
     .await?;

@@ -1,3 +1,5 @@
+use std::collections::HashMap;
+
 use actix_web::{
     get, post,
     web::{Path, Query},
@@ -8,16 +10,16 @@ use utoipa::{IntoParams, ToSchema};
 
 use super::{
     interest::DAY,
-    position::{Position, PositionStatus, get_position, read_positions},
+    position::{Position, PositionStatus, read_positions},
     product::{EarnProduct, EarnType, get_product, read_products},
     redemption::redeem_principal,
     subscription::subscribe,
 };
 use crate::{
     auth::{CurrentUser, VerifiedUser},
-    error::ApiResult,
+    error::{ApiError, ApiResult},
     http::{Json, Page, PageQuery, ServiceConfig},
-    id::Id,
+    id::{Id, serialize_row_ids},
     idempotency::IdempotencyKey,
     money::{Amount, DecimalString},
     state::AppState,
@@ -51,6 +53,13 @@ struct EarnPosition {
     next_interest_at: Option<Timestamp>,
     start_at: Timestamp,
     matures_at: Option<Timestamp>,
+}
+
+/// The sum of a position's redemptions that are not released, and when the last of them is due.
+#[derive(Default)]
+struct PendingRedemptions {
+    amount: Amount,
+    until: Option<Timestamp>,
 }
 
 /// The interest that a user has accrued in one asset.
@@ -123,10 +132,7 @@ async fn list_earn_positions(
     )
     .fetch_all(&mut *snapshot)
     .await?;
-    let mut positions = Vec::new();
-    for position in read_positions(&mut *snapshot, &ids).await? {
-        positions.push(describe_position(&state, &mut snapshot, position).await?);
-    }
+    let positions = read_earn_positions(&state, &mut snapshot, &ids).await?;
     Ok(Json(page.build_page(positions, |position| position.id)))
 }
 
@@ -202,22 +208,34 @@ async fn redeem_position(
 }
 
 async fn read_earn_position(state: &AppState, connection: &mut SqliteConnection, id: Id) -> ApiResult<EarnPosition> {
-    let position = get_position(&mut *connection, id).await?;
-    describe_position(state, connection, position).await
+    read_earn_positions(state, connection, &[id]).await?.pop().ok_or_else(|| ApiError::not_found("position", id))
 }
 
-async fn describe_position(
+/// In the order of `ids`.
+async fn read_earn_positions(
     state: &AppState,
     connection: &mut SqliteConnection,
-    position: Position,
-) -> ApiResult<EarnPosition> {
-    let redeeming = sqlx::query!(
-        r#"SELECT coalesce(sum(amount), 0) AS "amount!: Amount", max(due_at) AS "until?: Timestamp"
-           FROM earn_redemptions WHERE position_id = ? AND NOT is_released"#,
-        position.id
+    ids: &[Id],
+) -> ApiResult<Vec<EarnPosition>> {
+    let mut redemptions: HashMap<Id, PendingRedemptions> = sqlx::query!(
+        r#"SELECT position_id AS "position_id!: Id", sum(amount) AS "amount!: Amount", max(due_at) AS "until?: Timestamp"
+           FROM earn_redemptions WHERE position_id IN (SELECT value FROM jsonb_each(?)) AND NOT is_released
+           GROUP BY position_id"#,
+        serialize_row_ids(ids)?
     )
-    .fetch_one(connection)
-    .await?;
+    .fetch_all(&mut *connection)
+    .await?
+    .into_iter()
+    .map(|row| (row.position_id, PendingRedemptions { amount: row.amount, until: row.until }))
+    .collect();
+    let positions = read_positions(connection, ids).await?.into_iter().map(|position| {
+        let redeeming = redemptions.remove(&position.id).unwrap_or_default();
+        describe_position(state, position, redeeming)
+    });
+    positions.collect()
+}
+
+fn describe_position(state: &AppState, position: Position, redeeming: PendingRedemptions) -> ApiResult<EarnPosition> {
     let decimals = state.catalog.get_decimals(&position.symbol)?;
     Ok(EarnPosition {
         id: position.id,

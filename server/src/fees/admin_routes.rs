@@ -12,7 +12,7 @@ use crate::{
     staff_log,
     state::AppState,
     transaction::WriteTransaction,
-    users,
+    users::{self, UserGroup},
 };
 
 const DEFAULT_TIER: &str = "standard";
@@ -101,7 +101,7 @@ async fn save_fee_tier(
     )
     .execute(transaction.connection())
     .await?;
-    users::publish_shared_change(&mut transaction);
+    users::publish_shared_change(&mut transaction, UserGroup::FeeTier(after.tier.clone()));
     let target = format!("fee_tier:{}", after.tier);
     staff_log::record(&mut transaction, admin.id, "fee_tier.save", &target, &before, &after).await?;
     transaction.commit().await?;

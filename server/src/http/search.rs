@@ -4,6 +4,8 @@ use utoipa::IntoParams;
 /// Longer than any searched text, and far below SQLite's limit on the length of a pattern.
 const MAX_PATTERN_TERM_LENGTH: usize = 1000;
 const TRIGRAM_LENGTH: usize = 3;
+/// Surrounds each character of the second copy of an indexed text.
+const SEPARATOR: char = '\u{1f}';
 
 #[derive(Debug, Default, Deserialize, IntoParams)]
 #[into_params(parameter_in = Query)]
@@ -49,21 +51,39 @@ fn build_character_pattern(character: char) -> String {
     }
 }
 
-/// The `GLOB` pattern of any text that contains `term`.
-///
+/// The `GLOB` pattern of any text that contains `term`, as the view `search_texts` encodes it.
+pub fn build_search_pattern(term: &str) -> String {
+    let characters: Vec<char> = term.chars().take(MAX_PATTERN_TERM_LENGTH).map(encode_character).collect();
+    match characters[..] {
+        [only] => format!("*{SEPARATOR}{only}{SEPARATOR}*"),
+        [first, second] => format!("*{first}{SEPARATOR}{second}*"),
+        _ => format!("*{}*", bracket_domain(&characters)),
+    }
+}
+
+fn encode_character(character: char) -> char {
+    match character {
+        '*' => '＊',
+        '?' => '？',
+        '[' => '［',
+        // SQLite would end the pattern at a NUL.
+        '\0' | SEPARATOR => char::REPLACEMENT_CHARACTER,
+        _ => character,
+    }
+}
+
 /// A character in brackets is matched but not looked up in the trigram index. An e-mail address's domain is written
 /// that way, because so many rows share it that its trigrams cost more than they exclude.
-pub fn build_search_pattern(term: &str) -> String {
-    let domain_start = term.chars().position(|character| character == '@').filter(|index| *index >= TRIGRAM_LENGTH);
-    let mut pattern = String::from('*');
-    for (index, character) in term.chars().take(MAX_PATTERN_TERM_LENGTH).enumerate() {
-        let is_in_domain = domain_start.is_some_and(|start| index > start) && character.is_alphanumeric();
-        match character {
-            _ if is_in_domain || matches!(character, '*' | '?' | '[') => pattern.extend(['[', character, ']']),
-            // SQLite would end the pattern here.
-            '\0' => pattern.push(char::REPLACEMENT_CHARACTER),
-            _ => pattern.push(character),
+fn bracket_domain(characters: &[char]) -> String {
+    let domain_start =
+        characters.iter().position(|character| *character == '@').filter(|index| *index >= TRIGRAM_LENGTH);
+    let mut pattern = String::new();
+    for (index, &character) in characters.iter().enumerate() {
+        if domain_start.is_some_and(|start| index > start) && character.is_alphanumeric() {
+            pattern.extend(['[', character, ']']);
+        } else {
+            pattern.push(character);
         }
     }
-    pattern + "*"
+    pattern
 }

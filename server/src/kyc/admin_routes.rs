@@ -20,7 +20,7 @@ use crate::{
     staff_log,
     state::AppState,
     uploads::{self, ImageFile},
-    users::KycStatus,
+    users::{self, KycStatus},
 };
 
 const MAX_REASON_LENGTH: usize = 500;
@@ -66,18 +66,27 @@ async fn list_kyc_submissions(
     page: Query<PageQuery>,
 ) -> ApiResult<Json<Page<KycSubmission>>> {
     let after_id = if page.cursor.is_some() { page.get_before_id()? } else { Id(0) };
+    let term = filter.search.as_deref().unwrap_or_default().trim();
+    let searched_user_id = users::find_searched_user_id(state.readers(), term).await?;
     let submissions = sqlx::query_as!(
         KycSubmission,
         r#"SELECT submissions.id, user_id, email, country, legal_name, date_of_birth,
                   submissions.status AS "status: _", rejection_reason, submitted_at, reviewed_at AS "reviewed_at: _"
            FROM kyc_submissions AS submissions JOIN users ON users.id = user_id
            WHERE submissions.id IN (
-               SELECT rowid FROM kyc_search WHERE status GLOB ? AND rowid > ? AND text GLOB ? ORDER BY rowid LIMIT ?
+               SELECT id FROM kyc_submissions INDEXED BY kyc_submissions_by_user
+               WHERE user_id = ?1 AND status = ?2 AND id > ?3
+               UNION ALL
+               SELECT * FROM (
+                   SELECT rowid FROM kyc_search WHERE ?1 IS NULL AND status GLOB ?2 AND rowid > ?3 AND text GLOB ?4
+                   ORDER BY rowid LIMIT ?5
+               )
            )
-           ORDER BY submissions.id"#,
+           ORDER BY submissions.id LIMIT ?5"#,
+        searched_user_id,
         filter.status.unwrap_or(KycStatus::Pending),
         after_id,
-        build_search_pattern(&fold_case(filter.search.as_deref().unwrap_or_default().trim())),
+        build_search_pattern(&fold_case(term)),
         page.get_row_limit()?
     )
     .fetch_all(state.readers())

@@ -4,7 +4,7 @@ use utoipa::ToSchema;
 
 use crate::{
     error::{ApiError, ApiResult},
-    id::Id,
+    id::{Id, serialize_row_ids},
     ledger::{HouseAccount, is_user},
     markets::Catalog,
     money::{Amount, DecimalString},
@@ -113,7 +113,7 @@ pub(super) async fn load_items(
            LEFT JOIN users ON users.id = owner_id
            ORDER BY requested.key"#,
         viewer_id,
-        serde_json::to_string(&ids.iter().map(|id| id.0).collect::<Vec<_>>())?
+        serialize_row_ids(ids)?
     )
     .fetch_all(connection)
     .await?;

@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use crate::{
     activity::{ActivityDetails, ActivityEvent, ActivityKind, ActivityStatus},
     error::{ApiError, ApiResult},
-    id::Id,
+    id::{Id, serialize_row_ids},
     markets::Catalog,
     money::{Amount, DecimalString, USD, USD_DECIMALS},
     time::Timestamp,
@@ -240,7 +240,6 @@ pub async fn list_order_rows(
     user_id: Id,
     order_ids: &[Id],
 ) -> ApiResult<Vec<OrderRow>> {
-    let row_ids: Vec<i64> = order_ids.iter().map(|id| id.0).collect();
     let rows = sqlx::query_as!(
         OrderRow,
         r#"SELECT orders.id, user_id, symbol, side AS "side: _", order_type AS "order_type: _",
@@ -250,7 +249,7 @@ pub async fn list_order_rows(
                   limit_price AS "limit_price: _", stop_price AS "stop_price: _", time_in_force AS "time_in_force: _",
                   cancel_reason AS "cancel_reason: _", triggered_at AS "triggered_at: _"
            FROM jsonb_each(?) CROSS JOIN orders ON orders.id = value WHERE user_id = ?"#,
-        serde_json::to_string(&row_ids)?,
+        serialize_row_ids(order_ids)?,
         user_id
     )
     .fetch_all(executor)

@@ -4,6 +4,7 @@ use actix_web::{
 };
 use serde::{Deserialize, Deserializer, Serialize, de};
 use serde_json::Value;
+use sqlx::SqliteConnection;
 use utoipa::{IntoParams, ToSchema};
 
 use super::{Order, OrderSource, get_order_row, list_order_rows};
@@ -94,8 +95,10 @@ async fn list_orders(
     filter: Query<OrderFilter>,
     page: Query<PageQuery>,
 ) -> ApiResult<Json<Page<Order>>> {
-    let order_ids = list_order_ids(&state, caller.user_id, &filter, &page).await?;
-    let rows = list_order_rows(state.readers(), caller.user_id, &order_ids).await?;
+    // Each connection has its own page cache, and both queries read the same pages.
+    let mut connection = state.readers().acquire().await?;
+    let order_ids = list_order_ids(&state, &mut connection, caller.user_id, &filter, &page).await?;
+    let rows = list_order_rows(&mut *connection, caller.user_id, &order_ids).await?;
     let orders = rows.into_iter().map(|row| row.into_order(&state.catalog)).collect::<ApiResult<_>>()?;
     Ok(Json(page.build_page(orders, |order: &Order| order.id)))
 }
@@ -106,7 +109,13 @@ async fn get_order(state: AppState, caller: ReadAccess, id: Path<Id>) -> ApiResu
     get_order_row(state.readers(), caller.user_id, *id).await?.into_order(&state.catalog).map(Json)
 }
 
-async fn list_order_ids(state: &AppState, user_id: Id, filter: &OrderFilter, page: &PageQuery) -> ApiResult<Vec<Id>> {
+async fn list_order_ids(
+    state: &AppState,
+    connection: &mut SqliteConnection,
+    user_id: Id,
+    filter: &OrderFilter,
+    page: &PageQuery,
+) -> ApiResult<Vec<Id>> {
     let asset = filter.symbol.as_deref().map(|symbol| state.catalog.get_asset(symbol)).transpose()?;
     let symbol = asset.as_ref().map(|asset| asset.symbol.as_str());
     let (before_id, row_limit) = (page.get_before_id()?, page.get_row_limit()?);
@@ -123,7 +132,7 @@ async fn list_order_ids(state: &AppState, user_id: Id, filter: &OrderFilter, pag
             filter.source,
             row_limit
         )
-        .fetch_all(state.readers())
+        .fetch_all(connection)
         .await?
     } else {
         sqlx::query_scalar!(
@@ -138,7 +147,7 @@ async fn list_order_ids(state: &AppState, user_id: Id, filter: &OrderFilter, pag
             filter.status == Some(StatusFilter::Closed),
             row_limit
         )
-        .fetch_all(state.readers())
+        .fetch_all(connection)
         .await?
     };
     Ok(order_ids)

@@ -5,7 +5,7 @@ use utoipa::ToSchema;
 use super::schedule::Frequency;
 use crate::{
     error::{ApiError, ApiResult},
-    id::Id,
+    id::{Id, serialize_row_ids},
     money::Amount,
     stream,
     time::Timestamp,
@@ -83,17 +83,20 @@ impl Plan {
 }
 
 pub(super) async fn get_plan(executor: impl SqliteExecutor<'_>, id: Id) -> ApiResult<Plan> {
-    sqlx::query_as!(
+    read_plans(executor, &[id]).await?.pop().ok_or_else(|| ApiError::not_found("plan", id))
+}
+
+/// In the order of `ids`.
+pub(super) async fn read_plans(executor: impl SqliteExecutor<'_>, ids: &[Id]) -> ApiResult<Vec<Plan>> {
+    let query = sqlx::query_as!(
         Plan,
-        r#"SELECT id, user_id, symbol, fiat_amount, frequency AS "frequency: _", payment_method_id,
+        r#"SELECT plans.id, user_id, symbol, fiat_amount, frequency AS "frequency: _", payment_method_id,
                   status AS "status: _", pause_reason AS "pause_reason: _", fail_count, anchor_at, next_run_at,
                   created_at
-           FROM recurring_plans WHERE id = ?"#,
-        id
-    )
-    .fetch_optional(executor)
-    .await?
-    .ok_or_else(|| ApiError::not_found("plan", id))
+           FROM jsonb_each(?) CROSS JOIN recurring_plans AS plans ON plans.id = value ORDER BY key"#,
+        serialize_row_ids(ids)?
+    );
+    Ok(query.fetch_all(executor).await?)
 }
 
 /// Refuses a plan that is deleted or belongs to another user.

@@ -8,14 +8,14 @@ use utoipa::ToSchema;
 use super::{
     editing::{NewPlan, PlanUpdate, apply_update, insert_plan},
     outcome::{RunFailureReason, RunStatus},
-    plan::{PlanPauseReason, PlanStatus, get_plan, get_user_plan, list_plan_ids},
+    plan::{PlanPauseReason, PlanStatus, get_user_plan, list_plan_ids, read_plans},
     schedule::Frequency,
 };
 use crate::{
     auth::{CurrentUser, VerifiedUser},
-    error::ApiResult,
+    error::{ApiError, ApiResult},
     http::{Json, Page, PageQuery, ServiceConfig},
-    id::Id,
+    id::{Id, serialize_row_ids},
     idempotency::IdempotencyKey,
     money::{Amount, DecimalString},
     state::AppState,
@@ -66,11 +66,8 @@ pub fn configure_routes(routes: &mut ServiceConfig) {
 #[utoipa::path(responses((status = OK, body = Page<RecurringBuy>)))]
 #[get("/recurring")]
 async fn list_plans(state: AppState, user: CurrentUser) -> ApiResult<Json<Page<RecurringBuy>>> {
-    let mut plans = Vec::new();
-    for id in list_plan_ids(state.readers(), user.id).await? {
-        plans.push(read_recurring_buy(&state, id).await?);
-    }
-    Ok(Json(Page::complete(plans)))
+    let ids = list_plan_ids(state.readers(), user.id).await?;
+    Ok(Json(Page::complete(read_recurring_buys(&state, &ids).await?)))
 }
 
 #[utoipa::path(params(IdempotencyKey), responses((status = OK, body = RecurringBuy)))]
@@ -156,27 +153,37 @@ async fn list_plan_runs(
 }
 
 async fn read_recurring_buy(state: &AppState, id: Id) -> ApiResult<RecurringBuy> {
-    let plan = get_plan(state.readers(), id).await?;
-    let totals = sqlx::query!(
+    read_recurring_buys(state, &[id]).await?.pop().ok_or_else(|| ApiError::not_found("plan", id))
+}
+
+/// In the order of `ids`, each of which must be a plan's.
+async fn read_recurring_buys(state: &AppState, ids: &[Id]) -> ApiResult<Vec<RecurringBuy>> {
+    let plans = read_plans(state.readers(), ids).await?;
+    let plan_totals = sqlx::query!(
         r#"SELECT coalesce(sum(fiat_amount), 0) AS "fiat!: Amount", coalesce(sum(coin_amount), 0) AS "coins!: Amount"
-           FROM recurring_runs WHERE plan_id = ? AND status = 'succeeded'"#,
-        id
+           FROM jsonb_each(?) LEFT JOIN recurring_runs ON plan_id = value AND status = 'succeeded'
+           GROUP BY key ORDER BY key"#,
+        serialize_row_ids(ids)?
     )
-    .fetch_one(state.readers())
+    .fetch_all(state.readers())
     .await?;
-    Ok(RecurringBuy {
-        id,
-        user_id: plan.user_id,
-        fiat_amount: plan.fiat_amount.to_usd_string(),
-        frequency: plan.frequency,
-        payment_method_id: plan.payment_method_id,
-        status: plan.status,
-        pause_reason: plan.pause_reason,
-        fail_count: plan.fail_count,
-        next_run_at: plan.next_run_at,
-        total_fiat_amount: totals.fiat.to_usd_string(),
-        total_coin_amount: totals.coins.to_decimal_string(state.catalog.get_decimals(&plan.symbol)?),
-        symbol: plan.symbol,
-        created_at: plan.created_at,
-    })
+    let mut recurring_buys = Vec::new();
+    for (plan, totals) in plans.into_iter().zip(plan_totals) {
+        recurring_buys.push(RecurringBuy {
+            id: plan.id,
+            user_id: plan.user_id,
+            fiat_amount: plan.fiat_amount.to_usd_string(),
+            frequency: plan.frequency,
+            payment_method_id: plan.payment_method_id,
+            status: plan.status,
+            pause_reason: plan.pause_reason,
+            fail_count: plan.fail_count,
+            next_run_at: plan.next_run_at,
+            total_fiat_amount: totals.fiat.to_usd_string(),
+            total_coin_amount: totals.coins.to_decimal_string(state.catalog.get_decimals(&plan.symbol)?),
+            symbol: plan.symbol,
+            created_at: plan.created_at,
+        });
+    }
+    Ok(recurring_buys)
 }

@@ -13,6 +13,7 @@ use crate::{
     id::Id,
     state::AppState,
     time::Timestamp,
+    users,
 };
 
 #[derive(Deserialize, IntoParams)]
@@ -54,6 +55,8 @@ async fn list_audit_entries(
     page: Query<PageQuery>,
 ) -> ApiResult<Json<Page<AuditEntry>>> {
     let actions: BTreeSet<_> = filter.actions.iter().flat_map(|actions| actions.split(',')).collect();
+    let searched_user_id = users::find_searched_user_id(state.readers(), &search.get_term()).await?;
+    let target = filter.target.clone().or(searched_user_id.map(|user_id| format!("user:{user_id}")));
     // Each branch of the union gives one page from an index.
     let entries = sqlx::query_as!(
         AuditEntry,
@@ -63,7 +66,7 @@ async fn list_audit_entries(
            FROM staff_log_entries WHERE id IN (
                SELECT * FROM (
                    SELECT id FROM staff_log_entries
-                   WHERE target = ?1 AND id < ?2 AND (search_text GLOB ?3 OR action IN (SELECT value FROM jsonb_each(?4)))
+                   WHERE target = ?1 AND id < ?2 AND (instr(search_text, ?6) OR action IN (SELECT value FROM jsonb_each(?4)))
                    ORDER BY id DESC LIMIT ?5
                )
                UNION ALL
@@ -77,11 +80,12 @@ async fn list_audit_entries(
                    AND entry.id IN (SELECT id FROM staff_log WHERE action = value AND id < ?2 ORDER BY id DESC LIMIT ?5)
            )
            ORDER BY id DESC LIMIT ?5"#,
-        filter.target,
+        target,
         page.get_before_id()?,
         search.get_pattern(),
         serde_json::to_string(&actions)?,
-        page.get_row_limit()?
+        page.get_row_limit()?,
+        search.get_term()
     )
     .fetch_all(state.readers())
     .await?;

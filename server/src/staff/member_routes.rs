@@ -5,7 +5,9 @@ use actix_web::{
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use super::members::{StaffMember, StaffRole, generate_password, get_member, insert_member, log_change, reset_access};
+use super::members::{
+    StaffMember, StaffRole, generate_password, get_member, insert_member, load_members, log_change, reset_access,
+};
 use crate::{
     auth::{self, CurrentUser},
     error::{ApiError, ApiResult},
@@ -63,10 +65,7 @@ async fn list_staff(
     )
     .fetch_all(&mut *connection)
     .await?;
-    let mut members = Vec::new();
-    for member_id in member_ids {
-        members.push(get_member(&mut connection, member_id).await?);
-    }
+    let members = load_members(&mut connection, &member_ids).await?;
     Ok(Json(page.build_page(members, |member| member.id)))
 }
 

@@ -2,14 +2,14 @@
 
 use rand::distr::{Alphanumeric, SampleString};
 use serde::{Deserialize, Serialize};
-use sqlx::SqliteConnection;
+use sqlx::{SqliteConnection, types::Json};
 use utoipa::ToSchema;
 
 use crate::{
     auth,
     error::{ApiError, ApiResult},
     i18n::Language,
-    id::Id,
+    id::{Id, serialize_row_ids},
     staff_log,
     state::AppState,
     support,
@@ -20,8 +20,9 @@ use crate::{
 
 const GENERATED_PASSWORD_LENGTH: usize = 20;
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
+#[sqlx(rename_all = "snake_case")]
 pub enum StaffRole {
     Agent,
     Admin,
@@ -60,21 +61,31 @@ pub async fn generate_password() -> ApiResult<GeneratedPassword> {
 }
 
 pub async fn get_member(connection: &mut SqliteConnection, member_id: Id) -> ApiResult<StaffMember> {
-    let user = users::get_user(&mut *connection, member_id).await?;
-    let role = match user.role {
-        Role::Agent => StaffRole::Agent,
-        Role::Admin => StaffRole::Admin,
-        Role::User => return Err(ApiError::not_found("staff member", member_id)),
-    };
-    Ok(StaffMember {
-        id: member_id,
-        email: user.email,
-        role,
-        is_active: user.status == UserStatus::Active,
-        two_factor_enabled: user.two_factor_enabled,
-        languages: support::list_agent_languages(connection, member_id).await?,
-        created_at: user.created_at,
+    load_members(connection, &[member_id]).await?.pop().ok_or_else(|| ApiError::not_found("staff member", member_id))
+}
+
+/// In the order of `member_ids`, without the ids that are not a staff member's.
+pub async fn load_members(connection: &mut SqliteConnection, member_ids: &[Id]) -> ApiResult<Vec<StaffMember>> {
+    let members = sqlx::query!(
+        r#"SELECT users.id AS "id!: Id", email, role AS "role: StaffRole", status AS "status: UserStatus",
+                  two_factor_enabled AS "two_factor_enabled: bool", created_at AS "created_at: Timestamp",
+                  (SELECT json_group_array(language) FROM agent_languages WHERE agent_id = users.id)
+                      AS "chosen_languages!: Json<Vec<Language>>"
+           FROM jsonb_each(?) CROSS JOIN users ON users.id = value WHERE role != 'user' ORDER BY key"#,
+        serialize_row_ids(member_ids)?
+    )
+    .map(|row| StaffMember {
+        id: row.id,
+        email: row.email,
+        role: row.role,
+        is_active: row.status == UserStatus::Active,
+        two_factor_enabled: row.two_factor_enabled,
+        languages: support::resolve_agent_languages(&row.chosen_languages),
+        created_at: row.created_at,
     })
+    .fetch_all(connection)
+    .await?;
+    Ok(members)
 }
 
 pub async fn insert_member(

@@ -159,7 +159,6 @@ impl Connection {
             let user = auth::authenticate_token(&self.state, token).await?;
             self.bind_caller(Caller { user_id: user.id, credential: Credential::Session(user.session_id) })?;
             self.add_topic(Topic::User(user.id));
-            self.add_topic(Topic::SignedIn);
             if user.role != Role::User {
                 self.add_topic(Topic::Staff);
             }

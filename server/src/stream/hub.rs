@@ -1,7 +1,9 @@
+use std::time::Duration;
+
 use bytestring::ByteString;
 use parking_lot::RwLock;
 use rustc_hash::FxHashMap;
-use tokio::sync::mpsc;
+use tokio::{sync::mpsc, time::sleep};
 use tokio_util::sync::CancellationToken;
 use uuid::Uuid;
 
@@ -10,6 +12,9 @@ use crate::id::Id;
 
 /// A client that falls this many messages behind is disconnected.
 const MAX_QUEUED_MESSAGES: usize = 1024;
+/// With [`BATCH_INTERVAL`], 500 users a second.
+const USERS_PER_BATCH: usize = 50;
+const BATCH_INTERVAL: Duration = Duration::from_millis(100);
 
 #[derive(Clone, Debug, PartialEq, Eq, Hash)]
 pub enum Topic {
@@ -23,8 +28,6 @@ pub enum Topic {
     ApiKey(Id),
     /// The connections that one session authenticated.
     Session(Id),
-    /// Every connection that a session authenticated.
-    SignedIn,
     /// Every connected agent and admin.
     Staff,
 }
@@ -74,6 +77,22 @@ impl Hub {
         }
     }
 
+    /// Spreads a `message` that makes devices send a request over time, so that the requests do not arrive together.
+    pub async fn publish_in_batches(&self, user_ids: &[Id], message: &ServerMessage) {
+        for batch in user_ids.chunks(USERS_PER_BATCH) {
+            for user_id in batch {
+                self.publish(&Topic::User(*user_id), message);
+            }
+            sleep(BATCH_INTERVAL).await;
+        }
+    }
+
+    /// The users who have a connection that a session authenticated.
+    pub fn list_user_ids(&self) -> Vec<Id> {
+        let topics = self.subscribers.read();
+        topics.keys().filter_map(|topic| if let Topic::User(id) = topic { Some(*id) } else { None }).collect()
+    }
+
     pub fn has_subscribers(&self, topic: &Topic) -> bool {
         self.subscribers.read().contains_key(topic)
     }
@@ -112,4 +131,38 @@ impl Hub {
 
 fn serialize_message(message: &ServerMessage) -> ByteString {
     serde_json::to_string(message).expect("a server message has only string keys").into()
+}
+
+#[cfg(test)]
+mod tests {
+    use futures_util::FutureExt;
+
+    use super::*;
+
+    const MESSAGE: ServerMessage = ServerMessage::Changed { resource: "user" };
+
+    /// Connects one user more than a batch holds. They share one queue.
+    fn connect_users(hub: &Hub) -> mpsc::Receiver<ByteString> {
+        let (subscriber, queue) = hub.create_subscriber();
+        for user_id in 0..=USERS_PER_BATCH as i64 {
+            hub.subscribe(Topic::User(Id(user_id)), &subscriber);
+        }
+        queue
+    }
+
+    #[tokio::test]
+    async fn only_one_batch_is_published_at_once() {
+        let hub = Hub::default();
+        let queue = connect_users(&hub);
+        hub.publish_in_batches(&hub.list_user_ids(), &MESSAGE).now_or_never();
+        assert_eq!(queue.len(), USERS_PER_BATCH);
+    }
+
+    #[tokio::test]
+    async fn batches_reach_every_user() {
+        let hub = Hub::default();
+        let queue = connect_users(&hub);
+        hub.publish_in_batches(&hub.list_user_ids(), &MESSAGE).await;
+        assert_eq!(queue.len(), USERS_PER_BATCH + 1);
+    }
 }

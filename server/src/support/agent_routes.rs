@@ -14,7 +14,7 @@ use super::{
     queue::{claim_thread, get_own_thread, get_visible_thread, release_thread},
     search::{ChatQueue, list_closed_thread_ids, list_open_thread_ids},
     send_agent_message,
-    thread::{ChatStatus, ChatThread, ReadReceipt, ThreadRow, list_thread_rows},
+    thread::{ChatStatus, ChatThread, ReadReceipt, load_threads},
 };
 use crate::{
     auth::CurrentUser,
@@ -109,8 +109,7 @@ async fn list_agent_chats(
         ChatQueue::Closed => list_closed_thread_ids(&mut connection, &agent, &search, &page).await?,
         queue => list_open_thread_ids(&mut connection, &agent, queue, &search, &page).await?,
     };
-    let rows = list_thread_rows(&mut *connection, &thread_ids).await?;
-    let chats = load_agent_chats(&mut connection, &rows).await?;
+    let chats = load_agent_chats(&mut connection, &thread_ids).await?;
     Ok(Json(page.build_page(chats, |chat| chat.thread.id)))
 }
 
@@ -118,8 +117,9 @@ async fn list_agent_chats(
 #[get("/support/threads/{id}")]
 async fn get_agent_chat(state: AppState, agent: CurrentUser, id: Path<Id>) -> ApiResult<Json<AgentChat>> {
     let mut connection = state.readers().acquire().await?;
-    let row = get_visible_thread(&mut connection, &agent, *id).await?;
-    Ok(Json(load_agent_chat(&mut connection, row).await?))
+    let thread = get_visible_thread(&mut connection, &agent, *id).await?;
+    let chat = load_agent_chats(&mut connection, &[thread.id]).await?.pop();
+    chat.map(Json).ok_or_else(|| ApiError::not_found("thread", thread.id))
 }
 
 /// A thread's messages, newest first.
@@ -213,24 +213,21 @@ async fn close_chat(state: AppState, agent: CurrentUser, id: Path<Id>) -> ApiRes
     Ok(HttpResponse::NoContent().finish())
 }
 
-async fn load_agent_chat(connection: &mut SqliteConnection, row: ThreadRow) -> ApiResult<AgentChat> {
-    load_agent_chats(connection, &[row]).await?.pop().ok_or_else(|| ApiError::not_found("thread", row.id))
-}
-
-async fn load_agent_chats(connection: &mut SqliteConnection, rows: &[ThreadRow]) -> ApiResult<Vec<AgentChat>> {
-    let parties: Vec<_> = rows.iter().map(|row| (row.user_id.0, row.agent_id.map(|id| id.0))).collect();
+async fn load_agent_chats(connection: &mut SqliteConnection, thread_ids: &[Id]) -> ApiResult<Vec<AgentChat>> {
+    let threads = load_threads(connection, thread_ids, ChatSender::Agent).await?;
+    let parties: Vec<_> = threads.iter().map(|thread| (thread.user_id.0, thread.agent_id.map(|id| id.0))).collect();
     let emails = sqlx::query!(
         r#"SELECT (SELECT email FROM users WHERE users.id = value ->> 0) AS "user!: String",
                   (SELECT email FROM users WHERE users.id = value ->> 1) AS "agent?: String"
            FROM jsonb_each(?) ORDER BY key"#,
         serde_json::to_string(&parties)?
     )
-    .fetch_all(&mut *connection)
+    .fetch_all(connection)
     .await?;
-    let mut chats = Vec::new();
-    for (row, emails) in rows.iter().zip(emails) {
-        let thread = row.load_thread(connection, ChatSender::Agent).await?;
-        chats.push(AgentChat { thread, user_email: emails.user, agent_email: emails.agent });
-    }
-    Ok(chats)
+    let chats = threads.into_iter().zip(emails).map(|(thread, emails)| AgentChat {
+        thread,
+        user_email: emails.user,
+        agent_email: emails.agent,
+    });
+    Ok(chats.collect())
 }

@@ -11,7 +11,12 @@ pub async fn list_agent_languages(executor: impl SqliteExecutor<'_>, agent_id: I
     )
     .fetch_all(executor)
     .await?;
-    Ok(Language::iter().filter(|language| chosen_languages.is_empty() || chosen_languages.contains(language)).collect())
+    Ok(resolve_agent_languages(&chosen_languages))
+}
+
+/// `chosen_languages` are a staff member's rows of `agent_languages`.
+pub fn resolve_agent_languages(chosen_languages: &[Language]) -> Vec<Language> {
+    Language::iter().filter(|language| chosen_languages.is_empty() || chosen_languages.contains(language)).collect()
 }
 
 pub async fn set_agent_languages(

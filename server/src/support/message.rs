@@ -1,12 +1,12 @@
 use actix_web::HttpResponse;
 use serde::Serialize;
-use sqlx::{SqliteConnection, SqliteExecutor};
+use sqlx::SqliteConnection;
 use utoipa::ToSchema;
 
 use crate::{
     error::{ApiError, ApiResult},
     http::{Page, PageQuery},
-    id::Id,
+    id::{Id, serialize_row_ids},
     state::AppState,
     time::Timestamp,
     uploads,
@@ -39,44 +39,35 @@ pub struct ChatMessage {
 }
 
 pub async fn get_message(connection: &mut SqliteConnection, message_id: Id) -> ApiResult<ChatMessage> {
-    let thread_id = sqlx::query_scalar!("SELECT thread_id FROM chat_messages WHERE id = ?", message_id)
-        .fetch_one(&mut *connection)
-        .await?;
-    let message = list_messages_before(connection, Id(thread_id), Id(message_id.0 + 1), 1).await?.pop();
-    message.ok_or_else(|| ApiError::not_found("message", message_id))
-}
-
-/// A thread opens with its first message, so it always has a last one.
-pub async fn get_last_message(executor: impl SqliteExecutor<'_>, thread_id: Id) -> ApiResult<ChatMessage> {
-    let message = list_messages_before(executor, thread_id, Id(i64::MAX), 1).await?.pop();
-    message.ok_or_else(|| ApiError::internal(format!("thread {thread_id} has no message")))
+    load_messages(connection, &[message_id]).await?.pop().ok_or_else(|| ApiError::not_found("message", message_id))
 }
 
 /// One page of a thread, newest first.
 pub async fn list_messages(state: &AppState, thread_id: Id, page: &PageQuery) -> ApiResult<Page<ChatMessage>> {
-    let messages =
-        list_messages_before(state.readers(), thread_id, page.get_before_id()?, page.get_row_limit()?).await?;
-    Ok(page.build_page(messages, |message| message.id))
+    let mut connection = state.readers().acquire().await?;
+    let message_ids = sqlx::query_scalar!(
+        r#"SELECT id AS "id!: Id" FROM chat_messages WHERE thread_id = ? AND id < ? ORDER BY id DESC LIMIT ?"#,
+        thread_id,
+        page.get_before_id()?,
+        page.get_row_limit()?
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    Ok(page.build_page(load_messages(&mut connection, &message_ids).await?, |message| message.id))
 }
 
-async fn list_messages_before(
-    executor: impl SqliteExecutor<'_>,
-    thread_id: Id,
-    before_id: Id,
-    row_limit: i64,
-) -> ApiResult<Vec<ChatMessage>> {
+/// In the order of `message_ids`.
+pub async fn load_messages(connection: &mut SqliteConnection, message_ids: &[Id]) -> ApiResult<Vec<ChatMessage>> {
     let messages = sqlx::query_as!(
         ChatMessage,
-        r#"SELECT id, thread_id, client_id, sender AS "sender: _", text,
-                  iif(attachment IS NULL, NULL, '/support/threads/' || thread_id || '/attachments/' || id)
+        r#"SELECT messages.id, thread_id, client_id, sender AS "sender: _", text,
+                  iif(attachment IS NULL, NULL, '/support/threads/' || thread_id || '/attachments/' || messages.id)
                       AS "attachment_url?: String",
                   attachment_width, attachment_height, sent_at
-           FROM chat_messages WHERE thread_id = ? AND id < ? ORDER BY id DESC LIMIT ?"#,
-        thread_id,
-        before_id,
-        row_limit
+           FROM jsonb_each(?) CROSS JOIN chat_messages AS messages ON messages.id = value ORDER BY key"#,
+        serialize_row_ids(message_ids)?
     )
-    .fetch_all(executor)
+    .fetch_all(connection)
     .await?;
     Ok(messages)
 }

@@ -10,7 +10,7 @@ mod sending;
 mod thread;
 
 pub use agent_routes::configure_agent_routes;
-pub use languages::{list_agent_languages, set_agent_languages};
+pub use languages::{list_agent_languages, resolve_agent_languages, set_agent_languages};
 pub use message::ChatMessage;
 pub use queue::release_agent_threads;
 pub use routes::configure_routes;

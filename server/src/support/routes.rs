@@ -11,7 +11,7 @@ use super::{
     Draft,
     message::{ChatMessage, ChatSender, list_messages, serve_attachment},
     send_user_message,
-    thread::{ChatStatus, ChatThread, ReadReceipt, ThreadRow, get_thread_row},
+    thread::{ChatStatus, ChatThread, ReadReceipt, ThreadRow, get_thread_row, load_threads},
 };
 use crate::{
     auth::CurrentUser,
@@ -98,11 +98,7 @@ async fn list_chat_threads(
     )
     .fetch_all(&mut *connection)
     .await?;
-    let mut threads = Vec::new();
-    for thread_id in thread_ids {
-        let row = get_thread_row(&mut *connection, thread_id).await?;
-        threads.push(row.load_thread(&mut connection, ChatSender::User).await?);
-    }
+    let threads = load_threads(&mut connection, &thread_ids, ChatSender::User).await?;
     Ok(Json(page.build_page(threads, |thread| thread.id)))
 }
 

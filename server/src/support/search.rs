@@ -10,7 +10,7 @@ use crate::{
     error::ApiResult,
     http::{PageQuery, SearchQuery},
     id::Id,
-    users::Role,
+    users::{self, Role},
 };
 
 #[derive(Clone, Copy, PartialEq, Deserialize, ToSchema, sqlx::Type)]
@@ -65,6 +65,18 @@ pub async fn list_closed_thread_ids(
     search: &SearchQuery,
     page: &PageQuery,
 ) -> ApiResult<Vec<Id>> {
+    if let Some(user_id) = users::find_searched_user_id(&mut *connection, &search.get_term()).await? {
+        let query = sqlx::query_scalar!(
+            r#"SELECT id AS "id!: Id" FROM chat_threads INDEXED BY chat_threads_by_user
+               WHERE user_id = ? AND status = 'closed' AND (? OR agent_id = ?) AND id < ? ORDER BY id DESC LIMIT ?"#,
+            user_id,
+            agent.role == Role::Admin,
+            agent.id,
+            page.get_before_id()?,
+            page.get_row_limit()?
+        );
+        return Ok(query.fetch_all(connection).await?);
+    }
     let agent_pattern = if agent.role == Role::Admin { "*".to_owned() } else { format!("({})", agent.id) };
     let thread_ids = sqlx::query_scalar!(
         r#"SELECT rowid AS "id!: Id" FROM closed_chat_search WHERE agent GLOB ? AND email GLOB ? AND rowid < ?

@@ -109,7 +109,7 @@ pub async fn send_agent_message(
         return Ok(message);
     }
     let thread = get_own_thread(transaction.connection(), agent, thread_id).await?;
-    let is_first_unread = thread.count_unread(transaction.connection(), ChatSender::User).await? == 0;
+    let is_first_unread = !thread.has_unread_reply(transaction.connection()).await?;
     let message = insert_message(&mut transaction, &thread, agent.id, ChatSender::Agent, draft).await?;
     transaction.publish(Topic::User(thread.user_id), ServerMessage::Message { message: message.clone() });
     if is_first_unread {

@@ -2,11 +2,11 @@ use serde::{Deserialize, Serialize};
 use sqlx::{SqliteConnection, SqliteExecutor};
 use utoipa::ToSchema;
 
-use super::message::{ChatMessage, ChatSender, get_last_message};
+use super::message::{ChatMessage, ChatSender, load_messages};
 use crate::{
     error::{ApiError, ApiResult},
     i18n::Language,
-    id::Id,
+    id::{Id, serialize_row_ids},
     stream::{self, ServerMessage, Topic},
     time::Timestamp,
     transaction::WriteTransaction,
@@ -46,7 +46,7 @@ pub struct ReadReceipt {
     pub message_id: Id,
 }
 
-/// A row of `chat_threads`.
+/// The columns of `chat_threads` that the rules depend on.
 #[derive(Clone, Copy, Debug)]
 pub struct ThreadRow {
     pub id: Id,
@@ -55,25 +55,18 @@ pub struct ThreadRow {
     pub agent_id: Option<Id>,
     pub status: ChatStatus,
     user_read_id: Id,
-    agent_read_id: Id,
-    created_at: Timestamp,
-    closed_at: Option<Timestamp>,
 }
 
 pub async fn get_thread_row(executor: impl SqliteExecutor<'_>, thread_id: Id) -> ApiResult<ThreadRow> {
-    list_thread_rows(executor, &[thread_id]).await?.pop().ok_or_else(|| ApiError::not_found("thread", thread_id))
-}
-
-/// In the order of `thread_ids`.
-pub async fn list_thread_rows(executor: impl SqliteExecutor<'_>, thread_ids: &[Id]) -> ApiResult<Vec<ThreadRow>> {
-    let query = sqlx::query_as!(
+    sqlx::query_as!(
         ThreadRow,
-        r#"SELECT threads.id, user_id, language AS "language: _", agent_id AS "agent_id: _", status AS "status: _",
-                  user_read_id, agent_read_id, created_at, closed_at AS "closed_at: _"
-           FROM jsonb_each(?) CROSS JOIN chat_threads AS threads ON threads.id = value ORDER BY key"#,
-        serde_json::to_string(&thread_ids.iter().map(|id| id.0).collect::<Vec<_>>())?
-    );
-    Ok(query.fetch_all(executor).await?)
+        r#"SELECT id, user_id, language AS "language: _", agent_id AS "agent_id: _", status AS "status: _", user_read_id
+           FROM chat_threads WHERE id = ?"#,
+        thread_id
+    )
+    .fetch_optional(executor)
+    .await?
+    .ok_or_else(|| ApiError::not_found("thread", thread_id))
 }
 
 pub async fn find_open_thread(connection: &mut SqliteConnection, user_id: Id) -> ApiResult<Option<ThreadRow>> {
@@ -91,32 +84,51 @@ pub async fn close_user_thread(transaction: &mut WriteTransaction, user_id: Id) 
     thread.close(transaction).await
 }
 
-impl ThreadRow {
-    /// The thread as `reader`'s side sees it.
-    pub async fn load_thread(self, connection: &mut SqliteConnection, reader: ChatSender) -> ApiResult<ChatThread> {
-        Ok(ChatThread {
-            id: self.id,
-            user_id: self.user_id,
-            language: self.language,
-            agent_id: self.agent_id,
-            status: self.status,
-            unread_count: self.count_unread(&mut *connection, reader).await?,
-            last_message: get_last_message(connection, self.id).await?,
-            created_at: self.created_at,
-            closed_at: self.closed_at,
-        })
-    }
+/// The threads as `reader`'s side sees them, in the order of `thread_ids`.
+pub async fn load_threads(
+    connection: &mut SqliteConnection,
+    thread_ids: &[Id],
+    reader: ChatSender,
+) -> ApiResult<Vec<ChatThread>> {
+    // A thread opens with its first message, so it always has a last one.
+    let rows = sqlx::query!(
+        r#"SELECT threads.id AS "id!: Id", user_id AS "user_id: Id", language AS "language: Language",
+                  agent_id AS "agent_id: Id", status AS "status: ChatStatus", created_at AS "created_at: Timestamp",
+                  closed_at AS "closed_at: Timestamp",
+                  (SELECT max(id) FROM chat_messages WHERE thread_id = threads.id) AS "last_message_id!: Id",
+                  (SELECT count(*) FROM chat_messages
+                   WHERE thread_id = threads.id AND id > iif(?1 = 'user', user_read_id, agent_read_id) AND sender != ?1
+                  ) AS "unread_count!: i64"
+           FROM jsonb_each(?2) CROSS JOIN chat_threads AS threads ON threads.id = value ORDER BY key"#,
+        reader,
+        serialize_row_ids(thread_ids)?
+    )
+    .fetch_all(&mut *connection)
+    .await?;
+    let last_message_ids: Vec<Id> = rows.iter().map(|row| row.last_message_id).collect();
+    let last_messages = load_messages(connection, &last_message_ids).await?;
+    let threads = rows.into_iter().zip(last_messages).map(|(row, last_message)| ChatThread {
+        id: row.id,
+        user_id: row.user_id,
+        language: row.language,
+        agent_id: row.agent_id,
+        status: row.status,
+        unread_count: row.unread_count,
+        last_message,
+        created_at: row.created_at,
+        closed_at: row.closed_at,
+    });
+    Ok(threads.collect())
+}
 
-    pub async fn count_unread(&self, executor: impl SqliteExecutor<'_>, reader: ChatSender) -> ApiResult<i64> {
-        let read_id = match reader {
-            ChatSender::User => self.user_read_id,
-            ChatSender::Agent => self.agent_read_id,
-        };
+impl ThreadRow {
+    /// Whether the user has yet to read a message of an agent.
+    pub async fn has_unread_reply(&self, executor: impl SqliteExecutor<'_>) -> ApiResult<bool> {
         let query = sqlx::query_scalar!(
-            "SELECT count(*) FROM chat_messages WHERE thread_id = ? AND id > ? AND sender != ?",
+            r#"SELECT EXISTS (SELECT 1 FROM chat_messages WHERE thread_id = ? AND id > ? AND sender = 'agent')
+                   AS "has_unread_reply!: bool""#,
             self.id,
-            read_id,
-            reader
+            self.user_read_id
         );
         Ok(query.fetch_one(executor).await?)
     }

@@ -9,7 +9,7 @@ use serde_json::json;
 use sqlx::SqliteExecutor;
 use utoipa::{IntoParams, ToSchema};
 
-use super::{KycStatus, Role, User, UserStatus, get_user, publish_user};
+use super::{KycStatus, Role, User, UserStatus, find_searched_user_id, get_user, publish_user};
 use crate::{
     auth::CurrentUser,
     error::{ApiError, ApiResult},
@@ -88,15 +88,17 @@ async fn list_users(
     search: Query<SearchQuery>,
     page: Query<PageQuery>,
 ) -> ApiResult<Json<Page<UserSummary>>> {
+    let searched_user_id = find_searched_user_id(state.readers(), &search.get_term()).await?;
     let users = sqlx::query_as!(
         UserSummary,
         r#"SELECT id, email, country, status AS "status: _", kyc_status AS "kyc_status: _", fee_tier, created_at
            FROM users
            WHERE role = 'user' AND id < ?1 AND status = coalesce(?2, status) AND id IN (
-               SELECT ?3
+               SELECT coalesce(?6, ?3)
                UNION ALL
                SELECT * FROM (
-                   SELECT rowid FROM user_search WHERE rowid < ?1 AND status GLOB coalesce(?2, '*') AND email GLOB ?4
+                   SELECT rowid FROM user_search
+                   WHERE ?6 IS NULL AND rowid < ?1 AND status GLOB coalesce(?2, '*') AND email GLOB ?4
                    ORDER BY rowid DESC LIMIT ?5
                )
            )
@@ -105,7 +107,8 @@ async fn list_users(
         filter.status,
         search.get_term().parse::<i64>().ok(),
         search.get_pattern(),
-        page.get_row_limit()?
+        page.get_row_limit()?,
+        searched_user_id
     )
     .fetch_all(state.readers())
     .await?;

@@ -131,17 +131,24 @@ pub async fn get_user(executor: impl SqliteExecutor<'_>, user_id: Id) -> ApiResu
     })
 }
 
+/// The app's user whose whole address is `term`, in any case. A staff search for it lists only that user's rows, and
+/// skips the search table, in which a long term is slow.
+pub async fn find_searched_user_id(executor: impl SqliteExecutor<'_>, term: &str) -> ApiResult<Option<Id>> {
+    if !term.contains('@') {
+        return Ok(None);
+    }
+    let query = sqlx::query_scalar!(
+        r#"SELECT id AS "id!: Id" FROM users WHERE email = ? AND role = 'user'"#,
+        term.to_lowercase()
+    );
+    Ok(query.fetch_optional(executor).await?)
+}
+
 /// Reads the user and sends it to their devices after the commit. Call it after every change to a `users` row.
 pub async fn publish_user(transaction: &mut WriteTransaction, user_id: Id) -> ApiResult<User> {
     let user = get_user(transaction.connection(), user_id).await?;
     transaction.publish(Topic::User(user_id), ServerMessage::User { user: Box::new(user.clone()) });
     Ok(user)
-}
-
-/// Tells every signed-in device to fetch `/me` again, after a change to a fee tier's rates or to a country.
-/// Listing the affected users would hold the write connection for longer the more users there are.
-pub fn publish_shared_change(transaction: &mut WriteTransaction) {
-    transaction.publish(Topic::SignedIn, ServerMessage::Changed { resource: "user" });
 }
 
 pub struct NewUser {

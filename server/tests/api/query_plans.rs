@@ -27,3 +27,17 @@ async fn lookups_search_their_index() {
         assert!(plan.starts_with("SEARCH") && plan.contains(index_name), "{sql}: {plan}");
     }
 }
+
+#[tokio::test]
+async fn search_texts_are_looked_up_without_a_scan_of_their_tables() {
+    let app = TestApp::start().await;
+
+    for condition in ["id = 1", "id IN (SELECT id FROM staff_log WHERE target = 'user:1')"] {
+        let sql = format!("EXPLAIN QUERY PLAN SELECT text FROM search_texts WHERE kind = 'staff_log' AND {condition}");
+        let rows = sqlx::query(AssertSqlSafe(sql)).fetch_all(app.state.readers()).await.unwrap();
+        let steps: Vec<String> = rows.iter().map(|row| row.get("detail")).collect();
+        for table in ["users", "kyc_submissions", "staff_log", "nft_items"] {
+            assert!(!steps.iter().any(|step| step.starts_with(&format!("SCAN {table}"))), "{condition}: {steps:?}");
+        }
+    }
+}

@@ -97,6 +97,15 @@ async fn plan_totals_its_successful_runs() {
 }
 
 #[actix_web::test]
+async fn each_listed_plan_has_its_own_totals() {
+    let saver = Saver::start("succeeds", "daily").await;
+    saver.advance_days(&[1]).await;
+    create_plan(&saver.user, json!({})).await.expect_success();
+    let plans = saver.user.list("/recurring").await;
+    assert_eq!(plans.iter().map(|plan| &plan["totalFiatAmount"]).collect::<Vec<_>>(), ["0", "100"]);
+}
+
+#[actix_web::test]
 async fn monthly_plan_from_31_january_keeps_its_day() {
     let app = TestApp::start().await;
     app.advance_time(TimeDelta::days(16)).await;

@@ -199,6 +199,39 @@ async fn message_after_closing_opens_a_new_thread() {
     assert_eq!(threads.iter().map(|thread| &thread["status"]).collect::<Vec<_>>(), ["open", "closed"]);
 }
 
+/// The text of the last message and the unread count of each thread at `path`. `pointer` locates an item's thread.
+async fn list_previews(client: &Client, path: &str, pointer: &str) -> Value {
+    let items = client.list(path).await;
+    let threads = items.iter().map(|item| item.pointer(pointer).unwrap());
+    threads.map(|thread| json!([thread["lastMessage"]["text"], thread["unreadCount"]])).collect()
+}
+
+#[actix_web::test]
+async fn each_thread_of_a_user_has_its_own_last_message_and_unread_count() {
+    let ClaimedChat { app: _app, user, agent, thread } = start_claimed_chat().await;
+    for text in ["Hi", "Goodbye"] {
+        send_reply(&agent, &thread, text).await.expect_success();
+    }
+    post_action(&agent, &thread, "close").await.expect_success();
+    send_form(&user, "es", build_form("second", "Hola")).await.expect_success();
+
+    assert_eq!(list_previews(&user, "/support/threads", "").await, json!([["Hola", 0], ["Goodbye", 2]]));
+}
+
+#[actix_web::test]
+async fn each_thread_of_a_queue_has_its_own_last_message_and_unread_count() {
+    let app = TestApp::start().await;
+    let (first_user, second_user) = (app.create_user(json!({})).await, app.create_user(json!({})).await);
+    open_thread(&first_user, "en").await;
+    open_thread(&second_user, "en").await;
+    send_form(&first_user, "en", build_form("second", "Anyone?")).await.expect_success();
+
+    let agent = create_agent(&app).await;
+    let previews = list_previews(&agent, "/agent/support/threads?queue=waiting", "/thread").await;
+
+    assert_eq!(previews, json!([["Anyone?", 2], ["Hello", 1]]));
+}
+
 #[actix_web::test]
 async fn another_user_cannot_read_a_thread() {
     let ClaimedChat { app, thread, .. } = start_claimed_chat().await;

@@ -67,3 +67,19 @@ async fn user_cannot_edit_a_product() {
     let path = format!("/admin/earn/products/{}", saver.product_id);
     saver.user.patch(&path, json!({ "apr": "0.1" })).await.assert_error(403, "forbidden");
 }
+
+#[actix_web::test]
+async fn report_shares_the_interest_figures_among_the_products_of_one_asset() {
+    let saver = Saver::start_locked().await;
+    saver.subscribe("1000").await.expect_success();
+    for symbol in ["BTC", "USDT"] {
+        let product = json!({ "symbol": symbol, "type": "flexible", "apr": "0.01", "minAmount": "1" });
+        saver.admin.post("/admin/earn/products", product).await.expect_success();
+    }
+
+    let reports = saver.admin.list("/admin/earn/products").await;
+
+    let figures: Vec<_> =
+        reports.iter().map(|report| [&report["committedInterest"], &report["fundedInterest"]]).collect();
+    assert_eq!(figures, [["6", "1000"], ["0", "0"], ["6", "1000"]]);
+}

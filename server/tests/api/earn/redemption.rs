@@ -120,3 +120,17 @@ async fn another_users_position_is_not_found() {
     let other_user = saver.app.create_user(json!({})).await;
     other_user.post(&format!("/earn/positions/{id}/redeem"), json!({})).await.assert_error(404, "not_found");
 }
+
+#[actix_web::test]
+async fn each_listed_position_sums_its_own_pending_redemptions() {
+    let saver = Saver::start_flexible().await;
+    let id = saver.subscribe("1000").await.expect_id();
+    for amount in ["100", "200"] {
+        saver.redeem(&id, Some(amount)).await.expect_success();
+    }
+    saver.subscribe("500").await.expect_success();
+
+    let positions = saver.user.list("/earn/positions").await;
+
+    assert_eq!(positions.iter().map(|position| &position["redeemingAmount"]).collect::<Vec<_>>(), ["0", "300"]);
+}

@@ -25,6 +25,13 @@ async fn prices_in_different_coins_sort_by_usd_value() {
 }
 
 #[tokio::test]
+async fn search_matches_two_characters_inside_a_word() {
+    let (_market, visitor) = start_with_three_items().await;
+
+    assert_eq!(list_titles(&visitor, "/nft?search=тр").await, ["Утро в горах"]);
+}
+
+#[tokio::test]
 async fn search_matches_words_of_the_title_and_the_collection_in_any_case() {
     let (_market, visitor) = start_with_three_items().await;
 

@@ -1,7 +1,7 @@
 use sterna_fakes::{encode_staff_totp_secret, generate_totp_code};
 use sterna_server::{staff, state::AppState};
 
-use super::{get_last_audit_entry, start_with_admin};
+use super::{get_last_audit_entry, list_field, start_with_admin};
 use crate::{
     harness::{Client, Response, TestApp, TestUser, Value, json},
     support::{open_thread, post_action},
@@ -75,6 +75,14 @@ async fn new_agent_answers_the_chosen_languages() {
     let (app, admin) = start_with_admin().await;
     let agent = sign_in_and_set_up_totp(&app, &add_agent(&admin).await).await;
     assert_eq!(agent.get("/agent/support/summary").await.expect_success()["languages"], json!(["tr"]));
+}
+
+#[actix_web::test]
+async fn each_listed_member_has_their_own_languages() {
+    let (_app, admin) = start_with_admin().await;
+    add_agent(&admin).await;
+    let languages = list_field(&admin, "/admin/staff", "/languages").await;
+    assert_eq!(languages, [json!(["tr"]), json!(["en", "zh", "ru", "es", "pt", "tr", "ko", "vi"])]);
 }
 
 #[actix_web::test]

@@ -10,6 +10,7 @@ mod members;
 mod overview;
 mod route_access;
 mod search;
+mod shared_changes;
 mod users;
 
 use crate::harness::{Client, Response, TestApp, TestUser, Value, json};

@@ -40,9 +40,104 @@ async fn whole_address_must_match_in_its_domain_too() {
 }
 
 #[actix_web::test]
+async fn part_of_an_address_must_match_in_its_domain_too() {
+    let (app, admin, _) = start_with_two_users().await;
+    app.create_user(json!({ "email": "first@example.org" })).await;
+    assert_eq!(list_emails(&admin, "search=irst@example.c").await, [EMAILS[0]]);
+}
+
+#[actix_web::test]
 async fn term_shorter_than_a_trigram_is_found() {
     let (_app, admin, _) = start_with_two_users().await;
     assert_eq!(list_emails(&admin, "search=rs").await, [EMAILS[0]]);
+}
+
+#[actix_web::test]
+async fn single_character_is_found_at_either_end_of_the_text() {
+    let (app, admin, _) = start_with_two_users().await;
+    app.create_user(json!({ "email": "third@example.org" })).await;
+    assert_eq!(list_emails(&admin, "search=f").await, [EMAILS[0]]);
+    assert_eq!(list_emails(&admin, "search=g").await, ["third@example.org"]);
+}
+
+#[actix_web::test]
+async fn two_characters_must_be_adjacent() {
+    let (_app, admin, _) = start_with_two_users().await;
+    assert_eq!(list_emails(&admin, "search=fr").await.len(), 0);
+}
+
+#[actix_web::test]
+async fn pattern_characters_of_an_address_are_found() {
+    let (app, admin, _) = start_with_two_users().await;
+    app.create_user(json!({ "email": "a*b?c@example.com" })).await;
+    for term in ["*", "b%3F", "a*b%3Fc"] {
+        assert_eq!(list_emails(&admin, &format!("search={term}")).await, ["a*b?c@example.com"], "{term}");
+    }
+}
+
+/// The path of each staff list that has a search table, and the field that holds the user's address.
+const SEARCHED_LISTS: [(&str, &str); 4] = [
+    ("/agent/users?", "/email"),
+    ("/admin/kyc?", "/email"),
+    ("/admin/audit-log?", "/targetEmail"),
+    ("/agent/support/threads?queue=closed&", "/userEmail"),
+];
+
+/// Gives each address one row in each of [`SEARCHED_LISTS`].
+async fn start_with_listed_users(emails: [&str; 2]) -> (TestApp, TestUser) {
+    let (app, admin) = start_with_admin().await;
+    for email in emails {
+        let user = app.create_user(json!({ "email": email, "kycStatus": "pending" })).await;
+        create_closed_thread(&user, &admin).await;
+        change_status(&admin, &user, "freeze").await.expect_success();
+    }
+    (app, admin)
+}
+
+#[actix_web::test]
+async fn short_term_is_found_in_every_list() {
+    let (_app, admin) = start_with_listed_users(["aqzb@example.com", "other@example.com"]).await;
+    for (path, field) in SEARCHED_LISTS {
+        assert_eq!(list_field(&admin, &format!("{path}search=qz"), field).await, ["aqzb@example.com"], "{path}");
+    }
+}
+
+#[actix_web::test]
+async fn whole_address_lists_only_its_user_in_every_list() {
+    let (_app, admin) = start_with_listed_users(["ann@example.com", "joann@example.com"]).await;
+    for (path, field) in SEARCHED_LISTS {
+        let emails = list_field(&admin, &format!("{path}search=Ann@example.com"), field).await;
+        assert_eq!(emails, ["ann@example.com"], "{path}");
+    }
+}
+
+#[actix_web::test]
+async fn whole_address_keeps_the_status_filter() {
+    let (_app, admin) = start_with_listed_users(EMAILS).await;
+    for path in ["/agent/users?status=active", "/admin/kyc?status=approved"] {
+        assert_eq!(admin.list(&format!("{path}&search={}", EMAILS[0])).await.len(), 0, "{path}");
+    }
+}
+
+#[actix_web::test]
+async fn whole_address_does_not_show_an_agent_the_closed_chats_of_another() {
+    let (app, _admin) = start_with_listed_users(EMAILS).await;
+    let agent = app.create_user(json!({ "role": "agent" })).await;
+    assert_eq!(agent.list(&format!("/agent/support/threads?queue=closed&search={}", EMAILS[0])).await.len(), 0);
+}
+
+#[actix_web::test]
+async fn job_merges_the_segments_of_the_audit_logs_index() {
+    let (app, _admin) = start_with_listed_users(EMAILS).await;
+    let count_segments = || {
+        sqlx::query_scalar::<_, i64>("SELECT count(DISTINCT segid) FROM staff_log_search_idx")
+            .fetch_one(app.state.readers())
+    };
+    assert_eq!(count_segments().await.unwrap(), 6);
+
+    app.run_jobs().await;
+
+    assert_eq!(count_segments().await.unwrap(), 1);
 }
 
 #[actix_web::test]
@@ -54,7 +149,7 @@ async fn search_finds_a_user_by_id() {
 #[actix_web::test]
 async fn pattern_characters_in_a_term_are_literal() {
     let (_app, admin, _) = start_with_two_users().await;
-    for term in ["f*t", "f%3Frst", "[fs]", "com%00"] {
+    for term in ["f*t", "f%3Frst", "[fs]", "com%00", "*", "%1F"] {
         assert_eq!(list_emails(&admin, &format!("search={term}")).await.len(), 0, "{term}");
     }
 }
@@ -95,7 +190,7 @@ async fn deleted_accounts_address_is_in_no_search_table() {
 
     user.delete("/me").await.expect_success();
 
-    for path in ["/agent/users?", "/admin/kyc?", "/admin/audit-log?", "/agent/support/threads?queue=closed&"] {
+    for (path, _) in SEARCHED_LISTS {
         assert_eq!(admin.list(&format!("{path}search=qzj")).await.len(), 0, "{path}");
     }
 }
