@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components';
 import { useUser } from '@/core/query/user';
 import { useOpenVerificationAfterSignUp } from '@/screens/VerifyIdentity/hooks/useOpenVerificationAfterSignUp';
 import { fontFamilies, useTheme } from '@/theme';
+import { openDeferredLink } from './linking';
 import { TABS } from './tabs';
 import type { TabParamList } from './types';
 
@@ -18,6 +20,8 @@ export function TabNavigator() {
   const insets = useSafeAreaInsets();
   const uiMode = useUser().data?.uiMode ?? 'lite';
   const visibleTabs = TABS.filter((tab) => tab.uiMode === undefined || tab.uiMode === uiMode);
+  // In this order, a new account's verification opens above the linked screen.
+  useEffect(openDeferredLink, []);
   useOpenVerificationAfterSignUp();
 
   return (

@@ -6,8 +6,10 @@ import {
   launchSignedInApp,
   openScreen,
 } from '@test/jest/launchApp';
+import { mockApi } from '@test/jest/mockApi';
 import { act } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { endSession, startSession } from '@/stores/session';
 import { navigationRef } from './navigationRef';
 
 async function openLink(url: string) {
@@ -64,12 +66,79 @@ it.each(['sterna://nft/owned', 'sterna://asset/..', 'sterna://asset/%E0%A4%A', '
   },
 );
 
-it('ignores a link while signed out', async () => {
-  await launchApp();
+describe('a link that arrives while signed out', () => {
+  async function signIn(options?: { isNewAccount: boolean }) {
+    mockApi.onAny().reply(() => new Promise(() => {}));
+    await act(() => startSession({ accessToken: 'access', refreshToken: 'refresh' }, options));
+    await advanceTime();
+  }
 
-  await openLink('sterna://alerts');
+  // Signing in consumes the link, which would otherwise reach the next test.
+  afterEach(() => signIn());
 
-  expect(getScreenName()).toBe('Welcome');
+  it('opens no screen before sign-in', async () => {
+    await launchApp();
+
+    await openLink('sterna://alerts');
+
+    expect(getScreenName()).toBe('Welcome');
+  });
+
+  it('opens above the tabs after sign-in', async () => {
+    await launchApp();
+    await openLink('sterna://asset/btc');
+
+    await signIn();
+
+    expect(getStackNames()).toEqual(['Tabs', 'AssetDetail']);
+  });
+
+  it('selects its tab after sign-in when it launched the app', async () => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('sterna://wallet');
+    await launchApp();
+
+    await signIn();
+
+    expect(getScreenName()).toBe('Wallet');
+  });
+
+  it('loses its query parameters', async () => {
+    await launchApp();
+    await openLink('sterna://nft/7?price=1');
+
+    await signIn();
+
+    expect(navigationRef.getCurrentRoute()?.params).toEqual({ id: '7' });
+  });
+
+  it('is ignored when it is invalid', async () => {
+    await launchApp();
+    await openLink('sterna://send');
+
+    await signIn();
+
+    expect(getScreenName()).toBe('Home');
+  });
+
+  it('opens beneath the verification of a new account', async () => {
+    await launchApp();
+    await openLink('sterna://alerts');
+
+    await signIn({ isNewAccount: true });
+
+    expect(getStackNames()).toEqual(['Tabs', 'Alerts', 'VerifyIdentity']);
+  });
+
+  it('is not opened again by a later sign-in', async () => {
+    await launchApp();
+    await openLink('sterna://alerts');
+    await signIn();
+    await act(() => endSession());
+
+    await signIn();
+
+    expect(getScreenName()).toBe('Home');
+  });
 });
 
 it('opens a link to another coin on a new screen, so that an open form keeps its coin', async () => {

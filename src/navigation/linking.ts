@@ -46,8 +46,23 @@ function parsePath(path: string) {
   return getStateFromPath(path.replace(/[?#].*$/, ''), config);
 }
 
+type LinkState = NonNullable<ReturnType<typeof parsePath>>;
+
+/**
+ * The latest valid link that arrived while signed out. React Navigation's `lastUnhandled` option
+ * would restore its screen without the tabs beneath it, and ignores a pushed screen.
+ */
+let deferredLink: LinkState | undefined;
+
+function parseOrDeferPath(path: string): LinkState | undefined {
+  const state = parsePath(path);
+  if (getAccessToken() !== undefined) return state;
+  deferredLink = state ?? deferredLink;
+  return undefined;
+}
+
 /** Pushes a screen that has parameters. Navigating would swap the coin or NFT under an open form. */
-function createAction(state: NonNullable<ReturnType<typeof parsePath>>) {
+function createAction(state: LinkState) {
   const route = state.routes.at(-1);
   return route?.params
     ? StackActions.push(route.name, route.params)
@@ -57,15 +72,23 @@ function createAction(state: NonNullable<ReturnType<typeof parsePath>>) {
 export const linking: Linking = {
   prefixes: ['sterna://'],
   config,
-  filter: () => getAccessToken() !== undefined,
-  getStateFromPath: parsePath,
+  getStateFromPath: parseOrDeferPath,
   // The container dispatches any action, but the option's type lists only the common ones.
   getActionFromState: createAction as typeof getActionFromState,
 };
 
-/** Opens the screen of `sterna://<path>`, if there is one. */
-export function openLinkPath(path: string): void {
-  const state = parsePath(path);
+function openLink(state: LinkState | undefined): void {
   const action = state && createAction(state);
   if (action) navigationRef.dispatch(action);
+}
+
+/** Opens the screen of `sterna://<path>`, if there is one. */
+export function openLinkPath(path: string): void {
+  openLink(parsePath(path));
+}
+
+/** Opens the link that arrived while signed out, if any, and discards it. */
+export function openDeferredLink(): void {
+  openLink(deferredLink);
+  deferredLink = undefined;
 }
