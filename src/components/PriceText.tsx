@@ -29,8 +29,11 @@ export function useIsPriceGreyed(symbol: string): boolean {
 
 /** The colour of the 24-hour change of `symbol`. */
 export function useChangeTone(symbol: string) {
-  const tone = useVisiblePrices((state) => getChangeTone(state.prices[symbol]?.change24h));
-  return useIsPriceGreyed(symbol) ? 'muted' : tone;
+  const tone = useVisiblePrices(({ prices }) => {
+    const price = prices[symbol];
+    return price?.isStale ? 'muted' : getChangeTone(price?.change24h);
+  });
+  return useIsOffline() ? 'muted' : tone;
 }
 
 /** Puts a clock before `children` while the price of `symbol` is stale. Offline has a banner. */

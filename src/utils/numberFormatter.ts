@@ -28,7 +28,7 @@ interface Layout extends SignOptions {
 export const MISSING_VALUE = '—';
 const MINUS_SIGN = '−';
 // big.js parses a number operand on every call, and prices are formatted on every tick.
-const [ZERO, TEN, HUNDRED] = [Big(0), Big(10), Big(100)];
+const HUNDRED = Big(100);
 const MAX_COIN_DECIMALS = 8;
 const MAX_NUMBER_DECIMALS = 18;
 const PRICE_SIGNIFICANT_DIGITS = { min: 3, max: 5 };
@@ -39,12 +39,18 @@ function toBig(value: Numeric): Big | null {
   return value instanceof Big ? value : Big(value);
 }
 
+/** Reads the coefficient, because each comparison of big.js copies its operand. */
+function isZero(value: Big): boolean {
+  return value.c[0] === 0;
+}
+
 function getPriceDecimals(price: Big, currencyDecimals: number) {
   const getDecimals = (significantDigits: number) => significantDigits - 1 - price.e;
-  const minDecimals = price.eq(ZERO)
+  const minDecimals = isZero(price)
     ? currencyDecimals
     : Math.max(currencyDecimals, getDecimals(PRICE_SIGNIFICANT_DIGITS.min));
-  if (price.abs().gte(TEN)) return { minDecimals, maxDecimals: minDecimals };
+  const isAtLeastTen = price.e >= 1;
+  if (isAtLeastTen) return { minDecimals, maxDecimals: minDecimals };
 
   const usefulDecimals = Math.min(getDecimals(PRICE_SIGNIFICANT_DIGITS.max), MAX_COIN_DECIMALS);
   return { minDecimals, maxDecimals: Math.max(minDecimals, usefulDecimals) };
@@ -75,7 +81,8 @@ export function createNumberFormatter(locale: string) {
 
   function localizeDigits(digits: string, pattern: string): string {
     const [integer = '', fraction] = digits.split('.');
-    const grouped = integer.replace(/\B(?=(\d{3})+$)/g, groupSeparator);
+    const grouped =
+      integer.length > 3 ? integer.replace(/\B(?=(\d{3})+$)/g, groupSeparator) : integer;
     const text = fraction === undefined ? grouped : grouped + decimalSeparator + fraction;
     return pattern.replace('1', text);
   }
@@ -85,13 +92,19 @@ export function createNumberFormatter(locale: string) {
     if (!rounded) return MISSING_VALUE;
 
     const decimals = Math.max(layout.minDecimals, rounded.c.length - 1 - rounded.e);
-    const text = localizeDigits(rounded.abs().toFixed(decimals), layout.pattern);
-    if (rounded.lt(ZERO)) return MINUS_SIGN + text;
-    return layout.signed && rounded.gt(ZERO) ? `+${text}` : text;
+    const digits = rounded.toFixed(decimals);
+    if (digits.startsWith('-')) return MINUS_SIGN + localizeDigits(digits.slice(1), layout.pattern);
+
+    const text = localizeDigits(digits, layout.pattern);
+    return layout.signed && !isZero(rounded) ? `+${text}` : text;
   }
 
-  function formatPercent(fraction: Numeric, layout: Omit<Layout, 'pattern'>): string {
-    return formatDecimal(toBig(fraction)?.times(HUNDRED), { ...layout, pattern: percentPattern });
+  function formatPercent(
+    fraction: Numeric,
+    { minDecimals, maxDecimals, signed }: Omit<Layout, 'pattern'>,
+  ): string {
+    const percent = toBig(fraction)?.times(HUNDRED);
+    return formatDecimal(percent, { minDecimals, maxDecimals, signed, pattern: percentPattern });
   }
 
   return {
@@ -129,7 +142,8 @@ export function createNumberFormatter(locale: string) {
       const price = toBig(value);
       if (!price) return MISSING_VALUE;
       const { pattern, decimals } = getCurrency(currency);
-      return formatDecimal(price, { ...getPriceDecimals(price, decimals), pattern, signed });
+      const { minDecimals, maxDecimals } = getPriceDecimals(price, decimals);
+      return formatDecimal(price, { minDecimals, maxDecimals, pattern, signed });
     },
 
     /** `0.00198 BTC` */

@@ -15,7 +15,7 @@ export function useDisplayFiat() {
   return useMemo(() => {
     const currency = fxRate ? preferredCurrency : 'USD';
     const rate = Big(fxRate ?? 1);
-    const fromUsd = (usd: Big.BigSource) => rate.times(usd);
+    const fromUsd = (usd: Big.BigSource) => (currency === 'USD' ? Big(usd) : rate.times(usd));
     const convert = (usd: UsdAmount) => (usd === null || usd === undefined ? null : fromUsd(usd));
 
     return {

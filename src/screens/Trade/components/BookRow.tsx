@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, Text } from 'react-native';
 import { useStore } from 'zustand';
 import { fontFamilies, typeScale, useTheme } from '@/theme';
+import { joinClasses } from '@/utils';
 import { type BookSideName, SIDE_TONES } from '../bookDepth';
+import type { BookRowLayout } from '../bookLayout';
 import type { MarketFormat } from '../hooks/useMarketFormat';
 import type { BookStore } from '../hooks/useOrderBook';
 
@@ -11,18 +13,17 @@ interface LevelProps {
   side: BookSideName;
   /** 0 is the best level. */
   index: number;
-  textVariant: 'caption' | 'label';
+  layout: BookRowLayout;
   marketFormat: MarketFormat;
 }
 
 interface BookRowProps extends LevelProps {
-  height: number;
   onSelectPrice: (price: string) => void;
 }
 
 /** A fixed slot of the book. An update renders only the figures inside it. */
-export function BookRow({ height, onSelectPrice, ...levelProps }: BookRowProps) {
-  const { book, side, index } = levelProps;
+export function BookRow({ onSelectPrice, ...levelProps }: BookRowProps) {
+  const { book, side, index, layout } = levelProps;
   const { t } = useTranslation();
 
   function selectPrice() {
@@ -34,42 +35,52 @@ export function BookRow({ height, onSelectPrice, ...levelProps }: BookRowProps) 
     <Pressable
       role="button"
       onPress={selectPrice}
-      className="flex-row items-center justify-between gap-1 active:opacity-60"
-      style={{ height }}
+      className={joinClasses(
+        'active:opacity-60',
+        layout.isStacked ? 'justify-center' : 'flex-row items-center justify-between gap-1',
+      )}
+      style={{ height: layout.height }}
     >
       <LevelFigures sideLabel={t(`trade.book.${side}.level`)} {...levelProps} />
     </Pressable>
   );
 }
 
-/** One update can change every level, and NativeWind would double its cost: hence plain styles. */
-function LevelFigures(props: LevelProps & { sideLabel: string }) {
-  const { book, side, index, textVariant, marketFormat, sideLabel } = props;
+/** One update can move every price, and NativeWind would double its cost: hence plain styles. */
+function LevelFigures({ sideLabel, ...levelProps }: LevelProps & { sideLabel: string }) {
+  const { book, side, index, layout, marketFormat } = levelProps;
   const { colors } = useTheme();
-  const level = useStore(book, (view) => view[side][index]);
-  if (!level) return null;
+  const price = useStore(book, (view) => view[side][index]?.[0]);
+  if (price === undefined) return null;
 
-  const price = marketFormat.price(level[0]);
+  const priceText = marketFormat.price(price);
+  const textStyle = typeScale[layout.textVariant];
   return (
     <>
       <Text
         cssInterop={false}
-        allowFontScaling={false}
-        aria-label={`${sideLabel} ${price}`}
-        style={[typeScale[textVariant], styles.figure, { color: colors[SIDE_TONES[side]] }]}
+        maxFontSizeMultiplier={layout.maxFontScale}
+        aria-label={`${sideLabel} ${priceText}`}
+        style={[textStyle, styles.figure, { color: colors[SIDE_TONES[side]] }]}
       >
-        {price}
+        {priceText}
       </Text>
       <Text
         cssInterop={false}
-        allowFontScaling={false}
+        maxFontSizeMultiplier={layout.maxFontScale}
         numberOfLines={1}
-        style={[typeScale[textVariant], styles.figure, styles.quantity, { color: colors.text }]}
+        style={[textStyle, styles.figure, styles.quantity, { color: colors.text }]}
       >
-        {marketFormat.quantity(level[1])}
+        <QuantityCharacters {...levelProps} />
       </Text>
     </>
   );
+}
+
+/** Most updates change a quantity and leave its price, and then only these characters render. */
+function QuantityCharacters({ book, side, index, marketFormat }: LevelProps) {
+  const quantity = useStore(book, (view) => view[side][index]?.[1]);
+  return quantity === undefined ? null : marketFormat.quantity(quantity);
 }
 
 const styles = StyleSheet.create({
@@ -78,5 +89,5 @@ const styles = StyleSheet.create({
     fontFamily: fontFamilies.regular,
     fontVariant: ['tabular-nums'],
   },
-  quantity: { flexShrink: 1 },
+  quantity: { flexShrink: 1, textAlign: 'right' },
 });

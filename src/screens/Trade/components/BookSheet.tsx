@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { DetailRow, Sheet, type SheetControlProps, Text } from '@/components';
-import { sizes } from '@/theme';
 import { joinClasses, useFormatter, useIsNarrowWindow } from '@/utils';
 import { calculateBidPercent, calculateSpread } from '../bookDepth';
+import { getSheetRowLayout } from '../bookLayout';
 import type { MarketFormat } from '../hooks/useMarketFormat';
 import { type BookStore, useBookStatus } from '../hooks/useOrderBook';
 import { BookColumnLabels } from './BookColumnLabels';
@@ -42,7 +42,7 @@ export function BookSheet({ visible, onClose, ...bookProps }: SheetControlProps 
 }
 
 function FullBook({ book, marketFormat, onSelectPrice }: FullBookProps) {
-  const isNarrow = useIsNarrowWindow();
+  const rowLayout = getSheetRowLayout(useWindowDimensions(), useIsNarrowWindow());
   const isStale = useBookStatus(book) === 'stale';
   const rowCount = useStore(book, ({ asks, bids }) =>
     Math.max(asks.length, bids.length, MIN_ROW_COUNT),
@@ -55,13 +55,12 @@ function FullBook({ book, marketFormat, onSelectPrice }: FullBookProps) {
       <View className="flex-row gap-4">
         {SIDES.map((side) => (
           <View key={side} className="flex-1">
-            <BookColumnLabels />
+            <BookColumnLabels maxFontScale={rowLayout.maxFontScale} />
             <BookSide
               book={book}
               side={side}
               rowCount={rowCount}
-              rowHeight={sizes.touch}
-              textVariant={isNarrow ? 'caption' : 'label'}
+              rowLayout={rowLayout}
               marketFormat={marketFormat}
               onSelectPrice={onSelectPrice}
             />

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { Skeleton, SkeletonGroup, Text } from '@/components';
 import { useTheme } from '@/theme';
 import { type BookSideName, calculateDepthPercents, SIDE_TONES } from '../bookDepth';
+import type { BookRowLayout } from '../bookLayout';
 import type { MarketFormat } from '../hooks/useMarketFormat';
 import { type BookStore, useBookStatus } from '../hooks/useOrderBook';
 import { BookRow } from './BookRow';
@@ -18,25 +19,24 @@ interface DepthProps {
 }
 
 interface BookSideProps extends DepthProps {
-  rowHeight: number;
-  textVariant?: 'caption' | 'label';
+  rowLayout: BookRowLayout;
   marketFormat: MarketFormat;
   onSelectPrice: (price: string) => void;
 }
 
 export function BookSide(props: BookSideProps) {
-  const { rowHeight, textVariant = 'caption', marketFormat, onSelectPrice, ...depthProps } = props;
+  const { rowLayout, marketFormat, onSelectPrice, ...depthProps } = props;
   const { book, side, rowCount, reversed } = depthProps;
   const { t } = useTranslation();
   const status = useBookStatus(book);
   const levelCount = useStore(book, (view) => Math.min(view[side].length, rowCount));
-  const height = rowCount * rowHeight;
+  const height = rowCount * rowLayout.height;
 
   if (status === 'loading') {
     return (
       <SkeletonGroup>
         {Array.from({ length: rowCount }, (_, index) => (
-          <View key={index} className="justify-center" style={{ height: rowHeight }}>
+          <View key={index} className="justify-center" style={{ height: rowLayout.height }}>
             <Skeleton className="h-3 rounded-full" />
           </View>
         ))}
@@ -70,8 +70,7 @@ export function BookSide(props: BookSideProps) {
           book={book}
           side={side}
           index={index}
-          height={rowHeight}
-          textVariant={textVariant}
+          layout={rowLayout}
           marketFormat={marketFormat}
           onSelectPrice={onSelectPrice}
         />

@@ -12,24 +12,29 @@ const MAX_HEADING_DECIMALS = 8;
 
 interface LastPriceProps {
   rules: MarketRules;
+  maxFontScale: number;
   onOpenBook: () => void;
 }
 
 /** The price of the latest trade, or the reference price in a market without one. */
-export function LastPrice({ rules, onOpenBook }: LastPriceProps) {
+export function LastPrice({ rules, maxFontScale, onOpenBook }: LastPriceProps) {
   const { t } = useTranslation();
   const marketFormat = useMarketFormat(rules);
   const trade = useRecentTrades(rules.symbol).data?.[0];
   const tradeTone = trade?.side === 'buy' ? 'up' : 'down';
 
   return (
-    <Pressable role="button" onPress={onOpenBook} className="h-12 justify-center active:opacity-60">
+    <Pressable
+      role="button"
+      onPress={onOpenBook}
+      className="min-h-12 justify-center active:opacity-60"
+    >
       <Text
         variant={countDecimals(rules.tickSize) > MAX_HEADING_DECIMALS ? 'body' : 'heading'}
         weight="semibold"
         tone={trade ? tradeTone : 'text'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1}
+        maxFontSizeMultiplier={maxFontScale}
       >
         {trade ? (
           marketFormat.price(trade.price)
@@ -38,7 +43,7 @@ export function LastPrice({ rules, onOpenBook }: LastPriceProps) {
         )}
       </Text>
       <View className="flex-row items-center gap-0.5">
-        <Text variant="caption" weight="medium" tone="muted" maxFontSizeMultiplier={1}>
+        <Text variant="caption" weight="medium" tone="muted" maxFontSizeMultiplier={maxFontScale}>
           {t('trade.book.open')}
         </Text>
         <Icon icon={ChevronRight} size={13} tone="muted" />

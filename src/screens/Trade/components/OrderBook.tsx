@@ -1,16 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { MarketRules } from '@/core/query/trading';
+import { getInlineRowLayout } from '../bookLayout';
 import { useMarketFormat } from '../hooks/useMarketFormat';
 import { useBookStatus, useOrderBook } from '../hooks/useOrderBook';
 import { BookColumnLabels } from './BookColumnLabels';
 import { BookSheet } from './BookSheet';
 import { BookSide } from './BookSide';
 import { LastPrice } from './LastPrice';
-
-/** WCAG's smallest target. `BookSheet` has the same levels in rows of the full touch size. */
-const ROW_HEIGHT = 24;
 
 interface OrderBookProps {
   rules: MarketRules;
@@ -25,7 +23,8 @@ export function OrderBook(props: OrderBookProps) {
   const book = useOrderBook(rules.symbol);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const status = useBookStatus(book);
-  const sideProps = { book, rowCount, rowHeight: ROW_HEIGHT, marketFormat, onSelectPrice };
+  const rowLayout = getInlineRowLayout(useWindowDimensions());
+  const sideProps = { book, rowCount, rowLayout, marketFormat, onSelectPrice };
 
   return (
     <View
@@ -34,9 +33,13 @@ export function OrderBook(props: OrderBookProps) {
       aria-busy={status !== 'live'}
       className={status === 'stale' ? 'opacity-50' : 'opacity-100'}
     >
-      <BookColumnLabels />
+      <BookColumnLabels maxFontScale={rowLayout.maxFontScale} />
       <BookSide reversed side="asks" {...sideProps} />
-      <LastPrice rules={rules} onOpenBook={() => setIsSheetOpen(true)} />
+      <LastPrice
+        rules={rules}
+        maxFontScale={rowLayout.maxFontScale}
+        onOpenBook={() => setIsSheetOpen(true)}
+      />
       <BookSide side="bids" {...sideProps} />
       <BookSheet
         visible={isSheetOpen}
