@@ -1,7 +1,7 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { ApiError, hasErrorCode } from '@/core/api';
+import { ApiError, getErrorMessage, hasErrorCode } from '@/core/api';
 import { joinClasses } from '@/utils';
 import { EmptyState } from './EmptyState';
 
@@ -23,7 +23,7 @@ interface ErrorStateProps {
 /** Returns the server's own explanation, unless the server itself failed. */
 function getRefusalMessage(error: unknown): string | undefined {
   return error instanceof ApiError && error.code && error.status !== 500
-    ? error.message
+    ? getErrorMessage(error)
     : undefined;
 }
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { v7 as createUuidV7 } from 'uuid';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import type { ErrorText } from '@/core/api';
 import type { Photo } from '@/core/device';
 import type { Language } from '@/locales';
 import { onSessionEnd, useSessionStore } from './session';
@@ -19,7 +20,7 @@ export interface QueuedMessage extends ChatDraft {
   createdAt: number;
   failedUploadCount: number;
   /** Why delivery was abandoned. The message is skipped until the user retries it. */
-  error?: string;
+  error?: ErrorText;
 }
 
 interface ChatQueue {

@@ -6,14 +6,16 @@ export class FakeWebSocket {
   static instances: FakeWebSocket[] = [];
 
   readonly url: string;
+  readonly headers: Record<string, string> | undefined;
   readonly sentMessages: unknown[] = [];
   readyState = 0;
   onopen: (() => void) | null = null;
   onclose: (() => void) | null = null;
   onmessage: ((event: { data: string }) => void) | null = null;
 
-  constructor(url: string) {
+  constructor(url: string, _protocols?: string[], options?: { headers: Record<string, string> }) {
     this.url = url;
+    this.headers = options?.headers;
     FakeWebSocket.instances.push(this);
   }
 

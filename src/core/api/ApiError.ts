@@ -1,5 +1,5 @@
 import { AxiosError } from 'axios';
-import { t } from 'i18next';
+import i18next, { t } from 'i18next';
 
 /** `response`: the server answered with an error. `network`: the server is unreachable. */
 type ApiErrorKind = 'response' | 'timeout' | 'network';
@@ -12,9 +12,16 @@ interface ErrorBody {
 /** Statuses with which a reverse proxy reports that the server behind it is down. */
 const GATEWAY_STATUSES = [502, 503, 504];
 
-/** A failed request. `message` is in the user's language and can be displayed as it is. */
+/** An error's text, with the app's language at the time that it was written. */
+export interface ErrorText {
+  message: string;
+  language: string;
+}
+
+/** A failed request. Display it with `getErrorMessage`. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
+  readonly language = i18next.language;
   readonly kind: ApiErrorKind;
   readonly status: number | undefined;
   /** The server's stable error code, such as `us_not_allowed`. */
@@ -37,13 +44,13 @@ export function toApiError({ code, response }: AxiosError): ApiError {
     return new ApiError({ ...response.data, kind: 'response', status: response.status });
   }
   if (response && !GATEWAY_STATUSES.includes(response.status)) {
-    const message = t('common.errors.unexpected');
+    const message = `The response with status ${response.status} has no error body`;
     return new ApiError({ kind: 'response', status: response.status, message });
   }
   if (code === AxiosError.ETIMEDOUT) {
-    return new ApiError({ kind: 'timeout', message: t('common.errors.timeout') });
+    return new ApiError({ kind: 'timeout', message: 'The request timed out' });
   }
-  return new ApiError({ kind: 'network', message: t('common.errors.network') });
+  return new ApiError({ kind: 'network', message: 'The server is unreachable' });
 }
 
 export function hasErrorCode(error: unknown, code: string): boolean {
@@ -64,7 +71,14 @@ export function isRefusal(error: unknown): boolean {
   return error.status < 500 && !isTransient(error);
 }
 
-/** Returns displayable text for any thrown value. */
+/** The app cannot translate the server's text, so a general one replaces it in another language. */
+export function localizeErrorText({ message, language }: ErrorText): string {
+  return language === i18next.language ? message : t('common.errors.failed');
+}
+
+/** Returns displayable text, in the app's current language, for any thrown value. */
 export function getErrorMessage(error: unknown): string {
-  return error instanceof ApiError ? error.message : t('common.errors.unexpected');
+  if (!(error instanceof ApiError)) return t('common.errors.unexpected');
+  if (error.kind !== 'response') return t(`common.errors.${error.kind}`);
+  return error.code ? localizeErrorText(error) : t('common.errors.unexpected');
 }

@@ -8,7 +8,9 @@ const UNSUBSCRIBE = { type: 'unsubscribe', channel: 'book:BTC' };
 function openClient() {
   const client = new StreamClient({
     getUrl: () => 'ws://server.test/ws',
+    getLanguage: () => 'tr',
     getAccessToken: () => 'access',
+    onTokenRejected: jest.fn(),
   });
   client.connect();
   const socket = FakeWebSocket.getLatest();
@@ -32,6 +34,12 @@ beforeEach(() => {
 afterEach(() => {
   jest.clearAllTimers();
   jest.useRealTimers();
+});
+
+it('requests error messages in the app language', () => {
+  const { socket } = openClient();
+
+  expect(socket.headers).toEqual({ 'Accept-Language': 'tr' });
 });
 
 it('sends the access token as the first message', () => {

@@ -7,13 +7,25 @@ export const IDLE_TIMEOUT_MS = 20_000;
 
 type StreamStatus = 'open' | 'closed';
 
+/** React Native's constructor. A browser's ignores `options`. */
+type WebSocketWithHeaders = new (
+  url: string,
+  protocols: string[],
+  options: { headers: Record<string, string> },
+) => WebSocket;
+
 interface StreamOptions {
   getUrl(): string;
+  getLanguage(): string;
   getAccessToken(): string | undefined;
+  onTokenRejected(token: string): void;
 }
 
 /** A WebSocket that reconnects, and then restores its authentication and subscriptions. */
 export class StreamClient {
+  /** The language of the server's error messages, which a connection keeps from its handshake. */
+  language = '';
+
   private readonly options: StreamOptions;
   private readonly subscriberCounts = new Map<string, number>();
   private readonly messageListeners = new Set<(message: ServerMessage) => void>();
@@ -22,6 +34,8 @@ export class StreamClient {
   /** The idle timeout while there is a socket, and the reconnection delay while there is none. */
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
+  /** The tokens sent on this connection that await an answer. The server answers in order. */
+  private unansweredTokens: string[] = [];
 
   constructor(options: StreamOptions) {
     this.options = options;
@@ -30,8 +44,13 @@ export class StreamClient {
   /** Opens a connection immediately, replacing any existing one. */
   connect(): void {
     this.disconnect();
-    const socket = new WebSocket(this.options.getUrl());
+    this.language = this.options.getLanguage();
+    const headers = { 'Accept-Language': this.language };
+    const socket = new (WebSocket as WebSocketWithHeaders)(this.options.getUrl(), [], {
+      headers,
+    });
     this.socket = socket;
+    this.unansweredTokens = [];
     socket.onopen = () => this.handleOpen();
     socket.onmessage = (event) => this.handleMessage(JSON.parse(event.data));
     socket.onclose = () => this.scheduleReconnect();
@@ -80,7 +99,8 @@ export class StreamClient {
   /** Sends the current access token. */
   authenticate(): void {
     const token = this.options.getAccessToken();
-    if (token) {
+    if (token && this.isOpen()) {
+      this.unansweredTokens.push(token);
       this.send({ type: 'auth', token });
     }
   }
@@ -143,6 +163,10 @@ export class StreamClient {
     // Public channels also flow on a connection that is dropped for its failed authentication.
     if (message.type === 'authenticated') {
       this.failureCount = 0;
+      this.unansweredTokens.shift();
+    } else if (message.type === 'error' && message.code === 'unauthorized') {
+      const rejectedToken = this.unansweredTokens.shift();
+      if (rejectedToken) this.options.onTokenRejected(rejectedToken);
     }
     this.restartIdleTimer();
     for (const listener of [...this.messageListeners]) {

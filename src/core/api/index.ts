@@ -1,4 +1,11 @@
-export { ApiError, getErrorMessage, hasErrorCode, isRefusal } from './ApiError';
+export {
+  ApiError,
+  type ErrorText,
+  getErrorMessage,
+  hasErrorCode,
+  isRefusal,
+  localizeErrorText,
+} from './ApiError';
 export { api } from './client';
 export { resolveApiUrl } from './http';
 export { stream, useStreamChannel, useStreamMessage } from './stream';

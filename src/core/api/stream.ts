@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import { useEffect, useEffectEvent } from 'react';
 import { getAccessToken, useSessionStore } from '@/stores/session';
 import { resolveApiUrl } from './http';
@@ -6,9 +7,11 @@ import { StreamClient } from './StreamClient';
 import type { ServerMessage, ServerMessageOf } from './types';
 
 /** The app's one WebSocket. It is connected while a user is signed in, online and in the app. */
-export const stream = new StreamClient({
+export const stream: StreamClient = new StreamClient({
   getUrl: () => resolveApiUrl('/ws').replace(/^http/, 'ws'),
+  getLanguage: () => i18next.language,
   getAccessToken,
+  onTokenRejected: (token) => refreshAccessToken(token).catch(() => stream.scheduleReconnect()),
 });
 
 /** Subscribes to `channel`, such as `book:BTC`, while the component is mounted. */
@@ -25,7 +28,7 @@ export function useStreamMessage<Type extends ServerMessage['type']>(
   useEffect(() => stream.onMessage(type, (message) => handleMessage(message)), [type]);
 }
 
-/** Authenticates the connection again after a token refresh, and refreshes a rejected token. */
+/** Authenticates the connection again after a token refresh. */
 export function useStreamAuthentication(): void {
   useEffect(
     () =>
@@ -36,11 +39,4 @@ export function useStreamAuthentication(): void {
       }),
     [],
   );
-
-  useStreamMessage('error', ({ code }) => {
-    const accessToken = getAccessToken();
-    if (code === 'unauthorized' && accessToken) {
-      refreshAccessToken(accessToken).catch(() => stream.scheduleReconnect());
-    }
-  });
 }

@@ -4,7 +4,7 @@ import { renderHookWithProviders } from '@test/jest/render';
 import { act, waitFor } from '@testing-library/react-native';
 import { stream } from '@/core/api';
 import { setBackendReachable, useIsOffline } from '@/stores/connectivity';
-import { startSession } from '@/stores/session';
+import { saveTokens, startSession } from '@/stores/session';
 import { PROBE_INTERVAL_MS, useConnectivityMonitor } from './useConnectivityMonitor';
 import { useStreamConnection } from './useStreamConnection';
 
@@ -71,4 +71,33 @@ it('authenticates the stream again after it refuses an expired token', async () 
   await waitFor(() =>
     expect(socket.sentMessages).toContainEqual({ type: 'auth', token: 'new-access' }),
   );
+});
+
+describe('when a request has refreshed the token before the stream answers', () => {
+  const rejection = { type: 'error', ...createErrorBody('unauthorized') } as const;
+
+  async function renderAfterRefresh() {
+    mockApi.onPost('/auth/refresh').reply(200, { accessToken: 'third', refreshToken: 'third' });
+    const { socket } = renderSync();
+    await act(() => saveTokens({ accessToken: 'new-access', refreshToken: 'new-refresh' }));
+    return socket;
+  }
+
+  it('keeps the new token after the rejection of the old one', async () => {
+    const socket = await renderAfterRefresh();
+
+    socket.simulateMessage(rejection);
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    expect(mockApi.history.post).toHaveLength(0);
+  });
+
+  it('refreshes the new token when it is rejected too', async () => {
+    const socket = await renderAfterRefresh();
+
+    socket.simulateMessage(rejection);
+    socket.simulateMessage(rejection);
+
+    await waitFor(() => expect(mockApi.history.post).toHaveLength(1));
+  });
 });

@@ -117,7 +117,7 @@ it('keeps a refused message with its error', async () => {
 
   await rejectFirstMessage('invalid_request');
 
-  expect(getQueue()[0]?.error).toBe('invalid_request');
+  expect(getQueue()[0]?.error).toEqual({ message: 'invalid_request', language: 'en' });
 });
 
 it('continues with the next message after a refusal', async () => {

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import i18next from 'i18next';
 import { useEffect, useEffectEvent } from 'react';
 import { api, getErrorMessage, isRefusal, stream, useStreamMessage } from '@/core/api';
 import { type Photo, useDeviceServices } from '@/core/device';
@@ -59,7 +60,9 @@ export function useChatDelivery(): void {
       const isFinal = isRefusal(error) || failedUploadCount >= MAX_UPLOAD_ATTEMPTS;
       updateQueuedMessage(message.clientId, {
         failedUploadCount,
-        error: isFinal ? getErrorMessage(error) : undefined,
+        error: isFinal
+          ? { message: getErrorMessage(error), language: i18next.language }
+          : undefined,
       });
     }
   });
@@ -76,7 +79,9 @@ export function useChatDelivery(): void {
   useStreamMessage('thread_closed', refreshChat);
   useStreamMessage('send_failed', ({ clientId, error }) => {
     if (!TRANSIENT_ERROR_CODES.includes(error.code)) {
-      updateQueuedMessage(clientId, { error: error.message });
+      updateQueuedMessage(clientId, {
+        error: { message: error.message, language: stream.language },
+      });
     }
   });
 }

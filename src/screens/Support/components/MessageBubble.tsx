@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Icon, Text } from '@/components';
+import { localizeErrorText } from '@/core/api';
 import type { ChatMessage } from '@/core/query/support';
 import { useIsOffline } from '@/stores';
 import { type QueuedMessage, removeQueuedMessage, retryQueuedMessage } from '@/stores/chatQueue';
@@ -67,7 +68,7 @@ export function QueuedBubble({ message, isLast }: { message: QueuedMessage; isLa
       {message.error ? (
         <>
           <Text role="alert" variant="caption" tone="down" className="text-right">
-            {t('support.queue.failed', { reason: message.error })}
+            {t('support.queue.failed', { reason: localizeErrorText(message.error) })}
           </Text>
           <View className="flex-row gap-2">
             <Button

@@ -23,7 +23,7 @@ export type OrderFormValues = OrderTerms & Record<AmountName, string>;
 export type OrderFormModel = ReturnType<typeof useOrderForm>;
 
 export function useOrderForm(rules: MarketRules, fees: OrderContext['fees']) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const format = useFormatter();
   const parseAmount = useAmountParser();
   const availableCash = useAvailableAmount(CASH_SYMBOL);
@@ -92,15 +92,17 @@ export function useOrderForm(rules: MarketRules, fees: OrderContext['fees']) {
   });
 
   // An error can be corrected in another field, as when a lower price makes the funds suffice.
+  // Its text is also rewritten after a change of language, which this tab outlives.
   useEffect(() => {
-    const subscription = form.watch(() => {
+    function revalidateErrors() {
       const invalidNames = AMOUNTS_BY_TYPE.stop_limit.filter(
         (name) => form.getFieldState(name).invalid,
       );
       if (invalidNames.length > 0) form.trigger(invalidNames);
-    });
-    return subscription.unsubscribe;
-  }, [form]);
+    }
+    revalidateErrors();
+    return form.watch(revalidateErrors).unsubscribe;
+  }, [form, i18n.language]);
 
   function fillPrice(price: string) {
     if (form.getValues('type') === 'market') form.setValue('type', 'limit');
