@@ -29,6 +29,7 @@ interface AmountEntryProps {
   presets: readonly AmountPreset[];
   keypad: Omit<ComponentProps<typeof Keypad>, 'compact'>;
   action: ButtonProps;
+  showsPrices?: boolean;
   /** The rows of the card above the keypad. */
   children: ReactNode;
 }
@@ -43,6 +44,7 @@ export function AmountEntry({
   presets,
   keypad,
   action,
+  showsPrices,
   children,
 }: AmountEntryProps) {
   const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
@@ -51,6 +53,7 @@ export function AmountEntry({
   return (
     <Screen
       title={title}
+      showsPrices={showsPrices}
       footer={
         <View className="-mt-3 gap-1">
           <Keypad compact={isCompact} {...keypad} />

@@ -14,8 +14,14 @@ export function useOfflineTime(): string | undefined {
   return countCalendarDaysAgo(asOf) === 0 ? format.time(asOf) : format.shortDateTime(asOf);
 }
 
+interface OfflineBannerProps {
+  /** Adds the time of the cached prices. */
+  showsPrices?: boolean;
+  className?: string;
+}
+
 /** Renders nothing while online. `Screen` shows it under the header. */
-export function OfflineBanner({ className }: { className?: string }) {
+export function OfflineBanner({ showsPrices, className }: OfflineBannerProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const time = useOfflineTime();
@@ -24,7 +30,9 @@ export function OfflineBanner({ className }: { className?: string }) {
   return (
     <Banner
       icon={WifiOff}
-      message={time ? t('components.offlineAsOf', { time }) : t('components.offline')}
+      message={
+        showsPrices && time ? t('components.offlineAsOf', { time }) : t('components.offline')
+      }
       className={className}
     />
   );

@@ -32,6 +32,8 @@ interface ScreenProps {
   padded?: boolean;
   /** Pass `false` when the screen explains the offline state in its own way. */
   offlineBanner?: boolean;
+  /** The screen shows prices, or values computed from them, so the offline banner gives their time. */
+  showsPrices?: boolean;
   /** Enables pull to refresh; the spinner stays until the promise settles. */
   onRefresh?: () => Promise<unknown>;
   /** Classes of the content container, such as a gap. */
@@ -50,6 +52,7 @@ export function Screen({
   scroll = true,
   padded = true,
   offlineBanner = true,
+  showsPrices,
   onRefresh,
   className,
   testID,
@@ -91,7 +94,7 @@ export function Screen({
       ) : (
         header
       )}
-      {offlineBanner && <OfflineBanner className="mx-gutter mb-2 mt-1" />}
+      {offlineBanner && <OfflineBanner showsPrices={showsPrices} className="mx-gutter mb-2 mt-1" />}
       {scroll ? (
         <>
           <KeyboardAwareScrollView

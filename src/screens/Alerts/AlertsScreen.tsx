@@ -39,6 +39,7 @@ export function AlertsScreen() {
 
   return (
     <Screen
+      showsPrices
       title={t('alerts.title')}
       scroll={false}
       padded={false}

@@ -41,6 +41,7 @@ export function AssetDetailScreen({ route, navigation }: RootScreenProps<'AssetD
 
   return (
     <Screen
+      showsPrices
       title={<AssetTitle asset={asset} />}
       headerRight={
         <View className="flex-row">

@@ -32,6 +32,7 @@ export function EarnScreen() {
 
   return (
     <Screen
+      showsPrices
       title={t('earn.title')}
       headerRight={
         <IconButton

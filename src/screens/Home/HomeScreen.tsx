@@ -24,6 +24,7 @@ export function HomeScreen() {
 
   return (
     <Screen
+      showsPrices
       header={<HomeHeader />}
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >

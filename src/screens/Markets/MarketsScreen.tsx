@@ -22,6 +22,7 @@ export function MarketsScreen() {
 
   return (
     <Screen
+      showsPrices
       title={t('markets.title')}
       headerRight={
         <IconButton

@@ -36,6 +36,7 @@ export function NftDetailScreen({ route }: RootScreenProps<'NftDetail'>) {
 
   return (
     <Screen
+      showsPrices
       title={nft.data?.collection}
       onRefresh={nft.refetch}
       footer={

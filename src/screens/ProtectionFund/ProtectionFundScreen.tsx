@@ -22,7 +22,12 @@ export function ProtectionFundScreen() {
   const fundQuery = useProtectionFund();
 
   return (
-    <Screen title={t('reserves.fund.title')} className="gap-4" onRefresh={fundQuery.refetch}>
+    <Screen
+      showsPrices
+      title={t('reserves.fund.title')}
+      className="gap-4"
+      onRefresh={fundQuery.refetch}
+    >
       <QueryState
         query={fundQuery}
         skeleton={<HeadlineSkeleton />}

@@ -15,7 +15,10 @@ export function TradeScreen() {
   useStreamChannel(useIsFocused() ? `trades:${symbol}` : null);
 
   return (
-    <Screen header={<TradeHeader symbol={symbol} tickSize={rulesQuery.data?.tickSize} />}>
+    <Screen
+      showsPrices
+      header={<TradeHeader symbol={symbol} tickSize={rulesQuery.data?.tickSize} />}
+    >
       <QueryState query={rulesQuery} skeleton={<TradeSkeleton />}>
         {(rules) => (
           <View key={symbol} className="-mt-1 gap-2">

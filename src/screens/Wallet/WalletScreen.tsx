@@ -34,6 +34,7 @@ export function WalletScreen() {
 
   return (
     <Screen
+      showsPrices
       title={t('common.tabs.Wallet')}
       onRefresh={balancesQuery.refetch}
       headerRight={

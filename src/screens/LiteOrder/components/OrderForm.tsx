@@ -78,6 +78,7 @@ export function OrderForm({
   return (
     <>
       <AmountEntry
+        showsPrices
         title={t(`liteOrder.${side}.title`, { name: asset.name })}
         action={needsCard ? addCardAction : reviewAction}
         {...amount.entry}

@@ -65,6 +65,7 @@ export function ListingForm({ item, feeRate }: { item: NftItem; feeRate: string 
 
   return (
     <Screen
+      showsPrices
       title={t(isPriceChange ? 'nft.listing.changeTitle' : 'nft.listing.title')}
       className="gap-4"
       footer={

@@ -74,6 +74,7 @@ export function PlanForm({ plan, asset, choices, initialAmount, ...props }: Plan
   return (
     <>
       <AmountEntry
+        showsPrices
         title={t(plan ? 'recurring.form.editTitle' : 'recurring.add')}
         amountText={format.typedAmount(text, 'USD')}
         // A short window has no room for the frequency's row, so the caption takes its place.

@@ -64,6 +64,7 @@ export function SendForm({ initialSymbol }: { initialSymbol: string }) {
 
   return (
     <Screen
+      showsPrices
       title={t('send.title', { name: asset?.name ?? symbol })}
       headerRight={<SavedAddressPicker selection={selection} recipient={recipient} />}
       className="gap-4"

@@ -27,6 +27,7 @@ export function CardApplication({ wasDeclined }: { wasDeclined: boolean }) {
 
   return (
     <Screen
+      showsPrices
       title={t('spendCard.title')}
       className="gap-4"
       footer={

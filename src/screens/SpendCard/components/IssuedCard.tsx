@@ -61,6 +61,7 @@ export function IssuedCard({ card, onRefresh }: IssuedCardProps) {
 
   return (
     <Screen
+      showsPrices
       title={t('spendCard.title')}
       className="gap-4"
       onRefresh={() => Promise.all([onRefresh(), spends.refetch()])}
