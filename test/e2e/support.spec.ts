@@ -1,6 +1,11 @@
-import { expect, test } from '../harness';
+import { expect, type TestUser, test } from '../harness';
 import { createLargeWithdrawal, freezeAccount, rejectWithdrawal } from '../harness/staffWork';
-import { getLatestThread, replyAsAgent, sendChatMessage } from '../harness/supportFlows';
+import {
+  getLatestThread,
+  listLatestMessages,
+  replyAsAgent,
+  sendChatMessage,
+} from '../harness/supportFlows';
 
 test('messages queued offline survive a restart and arrive once, in order', async ({
   app,
@@ -59,6 +64,41 @@ test('an ended chat can be read under earlier chats, with its image', async ({ a
   await app.getButton(/^My receipt/).click();
 
   await expect(app.getButton('Image')).toBeVisible();
+});
+
+test.describe('a refused message', () => {
+  let user: TestUser;
+
+  test.beforeEach(async ({ app, page, server }) => {
+    const refusal = { code: 'invalid_request', message: 'We can’t accept this image.' };
+    await page.route(
+      `${server.url}/support/messages`,
+      (route) => route.fulfill({ status: 422, json: refusal }),
+      { times: 1 },
+    );
+    user = await app.openAsNewUser();
+    await app.navigate('Support');
+    await app.getButton('Attach an image').click();
+    await sendChatMessage(app, 'My receipt');
+    await expect(app.getText(`Not sent. ${refusal.message}`)).toBeVisible();
+  });
+
+  test('is delivered once after Try again', async ({ app, server }) => {
+    await app.getButton('Try again').click();
+
+    await expect(app.getText('Waiting for an agent')).toBeVisible();
+    await expect(app.getText('Not sent.')).toBeHidden();
+    await expect(app.getText('My receipt')).toHaveCount(1);
+    expect(await listLatestMessages(server, user)).toMatchObject([{ text: 'My receipt' }]);
+  });
+
+  test('is never delivered after Delete', async ({ app, server }) => {
+    await app.getButton('Delete').click();
+
+    await expect(app.getText('My receipt')).toBeHidden();
+    await sendChatMessage(app, 'Hello');
+    expect(await listLatestMessages(server, user)).toMatchObject([{ text: 'Hello' }]);
+  });
 });
 
 test('a suggested topic fills the message', async ({ app }) => {

@@ -16,6 +16,12 @@ export async function getLatestThread(server: DevServer, user: TestUser) {
   return (await listThreads())[0] as Thread;
 }
 
+/** Returns the messages of the user's newest thread, newest first. */
+export async function listLatestMessages(server: DevServer, user: TestUser) {
+  const path = `/support/threads/${(await getLatestThread(server, user)).id}/messages`;
+  return (await server.request<{ items: { text: string }[] }>('GET', path, { user })).items;
+}
+
 /** Claims the user's thread as a new agent and answers it. */
 export async function replyAsAgent(server: DevServer, user: TestUser, text: string): Promise<void> {
   const agent = await server.createUser({ role: 'agent' });

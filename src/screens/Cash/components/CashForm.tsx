@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountEntry, ConfirmSheet, FundingRow } from '@/components';
+import { AmountEntry, type ButtonProps, ConfirmSheet, FundingRow } from '@/components';
 import { describeMoneyError, useFundingSource, useMoneyActions } from '@/core/money';
 import { CENT_DECIMALS, useSpendableCash } from '@/core/query/balances';
 import { type CashDirection, useMoveCash } from '@/core/query/cash';
 import { useConfig } from '@/core/query/config';
 import { useUser } from '@/core/query/user';
+import { useAddCardAction } from '@/screens/LiteOrder/hooks/useAddCardAction';
 import { toKeypadAmount, useFormatter } from '@/utils';
 import { CashBreakdown } from './CashBreakdown';
 
@@ -21,6 +22,7 @@ export function CashForm({ direction, onSent }: CashFormProps) {
   const format = useFormatter();
   const { isEnabled } = useMoneyActions();
   const source = useFundingSource();
+  const addCardAction = useAddCardAction();
   const moveCash = useMoveCash(direction);
   const cash = useSpendableCash();
   const cardRate = useUser().data?.feeSchedule?.cardRate;
@@ -48,6 +50,15 @@ export function CashForm({ direction, onSent }: CashFormProps) {
   }));
   const maxPreset = { label: t('components.max'), onPress: () => setText(cash.toFixed()) };
 
+  const reviewAction: ButtonProps = {
+    label: t('cash.review'),
+    disabled: !isEnabled || !card || !feeRate || amount.eq(0) || error !== undefined,
+    onPress: () => {
+      moveCash.reset();
+      setIsSheetVisible(true);
+    },
+  };
+
   return (
     <>
       <AmountEntry
@@ -57,14 +68,7 @@ export function CashForm({ direction, onSent }: CashFormProps) {
         error={error}
         presets={isWithdrawal ? [...presets.slice(0, -1), maxPreset] : presets}
         keypad={{ value: text, onChange: setText, decimals: CENT_DECIMALS }}
-        action={{
-          label: t('cash.review'),
-          disabled: !isEnabled || !card || !feeRate || amount.eq(0) || error !== undefined,
-          onPress: () => {
-            moveCash.reset();
-            setIsSheetVisible(true);
-          },
-        }}
+        action={source.card || source.isLoading ? reviewAction : addCardAction}
       >
         <FundingRow
           source={source}

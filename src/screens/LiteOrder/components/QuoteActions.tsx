@@ -32,6 +32,7 @@ export function QuoteActions({
   const isRefusedAsExpired = hasErrorCode(error, 'quote_expired');
   const remainingMs = isRefusedAsExpired ? 0 : countdownMs;
   const isExpired = remainingMs === 0 && !isConfirming;
+  const countdownKey = isExpired ? 'liteOrder.expired' : 'liteOrder.heldFor';
 
   // The order may exist, and repeating the request returns it even after the quote has expired.
   if (error && !isRefusal(error)) {
@@ -49,15 +50,17 @@ export function QuoteActions({
       <View className="gap-2">
         <View className="flex-row justify-between gap-3">
           <Text variant="label" tone={isExpired ? 'warning' : 'muted'} className="shrink">
-            {t(isExpired ? 'liteOrder.expired' : 'liteOrder.heldFor')}
+            {t(isConfirming ? 'liteOrder.placing' : countdownKey)}
           </Text>
-          {!isExpired && (
+          {!isExpired && !isConfirming && (
             <Text variant="label" weight="semibold" tone="brand">
               {t('liteOrder.seconds', { seconds: Math.ceil(remainingMs / 1000) })}
             </Text>
           )}
         </View>
-        <ProgressBar progress={remainingMs / quote.validForMs} label={t('liteOrder.heldFor')} />
+        <View aria-hidden={isConfirming} className={isConfirming ? 'opacity-0' : 'opacity-100'}>
+          <ProgressBar progress={remainingMs / quote.validForMs} label={t('liteOrder.heldFor')} />
+        </View>
       </View>
       <View className="flex-row gap-2">
         <Button
