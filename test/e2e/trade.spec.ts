@@ -134,7 +134,7 @@ test('a buy beyond the funds leads to Add cash', async ({ app }) => {
 
   await app.getButton('Add cash').click();
 
-  await expect(app.getText(/^Add a card/)).toBeVisible();
+  await expect(app.getButton('Add a card to continue')).toBeVisible();
 });
 
 test('the total of a market order follows the price', async ({ app, page, server }) => {
