@@ -2,6 +2,8 @@
 -- GLOB on any column uses the index when the pattern has three characters in a row.
 -- A list's filters are columns too, so that a rare status and a rare search term are equally fast.
 -- FTS5 skips whole pages and reads the inside of one, so small pages make it fast to skip a common trigram.
+-- Each write adds a segment, and a search reads every segment. A job merges any two of a level (usermerge), instead of
+-- the requests that write (automerge), which would take longer the larger the table is.
 
 -- target_email is null unless the target is a user or a staff member.
 CREATE VIEW staff_log_entries AS
@@ -35,7 +37,7 @@ SELECT kind, id, replace(replace(replace(text || char(31) || (
 FROM search_sources;
 
 CREATE VIRTUAL TABLE user_search USING fts5 (email, status, tokenize = 'trigram case_sensitive 1', detail = none);
-INSERT INTO user_search (user_search, rank) VALUES ('pgsz', 96);
+INSERT INTO user_search (user_search, rank) VALUES ('pgsz', 96), ('automerge', 0), ('usermerge', 2);
 
 CREATE TRIGGER users_add_to_search AFTER INSERT ON users WHEN new.role = 'user' BEGIN
     INSERT INTO user_search (rowid, email, status)
@@ -49,7 +51,7 @@ END;
 
 -- text is the e-mail address and the folded legal name. A deleted account's submissions have no row.
 CREATE VIRTUAL TABLE kyc_search USING fts5 (text, status, tokenize = 'trigram case_sensitive 1', detail = none);
-INSERT INTO kyc_search (kyc_search, rank) VALUES ('pgsz', 96);
+INSERT INTO kyc_search (kyc_search, rank) VALUES ('pgsz', 96), ('automerge', 0), ('usermerge', 2);
 
 CREATE TRIGGER kyc_submissions_add_to_search AFTER INSERT ON kyc_submissions BEGIN
     INSERT INTO kyc_search (rowid, text, status)
@@ -62,7 +64,7 @@ END;
 
 -- Closed threads only. agent is the agent's id in parentheses.
 CREATE VIRTUAL TABLE closed_chat_search USING fts5 (email, agent, tokenize = 'trigram case_sensitive 1', detail = none);
-INSERT INTO closed_chat_search (closed_chat_search, rank) VALUES ('pgsz', 96);
+INSERT INTO closed_chat_search (closed_chat_search, rank) VALUES ('pgsz', 96), ('automerge', 0), ('usermerge', 2);
 
 CREATE TRIGGER chat_threads_add_to_search AFTER UPDATE OF status ON chat_threads WHEN new.status = 'closed' BEGIN
     REPLACE INTO closed_chat_search (rowid, email, agent)
@@ -70,9 +72,7 @@ CREATE TRIGGER chat_threads_add_to_search AFTER UPDATE OF status ON chat_threads
 END;
 
 CREATE VIRTUAL TABLE staff_log_search USING fts5 (text, tokenize = 'trigram case_sensitive 1', detail = none);
-INSERT INTO staff_log_search (staff_log_search, rank) VALUES ('pgsz', 96);
--- A job merges the segments. Otherwise the request that adds an entry would, for longer the larger the log is.
-INSERT INTO staff_log_search (staff_log_search, rank) VALUES ('automerge', 0);
+INSERT INTO staff_log_search (staff_log_search, rank) VALUES ('pgsz', 96), ('automerge', 0), ('usermerge', 2);
 
 CREATE TRIGGER staff_log_add_to_search AFTER INSERT ON staff_log BEGIN
     INSERT INTO staff_log_search (rowid, text) SELECT id, text FROM search_texts WHERE kind = 'staff_log' AND id = new.id;
@@ -89,7 +89,7 @@ CREATE TRIGGER users_erase_from_search AFTER UPDATE OF email ON users BEGIN
 END;
 
 CREATE VIRTUAL TABLE nft_search USING fts5 (text, tokenize = 'trigram case_sensitive 1', detail = none);
-INSERT INTO nft_search (nft_search, rank) VALUES ('pgsz', 96);
+INSERT INTO nft_search (nft_search, rank) VALUES ('pgsz', 96), ('automerge', 0), ('usermerge', 2);
 
 CREATE TRIGGER nft_items_add_to_search AFTER INSERT ON nft_items BEGIN
     INSERT INTO nft_search (rowid, text) SELECT id, text FROM search_texts WHERE kind = 'nft' AND id = new.id;

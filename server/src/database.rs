@@ -16,6 +16,9 @@ use sqlx::{
 use tokio::sync::{Mutex, OwnedMutexGuard};
 
 pub const DATABASE_FILE_NAME: &str = "sterna.db";
+/// The FTS5 tables.
+pub const SEARCH_TABLES: [&str; 5] =
+    ["user_search", "kyc_search", "closed_chat_search", "staff_log_search", "nft_search"];
 const READ_CONNECTION_COUNT: u32 = 8;
 
 pub struct Database {
@@ -98,7 +101,7 @@ impl Database {
 /// It is not in the migration, so that `sqlite3` before 3.42 can still create the schema.
 async fn enable_secure_search_deletes(writer: &SqlitePool) -> sqlx::Result<()> {
     let mut transaction = writer.begin_with("BEGIN IMMEDIATE").await?;
-    for table in ["user_search", "kyc_search", "closed_chat_search", "staff_log_search"] {
+    for table in SEARCH_TABLES {
         let sql = format!("INSERT INTO {table} ({table}, rank) VALUES ('secure-delete', 1)");
         sqlx::raw_sql(AssertSqlSafe(sql)).execute(&mut *transaction).await?;
     }

@@ -44,7 +44,7 @@ pub static JOBS: &[Job] = &[
     job!(EVERY_MINUTE, auth::prune_expired_credentials),
     job!(EVERY_MINUTE, operations::prune_expired_rows),
     job!(EVERY_MINUTE, http::prune_rate_limits),
-    job!(EVERY_MINUTE, staff_log::merge_log_index),
+    job!(EVERY_10_SECONDS, operations::merge_search_segments),
     job!(EVERY_5_SECONDS, payments::reconcile_card_payments),
     job!(EVERY_SECOND, alerts::deliver_fired_alerts),
     job!(EVERY_3_SECONDS, recurring::run_due_plans),

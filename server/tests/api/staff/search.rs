@@ -1,5 +1,7 @@
 //! The lists that are read through a search table.
 
+use sqlx::AssertSqlSafe;
+
 use super::{change_status, list_field, start_with_admin};
 use crate::{
     harness::{TestApp, TestUser, Value, json},
@@ -126,18 +128,24 @@ async fn whole_address_does_not_show_an_agent_the_closed_chats_of_another() {
     assert_eq!(agent.list(&format!("/agent/support/threads?queue=closed&search={}", EMAILS[0])).await.len(), 0);
 }
 
+async fn count_segments(app: &TestApp, table: &str) -> i64 {
+    let sql = format!("SELECT count(DISTINCT segid) FROM {table}_idx");
+    sqlx::query_scalar(AssertSqlSafe(sql)).fetch_one(app.state.readers()).await.unwrap()
+}
+
 #[actix_web::test]
-async fn job_merges_the_segments_of_the_audit_logs_index() {
+async fn job_merges_the_segments_of_each_search_table() {
     let (app, _admin) = start_with_listed_users(EMAILS).await;
-    let count_segments = || {
-        sqlx::query_scalar::<_, i64>("SELECT count(DISTINCT segid) FROM staff_log_search_idx")
-            .fetch_one(app.state.readers())
-    };
-    assert_eq!(count_segments().await.unwrap(), 6);
+    let tables = ["user_search", "kyc_search", "closed_chat_search", "staff_log_search"];
+    for table in tables {
+        assert!(count_segments(&app, table).await > 1, "{table}");
+    }
 
     app.run_jobs().await;
 
-    assert_eq!(count_segments().await.unwrap(), 1);
+    for table in tables {
+        assert_eq!(count_segments(&app, table).await, 1, "{table}");
+    }
 }
 
 #[actix_web::test]
@@ -205,7 +213,9 @@ async fn search_tables_stay_consistent_through_many_changes() {
     )
     .await;
     app.execute_sql("UPDATE users SET status = 'frozen' WHERE id % 3 = 0").await;
+    app.run_jobs().await;
     app.execute_sql("UPDATE users SET status = 'deleted', email = 'deleted-' || id WHERE id % 1000 < 600").await;
+    app.run_jobs().await;
 
     let query = sqlx::query_scalar::<_, String>("PRAGMA integrity_check");
     assert_eq!(query.fetch_all(app.state.readers()).await.unwrap(), ["ok"]);
