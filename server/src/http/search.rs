@@ -56,7 +56,8 @@ pub fn build_search_pattern(term: &str) -> String {
     let characters: Vec<char> = term.chars().take(MAX_PATTERN_TERM_LENGTH).map(encode_character).collect();
     match characters[..] {
         [only] => format!("*{SEPARATOR}{only}{SEPARATOR}*"),
-        [first, second] => format!("*{first}{SEPARATOR}{second}*"),
+        // Without the first separator, the end of the text and the start of its copy would match.
+        [first, second] => format!("*[{SEPARATOR}]{first}{SEPARATOR}{second}*"),
         _ => format!("*{}*", bracket_domain(&characters)),
     }
 }

@@ -69,6 +69,18 @@ async fn two_characters_must_be_adjacent() {
 }
 
 #[actix_web::test]
+async fn last_and_first_character_of_a_text_are_not_adjacent() {
+    let (_app, admin, _) = start_with_two_users().await;
+    assert_eq!(list_emails(&admin, "search=mf").await.len(), 0);
+}
+
+#[actix_web::test]
+async fn two_characters_are_found_at_the_start_of_the_text() {
+    let (_app, admin, _) = start_with_two_users().await;
+    assert_eq!(list_emails(&admin, "search=fi").await, [EMAILS[0]]);
+}
+
+#[actix_web::test]
 async fn pattern_characters_of_an_address_are_found() {
     let (app, admin, _) = start_with_two_users().await;
     app.create_user(json!({ "email": "a*b?c@example.com" })).await;
