@@ -198,7 +198,9 @@ describe('reauthentication', () => {
   /** Resolves to the request's response body or error. */
   async function sendAndAnswerPrompt(isConfirmed: boolean): Promise<unknown> {
     const { result } = renderHook(useIsReauthenticationRequested);
-    const outcome = api.post('/payment-methods/forms').catch((error) => error);
+    const outcome = api
+      .post('/payment-methods/forms', { idempotencyKey: 'key' })
+      .catch((error) => error);
     await waitFor(() => expect(result.current).toBe(true));
     act(() => finishReauthentication(isConfirmed));
     return outcome;
@@ -214,6 +216,25 @@ describe('reauthentication', () => {
     mockApi.onPost().replyOnce(403, REFUSAL).onPost().replyOnce(200, { formId: 'form' });
 
     expect(await sendAndAnswerPrompt(false)).toMatchObject({ code: REFUSAL.code });
+  });
+
+  it('does not prompt the next user for a request of an ended session', async () => {
+    mockApi.onPost().reply(async () => {
+      await endSession();
+      await startSession(NEW_TOKENS);
+      return [403, REFUSAL];
+    });
+
+    await expect(api.post('/payment-methods/forms')).rejects.toMatchObject({ code: REFUSAL.code });
+  });
+
+  it('repeats the request with its idempotency key', async () => {
+    mockApi.onPost().replyOnce(403, REFUSAL).onPost().replyOnce(200);
+
+    await sendAndAnswerPrompt(true);
+
+    const keys = mockApi.history.post.map(({ headers }) => headers?.['Idempotency-Key']);
+    expect(keys).toEqual(['key', 'key']);
   });
 
   it('rejects after a second refusal instead of prompting again', async () => {

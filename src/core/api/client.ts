@@ -53,6 +53,10 @@ function sendWithToken<Body>(config: AxiosRequestConfig, accessToken: string): P
   return sendHttpRequest({ ...config, headers });
 }
 
+function isCurrentSession(generation: number): boolean {
+  return useSessionStore.getState().generation === generation;
+}
+
 /** On 401, refreshes the access token and repeats the request once. A second 401 signs out. */
 export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Body> {
   const { tokens, generation } = useSessionStore.getState();
@@ -61,7 +65,7 @@ export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Bod
   }
   // A request of an earlier session must neither be repeated as the next user nor sign them out.
   const isRejectedSession = (error: unknown) =>
-    isUnauthorized(error) && useSessionStore.getState().generation === generation;
+    isUnauthorized(error) && isCurrentSession(generation);
 
   let refreshedToken: string | undefined;
   try {
@@ -87,10 +91,14 @@ export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Bod
 
 /** When the server asks for the password again, prompts for it and repeats the request once. */
 async function sendWithReauthentication<Body>(config: AxiosRequestConfig): Promise<Body> {
+  const { generation } = useSessionStore.getState();
   try {
     return await sendRequest(config);
   } catch (error) {
-    if (hasErrorCode(error, 'reauthentication_required') && (await requestReauthentication())) {
+    // The next user must not be asked to confirm a request of an earlier session.
+    const needsPassword =
+      hasErrorCode(error, 'reauthentication_required') && isCurrentSession(generation);
+    if (needsPassword && (await requestReauthentication())) {
       return sendRequest(config);
     }
     throw error;
