@@ -65,7 +65,6 @@ function MountedSheet({
   const navigation = useContext(NavigationContext);
   const insets = useSafeAreaInsets();
   const windowSize = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const modal = useRef<BottomSheetModal>(null);
   const isOpen = useRef(false);
   const requestClose = useRef(onClose);
@@ -102,7 +101,6 @@ function MountedSheet({
       {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
     </View>
   ) : null;
-  const bottomSpace = { paddingBottom: Math.max(keyboardHeight, insets.bottom) };
 
   return (
     <BottomSheetModal
@@ -123,18 +121,37 @@ function MountedSheet({
       }}
     >
       {list ? (
-        <View role="dialog" aria-modal aria-label={title} className="flex-1" style={bottomSpace}>
+        <SheetDialog title={title} bottomInset={insets.bottom} className="flex-1">
           {heading}
           {children}
-        </View>
+        </SheetDialog>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View role="dialog" aria-modal aria-label={title} style={bottomSpace}>
+          <SheetDialog title={title} bottomInset={insets.bottom}>
             {heading}
             <View className="px-gutter pb-3">{children}</View>
-          </View>
+          </SheetDialog>
         </BottomSheetScrollView>
       )}
     </BottomSheetModal>
+  );
+}
+
+interface SheetDialogProps {
+  title?: string;
+  bottomInset: number;
+  className?: string;
+  children: ReactNode;
+}
+
+/** Reads the keyboard inside the portal, because it hides while `MountedSheet` must not render. */
+function SheetDialog({ title, bottomInset, className, children }: SheetDialogProps) {
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const style = { paddingBottom: Math.max(keyboardHeight, bottomInset) };
+
+  return (
+    <View role="dialog" aria-modal aria-label={title} className={className} style={style}>
+      {children}
+    </View>
   );
 }
