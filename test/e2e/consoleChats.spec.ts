@@ -64,6 +64,18 @@ test('a chat that a colleague takes leaves the screen', async ({ staffConsole, s
   await expect(staffConsole.getText('Another agent has already taken this chat.')).toBeVisible();
 });
 
+test('a chat that a proxy refuses shows a general error', async ({ staffConsole, server }) => {
+  await staffConsole.openAsNewStaff('agent');
+  await openChat(staffConsole, await createWaitingUser(server));
+  await staffConsole.page.route(/\/agent\/support\/threads\/\d+$/, (route) =>
+    route.fulfill({ status: 403, body: 'Forbidden' }),
+  );
+
+  await staffConsole.page.reload();
+
+  await expect(staffConsole.getText('Something went wrong on our side.')).toBeVisible();
+});
+
 test('an agent attaches an image', async ({ staffConsole, server }) => {
   await staffConsole.openAsNewStaff('agent');
   await claimChat(staffConsole, await createWaitingUser(server));

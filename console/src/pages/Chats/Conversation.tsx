@@ -2,7 +2,7 @@ import { Box, Button, Flex, Heading, Text } from '@radix-ui/themes';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { UserCheck } from 'lucide-react';
 import { useEffect } from 'react';
-import { api, isRefusal, type Schemas } from '@/core/api';
+import { api, getErrorMessage, isRefusal, type Schemas } from '@/core/api';
 import { EmptyState, ErrorCallout, QueryState, SecondaryButton } from '../../components';
 import { ConfirmDialog } from '../../forms';
 import { useStaff } from '../../session/session';
@@ -31,7 +31,7 @@ export function Conversation({ threadId, onClaim, ...draftProps }: ConversationP
 
   // A colleague has taken the chat, so what was loaded before must not stay on screen.
   if (query.error && isRefusal(query.error)) {
-    return <EmptyState icon={UserCheck} message={query.error.message} />;
+    return <EmptyState icon={UserCheck} message={getErrorMessage(query.error)} />;
   }
   return (
     <>
