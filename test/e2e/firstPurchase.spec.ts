@@ -1,24 +1,15 @@
 import { expect, test } from '../harness';
-import { createEmail, submitSignUp } from '../harness/authFlows';
 import { submitCardForm } from '../harness/cardFlows';
 import { typeOnKeypad } from '../harness/liteOrder';
-import { reviewVerification, submitVerification } from '../harness/verificationFlows';
+import { signUpAndVerify } from '../harness/verificationFlows';
 
 test('a new user is approved, adds a card, buys BTC and sees it on Home', async ({
   app,
   page,
   server,
 }) => {
-  const email = createEmail();
   await server.setPrice('BTC', '50000');
-  await app.open();
-  await submitSignUp(app, { email });
-  await app.getButton('Start verification').click();
-  await submitVerification(app);
-  await expect(app.getText('We’re checking your details')).toBeVisible();
-  await reviewVerification(server, email, 'approve');
-  await expect(app.getText('You’re verified')).toBeVisible();
-  await app.getButton('Done').click();
+  await signUpAndVerify(app, server);
 
   await app.getButton('Buy your first crypto').click();
   await typeOnKeypad(app, '100');

@@ -1,26 +1,17 @@
 import { expect, test } from '../harness';
-import { createEmail, submitSignUp } from '../harness/authFlows';
 import { submitCardForm } from '../harness/cardFlows';
 import { typeOnKeypad } from '../harness/liteOrder';
 import { placeLimitBuy, switchToPro } from '../harness/tradeFlows';
-import { reviewVerification, submitVerification } from '../harness/verificationFlows';
+import { signUpAndVerify } from '../harness/verificationFlows';
 
 test('a new user is approved, adds cash, places a limit order in Pro and cancels it', async ({
   app,
   page,
   server,
 }) => {
-  const email = createEmail();
   const availableFunds = page.getByTestId('available-funds');
   await server.setPrice('BTC', '60000');
-  await app.open();
-  await submitSignUp(app, { email });
-  await app.getButton('Start verification').click();
-  await submitVerification(app);
-  await expect(app.getText('We’re checking your details')).toBeVisible();
-  await reviewVerification(server, email, 'approve');
-  await expect(app.getText('You’re verified')).toBeVisible();
-  await app.getButton('Done').click();
+  await signUpAndVerify(app, server);
 
   await app.getButton('Add cash').click();
   await typeOnKeypad(app, '500');

@@ -1,4 +1,6 @@
+import { expect } from '@playwright/test';
 import type { AppPage } from './AppPage';
+import { createEmail, submitSignUp } from './authFlows';
 import type { DevServer } from './DevServer';
 
 export async function fillDetails(app: AppPage, { year = '1990' } = {}): Promise<void> {
@@ -36,4 +38,17 @@ export async function reviewVerification(
     { user: admin },
   );
   await server.request('POST', `/admin/kyc/${items[0]?.id}/${decision}`, { user: admin, body });
+}
+
+/** Goes from the first launch to the Home of an approved user. */
+export async function signUpAndVerify(app: AppPage, server: DevServer): Promise<void> {
+  const email = createEmail();
+  await app.open();
+  await submitSignUp(app, { email });
+  await app.getButton('Start verification').click();
+  await submitVerification(app);
+  await expect(app.getText('We’re checking your details')).toBeVisible();
+  await reviewVerification(server, email, 'approve');
+  await expect(app.getText('You’re verified')).toBeVisible();
+  await app.getButton('Done').click();
 }
